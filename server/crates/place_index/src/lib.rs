@@ -1,0 +1,1 @@
+//! Address suggestions from OpenStreetMap names.

@@ -1,0 +1,1 @@
+//! Road graph: OSM import, contraction hierarchy and snapping.

@@ -1,0 +1,1 @@
+//! Energy use, charging time and charging stop selection.

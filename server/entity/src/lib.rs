@@ -1,0 +1,1 @@
+//! SeaORM entities of the Elektrota database.

@@ -1,0 +1,1 @@
+//! The Elektrota HTTP API and its command-line tools.

@@ -1,0 +1,5 @@
+export interface SharingService {
+  shareText(message: string): Promise<void>;
+  /** Offers `content` as a UTF-8 CSV file named `fileName`. */
+  shareCsvFile(fileName: string, content: string): Promise<void>;
+}

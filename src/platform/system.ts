@@ -1,0 +1,10 @@
+export interface SystemService {
+  appVersion: string;
+  /** The phone's preferred language as an ISO 639 code, such as `tr`. */
+  getLanguageCode(): string | null;
+  generateUuid(): string;
+  /** Opens this app's page in the phone's settings. */
+  openSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  hideSplashScreen(): void;
+}

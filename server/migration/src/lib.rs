@@ -1,1 +1,20 @@
 //! Schema migrations of the Elektrota database.
+
+pub use sea_orm_migration::MigratorTrait;
+use sea_orm_migration::prelude::*;
+
+mod m20270110_000010_create_catalogue;
+mod m20270110_000011_create_stations;
+mod m20270110_000012_create_status_reports;
+
+pub struct Migrator;
+
+impl MigratorTrait for Migrator {
+    fn migrations() -> Vec<Box<dyn MigrationTrait>> {
+        vec![
+            Box::new(m20270110_000010_create_catalogue::Migration),
+            Box::new(m20270110_000011_create_stations::Migration),
+            Box::new(m20270110_000012_create_status_reports::Migration),
+        ]
+    }
+}

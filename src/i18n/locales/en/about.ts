@@ -1,0 +1,3 @@
+import type { about as turkish } from '../tr/about';
+
+export const about: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { account as turkish } from '../tr/account';
+
+export const account: typeof turkish = {};

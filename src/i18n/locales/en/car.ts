@@ -1,0 +1,3 @@
+import type { car as turkish } from '../tr/car';
+
+export const car: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { catalogue as turkish } from '../tr/catalogue';
+
+export const catalogue: typeof turkish = {};

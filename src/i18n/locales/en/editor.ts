@@ -1,0 +1,3 @@
+import type { editor as turkish } from '../tr/editor';
+
+export const editor: typeof turkish = {};

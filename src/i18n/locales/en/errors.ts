@@ -1,0 +1,3 @@
+import type { errors as turkish } from '../tr/errors';
+
+export const errors: typeof turkish = {};

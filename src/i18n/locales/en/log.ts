@@ -1,0 +1,3 @@
+import type { log as turkish } from '../tr/log';
+
+export const log: typeof turkish = {};

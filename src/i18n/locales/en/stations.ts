@@ -1,0 +1,3 @@
+import type { stations as turkish } from '../tr/stations';
+
+export const stations: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { sync as turkish } from '../tr/sync';
+
+export const sync: typeof turkish = {};

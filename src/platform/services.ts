@@ -6,6 +6,7 @@ import type { DatePickerProps } from './datePicker';
 import type { ExternalNavigationService } from './externalNavigation';
 import type { HapticsService } from './haptics';
 import type { LocationService } from './location';
+import type { MapProps } from './map';
 import type { PhotoService } from './photos';
 import type { SharingService } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
@@ -19,6 +20,7 @@ export interface PlatformServices {
   externalNavigation: ExternalNavigationService;
   haptics: HapticsService;
   location: LocationService;
+  Map: ComponentType<MapProps>;
   photos: PhotoService;
   secureStorage: SecureStorage;
   sharing: SharingService;

@@ -1,0 +1,163 @@
+use crate::topology::{Edge, Topology};
+use crate::{FixedCoordinate, RoadClass, RoadGraph};
+
+/// A point of an edge, measured from the edge's start.
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub(crate) struct EdgePoint {
+    pub point: FixedCoordinate,
+    pub offset_km: f32,
+    /// The index in `Topology::shape_points` of the first shape point towards the edge's end.
+    pub next_shape_index: u32,
+    pub elevation_m: f32,
+}
+
+impl EdgePoint {
+    /// The points at the start and at the end of `edge`.
+    pub fn get_edge_ends(topology: &Topology, edge: &Edge) -> [Self; 2] {
+        let ends = [
+            (edge.start, 0.0, edge.shape.start),
+            (edge.end, edge.length_km, edge.shape.end),
+        ];
+        ends.map(|(junction, offset_km, next_shape_index)| {
+            let junction = topology.get_junction(junction);
+            Self {
+                point: junction.point,
+                offset_km,
+                next_shape_index,
+                elevation_m: junction.elevation_m,
+            }
+        })
+    }
+}
+
+/// An edge, or part of one, in the direction of travel. It is at most
+/// [`crate::MAX_EDGE_LENGTH_KM`] long, and its speed and gradient are constant.
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub struct Span {
+    length_km: f32,
+    speed_kmh: f32,
+    start_elevation_m: f32,
+    end_elevation_m: f32,
+    end_point: FixedCoordinate,
+    /// `next_shape_index` at the start and at the end; descending against the edge's direction.
+    shape_indexes: [u32; 2],
+    class: RoadClass,
+}
+
+impl Span {
+    pub(crate) fn new(edge: &Edge, from: EdgePoint, to: EdgePoint) -> Self {
+        Self {
+            length_km: (to.offset_km - from.offset_km).abs(),
+            speed_kmh: edge.speed_kmh,
+            start_elevation_m: from.elevation_m,
+            end_elevation_m: to.elevation_m,
+            end_point: to.point,
+            shape_indexes: [from.next_shape_index, to.next_shape_index],
+            class: edge.class,
+        }
+    }
+
+    /// The great-circle length of the span's geometry. It can be 0.
+    #[inline]
+    pub fn length_km(&self) -> f64 {
+        self.length_km.into()
+    }
+
+    #[inline]
+    pub fn duration_min(&self) -> f64 {
+        self.length_km() / self.speed_kmh() * 60.0
+    }
+
+    /// The usual driving speed; finite and positive.
+    #[inline]
+    pub fn speed_kmh(&self) -> f64 {
+        self.speed_kmh.into()
+    }
+
+    #[inline]
+    pub fn class(&self) -> RoadClass {
+        self.class
+    }
+
+    #[inline]
+    pub fn is_ferry(&self) -> bool {
+        self.class == RoadClass::Ferry
+    }
+
+    #[inline]
+    pub fn start_elevation_m(&self) -> f64 {
+        self.start_elevation_m.into()
+    }
+
+    #[inline]
+    pub fn end_elevation_m(&self) -> f64 {
+        self.end_elevation_m.into()
+    }
+
+    #[inline]
+    pub fn end_point(&self) -> FixedCoordinate {
+        self.end_point
+    }
+}
+
+/// A directed path between two road positions. It excludes their gaps.
+#[derive(Clone, Debug, PartialEq)]
+pub struct Path {
+    start_point: FixedCoordinate,
+    spans: Vec<Span>,
+    length_km: f64,
+    duration_min: f64,
+}
+
+impl Path {
+    pub(crate) fn new(start_point: FixedCoordinate, spans: Vec<Span>) -> Self {
+        Self {
+            start_point,
+            length_km: spans.iter().map(Span::length_km).sum(),
+            duration_min: spans.iter().map(Span::duration_min).sum(),
+            spans,
+        }
+    }
+
+    #[inline]
+    pub fn start_point(&self) -> FixedCoordinate {
+        self.start_point
+    }
+
+    /// Never empty.
+    #[inline]
+    pub fn spans(&self) -> &[Span] {
+        &self.spans
+    }
+
+    /// Includes ferries.
+    #[inline]
+    pub fn length_km(&self) -> f64 {
+        self.length_km
+    }
+
+    #[inline]
+    pub fn duration_min(&self) -> f64 {
+        self.duration_min
+    }
+
+    /// Appends every point of the path to `points`, omitting an end that repeats its predecessor.
+    pub fn append_geometry(&self, graph: &RoadGraph, points: &mut Vec<FixedCoordinate>) {
+        push_distinct_point(points, self.start_point);
+        for span in &self.spans {
+            let [from, to] = span.shape_indexes;
+            if from <= to {
+                points.extend(graph.topology.get_shape_points(&(from..to)));
+            } else {
+                points.extend(graph.topology.get_shape_points(&(to..from)).iter().rev());
+            }
+            push_distinct_point(points, span.end_point);
+        }
+    }
+}
+
+fn push_distinct_point(points: &mut Vec<FixedCoordinate>, point: FixedCoordinate) {
+    if points.last() != Some(&point) {
+        points.push(point);
+    }
+}

@@ -1,8 +1,3 @@
-//! SeaORM entities of the Elektrota database.
+//! SeaORM entities: one module per table.
 
-pub mod banner;
-pub mod data_version;
-pub mod station;
-pub mod status_report;
-pub mod tariff;
-pub mod vehicle_model;
+pub mod user;

@@ -1,20 +1,14 @@
-//! Schema migrations of the Elektrota database.
+//! Schema migrations, applied in the order of this list.
 
 pub use sea_orm_migration::MigratorTrait;
 use sea_orm_migration::prelude::*;
 
-mod m20270110_000010_create_catalogue;
-mod m20270110_000011_create_stations;
-mod m20270110_000012_create_status_reports;
+mod m20270110_000001_create_users;
 
 pub struct Migrator;
 
 impl MigratorTrait for Migrator {
     fn migrations() -> Vec<Box<dyn MigrationTrait>> {
-        vec![
-            Box::new(m20270110_000010_create_catalogue::Migration),
-            Box::new(m20270110_000011_create_stations::Migration),
-            Box::new(m20270110_000012_create_status_reports::Migration),
-        ]
+        vec![Box::new(m20270110_000001_create_users::Migration)]
     }
 }

@@ -1,0 +1,13 @@
+use crate::database::{DatabaseArgs, run_migrations};
+
+#[derive(clap::Args)]
+pub struct Args {
+    #[command(flatten)]
+    database: DatabaseArgs,
+}
+
+pub async fn run(args: Args) -> anyhow::Result<()> {
+    run_migrations(&args.database.connect().await?).await?;
+    println!("The database schema is up to date.");
+    Ok(())
+}

@@ -1,0 +1,38 @@
+//! Live updates: published with `NOTIFY`, received by every replica, pushed over WebSocket.
+
+mod hub;
+
+use chrono::{DateTime, Utc};
+pub use hub::EventHub;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+/// A message from the server on `/events`.
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(tag = "type", rename_all = "camelCase")]
+pub enum LiveEvent {
+    /// A driver reported a station's status.
+    #[serde(rename_all = "camelCase")]
+    StationStatus {
+        station_id: String,
+        #[schema(inline)]
+        status: LiveStationStatus,
+        reported_at: DateTime<Utc>,
+    },
+    /// One of the authenticated driver's reminders is due.
+    #[serde(rename_all = "camelCase")]
+    ReminderDue { reminder_id: Uuid, title: String },
+    /// Events may have been missed; the client reloads what it displays.
+    Resync,
+    /// Sent every 30 seconds.
+    Heartbeat,
+}
+
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum LiveStationStatus {
+    Free,
+    Busy,
+    Faulty,
+}

@@ -1,0 +1,47 @@
+//! Everything that request handlers and scheduled jobs share.
+
+use std::sync::Arc;
+
+use sea_orm::DatabaseConnection;
+
+use crate::auth::token::TokenKeys;
+use crate::blocking_pool::BlockingPool;
+use crate::clock::Clock;
+use crate::config::{Config, get_core_count};
+use crate::events::EventHub;
+
+const PASSWORD_QUEUE_CAPACITY: usize = 64;
+/// Password hashing gets a quarter of the cores, so that a sign-in burst cannot starve routing.
+const CORES_PER_PASSWORD_WORKER: usize = 4;
+
+pub type AppState = Arc<AppContext>;
+
+pub struct AppContext {
+    pub config: Config,
+    pub database: DatabaseConnection,
+    pub clock: Arc<dyn Clock>,
+    pub token_keys: TokenKeys,
+    pub events: EventHub,
+    pub routing_pool: BlockingPool,
+    pub password_pool: BlockingPool,
+}
+
+impl AppContext {
+    pub async fn create(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<AppState> {
+        let token_keys = TokenKeys::new(&config.jwt_secret)?;
+        let database = config.database.connect().await?;
+        let password_worker_count = get_core_count().get().div_ceil(CORES_PER_PASSWORD_WORKER);
+        Ok(Arc::new(Self {
+            database,
+            clock,
+            token_keys,
+            events: EventHub::default(),
+            routing_pool: BlockingPool::new(
+                config.routing_workers.get(),
+                config.max_concurrent_requests.get(),
+            ),
+            password_pool: BlockingPool::new(password_worker_count, PASSWORD_QUEUE_CAPACITY),
+            config,
+        }))
+    }
+}

@@ -1,0 +1,7 @@
+//! Tests through HTTP to real PostgreSQL, with a database per test.
+
+#[path = "../support/mod.rs"]
+pub mod support;
+
+mod health;
+mod openapi;

@@ -1,1 +1,20 @@
 //! Address suggestions from OpenStreetMap names.
+//!
+//! [`import_places`] builds a [`PlaceIndex`] from an OSM PBF file, and [`PlaceIndexBuilder`] builds
+//! one in memory. The index is immutable and serializable.
+
+mod areas;
+mod boundary;
+mod builder;
+mod duplicates;
+mod index;
+mod osm;
+mod place;
+mod search;
+mod tables;
+mod terms;
+
+pub use builder::PlaceIndexBuilder;
+pub use index::PlaceIndex;
+pub use osm::{PlaceImportError, import_places};
+pub use place::{Place, PlaceInput, PlaceKind};

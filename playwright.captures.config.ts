@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import { getDataDirectory } from './dev/scripts/dataImport';
+import type { RunMetadata } from './e2e/support/globalSetup';
+import baseConfig from './playwright.config';
+
+export default defineConfig(baseConfig, {
+  testMatch: '*.capture.ts',
+  metadata: { dataDirectory: getDataDirectory(), isDevelopmentBundle: true } satisfies RunMetadata,
+  timeout: 600_000,
+  projects: [
+    { name: 'tr', use: { locale: 'tr-TR' } },
+    { name: 'en', use: { locale: 'en-GB' } },
+  ],
+});

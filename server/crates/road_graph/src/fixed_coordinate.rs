@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 /// A position in units of 0.00001° (about 1.1 m).
 ///
 /// This is the precision of an encoded polyline, so encoding a path changes none of its lengths.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize)]
+#[derive(Clone, Copy, Debug, Default, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub struct FixedCoordinate {
     pub lat: i32,
     pub lng: i32,

@@ -1,57 +1,51 @@
 import { Platform } from 'react-native';
 
-import { nativeCalendar } from '../calendar';
+import { replaceNativeModules } from '../../../../dev/testing/nativeModules';
 
-// Only the native module is replaced; expo-calendar's own JavaScript runs.
-jest.mock('expo-calendar/build/ExpoCalendar', () => {
-  const isIos = jest.requireActual('react-native').Platform.OS === 'ios';
-  const events = new Map();
+const events = new Map();
 
-  class ExpoCalendarEvent {
-    id = `event-${Math.random()}`;
-    async update(properties: object) {
-      Object.assign(this, properties);
-    }
-    async delete() {
-      events.delete(this.id);
-    }
+class ExpoCalendarEvent {
+  id = `event-${Math.random()}`;
+  async update(properties: object) {
+    Object.assign(this, properties);
   }
-
-  class ExpoCalendar {
-    id = '';
-    async createEvent(properties: object) {
-      const event = Object.assign(new ExpoCalendarEvent(), properties, { calendarId: this.id });
-      events.set(event.id, event);
-      return event;
-    }
+  async delete() {
+    events.delete(this.id);
   }
+}
 
-  return {
-    __esModule: true,
-    default: {
-      events,
-      ExpoCalendar,
-      ExpoCalendarEvent,
-      ExpoCalendarAttendee: class {},
-      ExpoCalendarReminder: class {},
-      requestCalendarPermissions: async () => ({ granted: false }),
-      getDefaultCalendarSync: () => ({ id: 'personal' }),
-      getCalendars: async () => [
-        { id: 'holidays', allowsModifications: false, isPrimary: true },
-        { id: 'work', allowsModifications: true, isPrimary: false },
-        { id: 'personal', allowsModifications: true, isPrimary: true },
-      ],
-      async getEventById(id: string) {
-        if (!events.has(id) && isIos) {
-          throw Object.assign(new Error('not found'), { code: 'ERR_EVENT_NOT_FOUND' });
-        }
-        return events.get(id) ?? null;
-      },
+class ExpoCalendar {
+  id = '';
+  async createEvent(properties: object) {
+    const event = Object.assign(new ExpoCalendarEvent(), properties, { calendarId: this.id });
+    events.set(event.id, event);
+    return event;
+  }
+}
+
+replaceNativeModules({
+  CalendarNext: {
+    ExpoCalendar,
+    ExpoCalendarEvent,
+    ExpoCalendarAttendee: class {},
+    ExpoCalendarReminder: class {},
+    requestCalendarPermissions: async () => ({ granted: false }),
+    getDefaultCalendarSync: () => ({ id: 'personal' }),
+    getCalendars: async () => [
+      { id: 'holidays', allowsModifications: false, isPrimary: true },
+      { id: 'work', allowsModifications: true, isPrimary: false },
+      { id: 'personal', allowsModifications: true, isPrimary: true },
+    ],
+    async getEventById(id: string) {
+      if (!events.has(id) && Platform.OS === 'ios') {
+        throw Object.assign(new Error('not found'), { code: 'ERR_EVENT_NOT_FOUND' });
+      }
+      return events.get(id) ?? null;
     },
-  };
+  },
 });
 
-const { events } = jest.requireMock('expo-calendar/build/ExpoCalendar').default;
+const { nativeCalendar } = jest.requireActual<typeof import('../calendar')>('../calendar');
 const details = { title: 'Tyre rotation', notes: '', date: '2027-03-15' };
 
 beforeEach(() => events.clear());

@@ -1,9 +1,10 @@
-import { requireNativeModule } from 'expo';
+import { replaceNativeModules } from '../../../../dev/testing/nativeModules';
 
-import { nativeLocation, POSITION_TIMEOUT_MS } from '../location';
+const nativeModule: Record<string, () => Promise<unknown>> = {};
+replaceNativeModules({ ExpoLocation: nativeModule });
 
-// jest-expo replaces only the native module; expo-location's own JavaScript runs.
-const nativeModule = requireNativeModule('ExpoLocation');
+const { nativeLocation, POSITION_TIMEOUT_MS } =
+  jest.requireActual<typeof import('../location')>('../location');
 
 beforeEach(() => {
   Object.assign(nativeModule, {

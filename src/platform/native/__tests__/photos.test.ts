@@ -1,14 +1,18 @@
-import { requireNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
 
+import { replaceNativeModules } from '../../../../dev/testing/nativeModules';
 import { PHOTO_MAX_SIZE_BYTES } from '../../photos';
-import { nativePhotos } from '../photos';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-// Only the native modules are replaced; the libraries' own JavaScript runs.
-const pickerModule = requireNativeModule('ExponentImagePicker');
-const manipulatorModule = requireNativeModule('ExpoImageManipulator');
+const pickerModule: Record<string, () => unknown> = {};
+const manipulatorModule: Record<string, () => unknown> = {};
+replaceNativeModules({
+  ExponentImagePicker: pickerModule,
+  ExpoImageManipulator: manipulatorModule,
+});
+
+const { nativePhotos } = jest.requireActual<typeof import('../photos')>('../photos');
 
 /** Makes the picker return an image, and the encoder write files of `encodedSizes` in turn. */
 function arrangeImage({ width = 4000, height = 2500, encodedSizes = [10] } = {}) {

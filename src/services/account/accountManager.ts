@@ -1,0 +1,205 @@
+import {
+  focusManager,
+  onlineManager,
+  type QueryClient,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage, SecureStorage } from '../../platform/storage';
+import { type AuthStore, type Session, writeSession } from '../../stores/authStore';
+import { type ApiClient, createApiClient } from '../api/client';
+import type { User } from '../api/types';
+import { EMPTY_RECORDS } from '../records/driverRecords';
+import { createSerialExecutor } from '../storage/serialExecutor';
+import { type Account, type AccountSnapshot, openAccount } from './account';
+
+/** A feature with personal data outside the sync queue, such as photos or calendar events. */
+export interface AccountParticipant {
+  /** Edits that a sign-out would lose. They are added to the count in its warning. */
+  countUnsentEdits?(): number;
+  /** Runs before the account's storage is emptied. */
+  clearAccountData?(reason: 'signOut' | 'accountDeletion'): Promise<void>;
+}
+
+export interface AccountState extends AccountSnapshot {
+  /** Null for a guest. */
+  account: Account | null;
+}
+
+export interface AccountManager {
+  /** Sends the token of whoever is signed in. */
+  api: ApiClient;
+  store: StoreApi<AccountState>;
+  /** Starts syncing, and returns the function that stops it. */
+  start(): () => void;
+  signIn(session: Session): Promise<void>;
+  /** Ignored unless `user` is the one signed in. */
+  updateUser(user: User): Promise<void>;
+  /** Removes the driver's data from the phone, including unsent edits. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  countUnsentEdits(): number;
+  /** Returns the function that unregisters `participant`. */
+  registerParticipant(participant: AccountParticipant): () => void;
+}
+
+interface AccountManagerOptions {
+  apiUrl: string;
+  authStore: AuthStore;
+  queryClient: QueryClient;
+  secureStorage: SecureStorage;
+  storage: KeyValueStorage;
+}
+
+const GUEST_SNAPSHOT: AccountSnapshot = {
+  records: EMPTY_RECORDS,
+  serverRecords: undefined,
+  loadError: null,
+  queue: { pending: [], rejected: [], unreadableCount: 0, isRetrying: false },
+};
+
+export async function loadAccountManager(options: AccountManagerOptions): Promise<AccountManager> {
+  const { authStore, queryClient, secureStorage, storage } = options;
+  const store = createStore<AccountState>(() => ({ ...GUEST_SNAPSHOT, account: null }));
+  const participants = new Set<AccountParticipant>();
+  const runSerially = createSerialExecutor();
+  let account: Account | null = null;
+  let isStarted = false;
+
+  const getSession = (): Session | null => authStore.getState().session;
+
+  function publishSnapshot(): void {
+    const snapshot = account?.getSnapshot() ?? GUEST_SNAPSHOT;
+    // Unchanged records keep their identity, so screens render only for what they show.
+    const records = replaceEqualDeep(store.getState().records, snapshot.records);
+    store.setState({ ...snapshot, records, account });
+  }
+
+  function updateSyncActivity(): void {
+    const isAuthenticated = isStarted && !!getSession()?.token;
+    account?.cache.setEnabled(isAuthenticated);
+    if (isAuthenticated && onlineManager.isOnline()) {
+      account?.queue.resume();
+    } else {
+      account?.queue.pause();
+    }
+  }
+
+  function expireToken(refusedToken: string): void {
+    const session = getSession();
+    // A late 401 for a token that has since been replaced must not end the new session.
+    if (session?.token === refusedToken) {
+      authStore.setState({ session: { ...session, token: null } });
+      runSerially(() => writeSession(secureStorage, getSession())).catch((error: unknown) => {
+        console.warn('failed to remove the expired token from secure storage', error);
+      });
+    }
+  }
+
+  function createClient(getToken: () => string | null): ApiClient {
+    return createApiClient({ baseUrl: options.apiUrl, getToken, onUnauthorized: expireToken });
+  }
+
+  function openUserAccount(userId: string): Promise<Account> {
+    const api = createClient(() => {
+      const session = getSession();
+      return session?.user.id === userId ? session.token : null;
+    });
+    return openAccount({ userId, api, queryClient, storage, onChange: publishSnapshot });
+  }
+
+  function activateSession(session: Session | null, nextAccount: Account | null): void {
+    if (account !== nextAccount) {
+      account?.queue.pause();
+      account?.cache.close();
+      account = nextAccount;
+    }
+    publishSnapshot();
+    authStore.setState({ session });
+  }
+
+  async function clearAccount(reason: 'signOut' | 'accountDeletion'): Promise<void> {
+    account?.queue.pause();
+    try {
+      for (const participant of participants) {
+        await participant.clearAccountData?.(reason).catch((error: unknown) => {
+          console.warn(`an account participant failed to clear its data for ${reason}`, error);
+        });
+      }
+      // Data goes before the session: an interruption must not leave data without a sign-out button.
+      await account?.storage.destroy();
+      await writeSession(secureStorage, null);
+      activateSession(null, null);
+    } finally {
+      updateSyncActivity();
+    }
+  }
+
+  const storedSession = getSession();
+  if (storedSession) {
+    activateSession(storedSession, await openUserAccount(storedSession.user.id));
+  }
+  const api = createClient(() => getSession()?.token ?? null);
+
+  return {
+    api,
+    store,
+
+    start() {
+      isStarted = true;
+      const subscriptions = [
+        authStore.subscribe(updateSyncActivity),
+        onlineManager.subscribe(updateSyncActivity),
+        focusManager.subscribe(updateSyncActivity),
+      ];
+      updateSyncActivity();
+      return () => {
+        isStarted = false;
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+        updateSyncActivity();
+      };
+    },
+
+    signIn: (session) =>
+      runSerially(async () => {
+        const userId = session.user.id;
+        // Another driver's queue stays on disk until that driver signs in again.
+        const nextAccount = account?.userId === userId ? account : await openUserAccount(userId);
+        await writeSession(secureStorage, session);
+        activateSession(session, nextAccount);
+      }),
+
+    updateUser: (user) =>
+      runSerially(async () => {
+        const session = getSession();
+        if (session?.user.id === user.id && replaceEqualDeep(session.user, user) !== session.user) {
+          authStore.setState({ session: { ...session, user } });
+          await writeSession(secureStorage, getSession());
+        }
+      }),
+
+    signOut: () => runSerially(() => clearAccount('signOut')),
+
+    async deleteAccount() {
+      await api.DELETE('/me');
+      await runSerially(() => clearAccount('accountDeletion'));
+    },
+
+    countUnsentEdits() {
+      const { pending, rejected, unreadableCount } = store.getState().queue;
+      const counts = [
+        pending.length,
+        unreadableCount,
+        ...rejected.map(({ dependants }) => 1 + dependants.length),
+        ...Array.from(participants, (participant) => participant.countUnsentEdits?.() ?? 0),
+      ];
+      return counts.reduce((total, count) => total + count);
+    },
+
+    registerParticipant(participant) {
+      participants.add(participant);
+      return () => participants.delete(participant);
+    },
+  };
+}

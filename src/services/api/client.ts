@@ -1,0 +1,79 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import { ApiError, ConnectionError, parseApiError } from './errors';
+import type { paths } from './schema';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+const PHOTO_TIMEOUT_MS = 60_000;
+
+/** Its methods reject with `ApiError` or `ConnectionError`; they never resolve with `error`. */
+export type ApiClient = Client<paths>;
+
+interface ApiClientOptions {
+  baseUrl: string;
+  getToken(): string | null;
+  /** Called when the server refuses `token`. */
+  onUnauthorized(token: string): void;
+}
+
+/** Buffers the body, so that the timeout also covers a download that stalls. */
+async function bufferResponse(response: Response): Promise<Response> {
+  const contentType = response.headers.get('Content-Type') ?? '';
+  // React Native's Response does not decode UTF-8 from an ArrayBuffer, so text is read as text.
+  const body = contentType.startsWith('image/')
+    ? await response.arrayBuffer()
+    : await response.text();
+  return new Response(body === '' ? null : body, {
+    status: response.status,
+    headers: { 'Content-Type': contentType },
+  });
+}
+
+async function fetchWithTimeout(request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timeoutMs = request.url.includes('/photo') ? PHOTO_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const timer = setTimeout(abortRequest, timeoutMs);
+  request.signal.addEventListener('abort', abortRequest);
+  try {
+    return await bufferResponse(await fetch(request, { signal: controller.signal }));
+  } catch (cause) {
+    throw new ConnectionError(`${request.method} request received no response`, { cause });
+  } finally {
+    clearTimeout(timer);
+    request.signal.removeEventListener('abort', abortRequest);
+  }
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const authUrlPrefix = `${options.baseUrl}/auth/`;
+
+  async function sendRequest(request: Request): Promise<Response> {
+    const token = options.getToken();
+    if (token) {
+      request.headers.set('Authorization', `Bearer ${token}`);
+    }
+    const response = await fetchWithTimeout(request);
+    if (response.ok) {
+      return response;
+    }
+    // A 401 from a sign-in route refuses the password or the code, not the token.
+    if (response.status === 401 && token && !request.url.startsWith(authUrlPrefix)) {
+      options.onUnauthorized(token);
+    }
+    throw parseApiError(response.status, await response.text());
+  }
+
+  return createClient<paths>({ baseUrl: options.baseUrl, fetch: sendRequest });
+}
+
+/** Resolves to the response body of an `ApiClient` call: `await readData(api.GET('/me'))`. */
+export async function readData<Data>(
+  call: Promise<{ data?: Data; response: Response }>,
+): Promise<Data> {
+  const { data, response } = await call;
+  if (data === undefined) {
+    throw new ApiError(response.status, null);
+  }
+  return data;
+}

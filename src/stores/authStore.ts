@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { SecureStorage } from '../platform/storage';
+import type { User } from '../services/api/types';
+import { userSchema } from '../services/records/recordSchemas';
+import { parseJson } from '../services/storage/parseJson';
+
+const SESSION_KEY = 'session';
+const FORMAT_VERSION = 1;
+
+const storedSessionSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  user: userSchema,
+  token: z.string().nullable(),
+});
+
+export interface Session {
+  user: User;
+  /** Null after a 401: the driver's data stays on the phone, and nothing is sent. */
+  token: string | null;
+}
+
+export interface AuthState {
+  /** Null for a guest. */
+  session: Session | null;
+  /** The action that a guest asked for, which runs after Sign In succeeds. */
+  actionAfterSignIn: (() => void) | null;
+}
+
+export type AuthStore = StoreApi<AuthState>;
+
+export async function loadAuthStore(secureStorage: SecureStorage): Promise<AuthStore> {
+  const storedSession = parseJson(await secureStorage.getItem(SESSION_KEY), storedSessionSchema);
+  const session = storedSession && { user: storedSession.user, token: storedSession.token };
+  return createStore<AuthState>(() => ({ session, actionAfterSignIn: null }));
+}
+
+export function writeSession(secureStorage: SecureStorage, session: Session | null): Promise<void> {
+  return session
+    ? secureStorage.setItem(SESSION_KEY, JSON.stringify({ version: FORMAT_VERSION, ...session }))
+    : secureStorage.removeItem(SESSION_KEY);
+}

@@ -17,7 +17,11 @@ export function useRejectedRecord<Name extends CollectionName>(
 ): RejectedRecord<Name> | undefined {
   const rejectedEntries = useAccountState(({ queue }) => queue.rejected);
   for (const { mutation, rejection } of rejectedEntries) {
-    if ('record' in mutation && mutation.resource === resource && mutation.record.id === rejectedId) {
+    if (
+      'record' in mutation &&
+      mutation.resource === resource &&
+      mutation.record.id === rejectedId
+    ) {
       return { record: mutation.record, rejection };
     }
   }

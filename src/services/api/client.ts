@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { ApiError, ConnectionError, parseApiError } from './errors';
+import { ApiError, ConnectionError, hasErrorCode, parseApiError } from './errors';
 import type { paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -46,8 +46,6 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const authUrlPrefix = `${options.baseUrl}/auth/`;
-
   async function sendRequest(request: Request): Promise<Response> {
     const token = options.getToken();
     if (token) {
@@ -57,11 +55,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (response.ok) {
       return response;
     }
-    // A 401 from a sign-in route refuses the password or the code, not the token.
-    if (response.status === 401 && token && !request.url.startsWith(authUrlPrefix)) {
+    const error = parseApiError(response.status, await response.text());
+    // A wrong password or code also has status 401, and says nothing about the token.
+    const isWrongSecret =
+      hasErrorCode(error, 'invalid_credentials') || hasErrorCode(error, 'invalid_code');
+    if (token && response.status === 401 && !isWrongSecret) {
       options.onUnauthorized(token);
     }
-    throw parseApiError(response.status, await response.text());
+    throw error;
   }
 
   return createClient<paths>({ baseUrl: options.baseUrl, fetch: sendRequest });

@@ -37,7 +37,7 @@ export function parseApiError(status: number, responseBody: string): ApiError {
   }
 }
 
-export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError {
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 

@@ -31,19 +31,31 @@ async function putRecord(
   switch (resource) {
     case 'vehicles': {
       const { id, model, photoUrl, ...body } = record;
-      return { resource, record: await readData(api.PUT(RECORD_PATHS[resource], { params, body })) };
+      return {
+        resource,
+        record: await readData(api.PUT(RECORD_PATHS[resource], { params, body })),
+      };
     }
     case 'chargeSessions': {
       const { id, ...body } = record;
-      return { resource, record: await readData(api.PUT(RECORD_PATHS[resource], { params, body })) };
+      return {
+        resource,
+        record: await readData(api.PUT(RECORD_PATHS[resource], { params, body })),
+      };
     }
     case 'batteryHealthEntries': {
       const { id, ...body } = record;
-      return { resource, record: await readData(api.PUT(RECORD_PATHS[resource], { params, body })) };
+      return {
+        resource,
+        record: await readData(api.PUT(RECORD_PATHS[resource], { params, body })),
+      };
     }
     case 'reminders': {
       const { id, ...body } = record;
-      return { resource, record: await readData(api.PUT(RECORD_PATHS[resource], { params, body })) };
+      return {
+        resource,
+        record: await readData(api.PUT(RECORD_PATHS[resource], { params, body })),
+      };
     }
   }
 }

@@ -14,7 +14,9 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
 
   async function getAllKeys(): Promise<string[]> {
     const keys = await storage.getAllKeys();
-    return keys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
+    return keys
+      .filter((key) => key.startsWith(keyPrefix))
+      .map((key) => key.slice(keyPrefix.length));
   }
 
   return {

@@ -81,7 +81,9 @@ export function createCacheDocument<Value>(
     const generation = ((await readManifest())?.generation ?? 0) + 1;
     const manifest = { version, generation, chunkCount: chunks.length };
     const chunkKeys = listChunkKeys(manifest);
-    await Promise.all(chunkKeys.map((chunkKey, index) => storage.setItem(chunkKey, chunks[index]!)));
+    await Promise.all(
+      chunkKeys.map((chunkKey, index) => storage.setItem(chunkKey, chunks[index]!)),
+    );
     await storage.setItem(key, JSON.stringify(manifest));
     storedValue = value;
     for (const storedKey of await storage.getAllKeys()) {

@@ -1,3 +1,45 @@
-import type { errors as turkish } from '../tr/errors';
+import type { errors as turkishErrors } from '../tr/errors';
 
-export const errors: typeof turkish = {};
+export const errors: typeof turkishErrors = {
+  connection: 'Could not reach the server. Check your connection and try again.',
+  unknown: 'Something unexpected went wrong. Please try again.',
+  saveFailed: 'Could not save to your phone. Check its free space and try again.',
+  invalidField: 'This value was not accepted.',
+  codes: {
+    malformed_request: 'The server could not understand the request. Update the app and try again.',
+    validation_failed: 'Some details are not valid. Check them and try again.',
+    unauthorized: 'Your session has ended. Sign in again.',
+    invalid_credentials: 'Wrong e-mail or password. You can also sign in with a code.',
+    invalid_code: 'The code is wrong or has expired.',
+    forbidden: 'You do not have permission to do this.',
+    not_found: 'The record was not found. It may have been deleted.',
+    route_not_found: 'Route not found',
+    method_not_allowed: 'This action is not supported. Update the app.',
+    conflict: 'This record conflicts with an existing one.',
+    record_limit_reached: 'You have reached the record limit. Delete old records and try again.',
+    payload_too_large: 'The file is too large.',
+    unsupported_media_type: 'This file type is not supported.',
+    invalid_photo: 'The photo could not be read. Choose another one.',
+    rate_limited: 'Too many requests in a short time. Wait a moment and try again.',
+    too_many_attempts: 'Too many attempts. Try again in a few minutes.',
+    report_limit_reached: 'You have reached the hourly limit for reports. Try again later.',
+    internal_error: 'The server had a problem. Please try again.',
+    timeout: 'The server did not answer in time. Please try again.',
+    overloaded: 'The server is very busy. Try again shortly.',
+    service_unavailable: 'The service is unavailable. Try again shortly.',
+    mail_unavailable: 'E-mail cannot be sent right now. Try again shortly.',
+  },
+  fieldCodes: {
+    required: 'Fill in this field.',
+    invalid_format: 'This value has the wrong format.',
+    too_small: 'This value is too small.',
+    too_large: 'This value is too large.',
+    too_short: 'This text is too short.',
+    too_long: 'This text is too long.',
+    too_many_decimals: 'This number has too many decimal places.',
+    future_date: 'The date cannot be in the future.',
+    not_found: 'The selected item no longer exists.',
+    duplicate: 'A record with this name already exists.',
+    incorrect: 'This value is incorrect.',
+  },
+};

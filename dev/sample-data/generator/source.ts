@@ -1,0 +1,81 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+const PLACE_SCHEMA = z.object({
+  province: z.string().min(1),
+  /** Empty for a city or a town, which is the seat of its district. */
+  district: z.string(),
+  name: z.string().min(1),
+  /** The value of OSM's `place` tag. */
+  kind: z.enum(['city', 'town', 'suburb', 'quarter', 'neighbourhood', 'village', 'hamlet']),
+  population: z.string().regex(/^\d*$/),
+  lat: z.coerce.number().min(35).max(43),
+  lng: z.coerce.number().min(25).max(45),
+  stationCount: z.coerce.number().int().min(0),
+});
+
+/** The value of OSM's `highway` tag. */
+const ROAD_CLASS_SCHEMA = z.enum(['motorway', 'trunk']);
+
+export type SamplePlace = z.infer<typeof PLACE_SCHEMA>;
+
+export interface SampleRoad {
+  roadClass: z.infer<typeof ROAD_CLASS_SCHEMA>;
+  places: SamplePlace[];
+}
+
+export interface SampleSource {
+  places: SamplePlace[];
+  roads: SampleRoad[];
+}
+
+export function readSampleSource(sourceDirectory: string): SampleSource {
+  const readText = (fileName: string) => readFileSync(path.join(sourceDirectory, fileName), 'utf8');
+  const places = parsePlaces(readText('places.csv'));
+  return { places, roads: parseRoads(readText('roads.txt'), places) };
+}
+
+/** The file has no quoted cells. */
+function parsePlaces(text: string): SamplePlace[] {
+  const [columns = [], ...rows] = text
+    .trim()
+    .split(/\r?\n/)
+    .map((line) => line.split(','));
+  return rows.map((cells, rowIndex) => {
+    const row = Object.fromEntries(columns.map((column, index) => [column, cells[index]]));
+    const result = PLACE_SCHEMA.safeParse(row);
+    if (!result.success) {
+      throw new Error(`places.csv line ${rowIndex + 2}: ${z.prettifyError(result.error)}`);
+    }
+    return result.data;
+  });
+}
+
+/** Each paragraph is a road: a `class: label` line, then its places, separated by commas. */
+function parseRoads(text: string, places: SamplePlace[]): SampleRoad[] {
+  return text
+    .trim()
+    .split(/(?:\r?\n){2,}/)
+    .map((paragraph) => {
+      const [heading = '', ...lines] = paragraph.split('\n');
+      const references = lines.join(' ').split(',');
+      return {
+        roadClass: ROAD_CLASS_SCHEMA.parse(heading.split(':')[0]),
+        places: references.map((reference) => findPlace(reference.trim(), places)),
+      };
+    });
+}
+
+/** `reference` is `name`, or `name / province` where the name is ambiguous. */
+function findPlace(reference: string, places: SamplePlace[]): SamplePlace {
+  const [name, province] = reference.split(' / ');
+  const matches = places.filter(
+    (place) => place.name === name && (province === undefined || place.province === province),
+  );
+  if (matches.length !== 1 || !matches[0]) {
+    throw new Error(`roads.txt: "${reference}" matches ${matches.length} places, expected 1`);
+  }
+  return matches[0];
+}

@@ -10,6 +10,8 @@ use lettre::message::Mailbox;
 
 use crate::database::DatabaseArgs;
 
+pub const DEFAULT_ROUTING_DATA_PATH: &str = "routing-data.bin";
+
 // No `Debug`: several fields are secrets.
 #[derive(clap::Parser, Clone)]
 pub struct Config {
@@ -33,7 +35,7 @@ pub struct Config {
     pub bind_address: SocketAddr,
 
     /// Routing data file that import-osm wrote
-    #[arg(long, env, default_value = "routing-data.bin")]
+    #[arg(long, env, default_value = DEFAULT_ROUTING_DATA_PATH)]
     pub routing_data_path: PathBuf,
 
     /// Requests per minute from one client address

@@ -22,6 +22,7 @@ struct Health {
 /// Check that the database and the routing data are ready
 #[utoipa::path(get, path = "/health", tag = "operations", responses((status = OK, body = Health)))]
 async fn get_health(State(state): State<AppState>) -> ApiResult<Json<Health>> {
+    state.require_routing_data()?;
     state.database.execute_unprepared("SELECT 1").await?;
     Ok(Json(Health {
         version: env!("CARGO_PKG_VERSION"),

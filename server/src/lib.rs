@@ -12,4 +12,5 @@ pub mod health;
 pub mod openapi;
 pub mod problem;
 pub mod router;
+pub mod routing_data;
 pub mod state;

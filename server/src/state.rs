@@ -9,6 +9,8 @@ use crate::blocking_pool::BlockingPool;
 use crate::clock::Clock;
 use crate::config::{Config, get_core_count};
 use crate::events::EventHub;
+use crate::problem::{ApiResult, ErrorCode, Problem};
+use crate::routing_data::RoutingData;
 
 const PASSWORD_QUEUE_CAPACITY: usize = 64;
 /// Password hashing gets a quarter of the cores, so that a sign-in burst cannot starve routing.
@@ -22,12 +24,18 @@ pub struct AppContext {
     pub clock: Arc<dyn Clock>,
     pub token_keys: TokenKeys,
     pub events: EventHub,
+    /// `None` until `import-osm` has run and the server has restarted.
+    pub routing_data: Option<Arc<RoutingData>>,
     pub routing_pool: BlockingPool,
     pub password_pool: BlockingPool,
 }
 
 impl AppContext {
-    pub async fn create(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<AppState> {
+    pub async fn create(
+        config: Config,
+        clock: Arc<dyn Clock>,
+        routing_data: Option<Arc<RoutingData>>,
+    ) -> anyhow::Result<AppState> {
         let token_keys = TokenKeys::new(&config.jwt_secret)?;
         let database = config.database.connect().await?;
         let password_worker_count = get_core_count().get().div_ceil(CORES_PER_PASSWORD_WORKER);
@@ -36,6 +44,7 @@ impl AppContext {
             clock,
             token_keys,
             events: EventHub::default(),
+            routing_data,
             routing_pool: BlockingPool::new(
                 config.routing_workers.get(),
                 config.max_concurrent_requests.get(),
@@ -43,5 +52,14 @@ impl AppContext {
             password_pool: BlockingPool::new(password_worker_count, PASSWORD_QUEUE_CAPACITY),
             config,
         }))
+    }
+
+    pub fn require_routing_data(&self) -> ApiResult<&Arc<RoutingData>> {
+        (self.routing_data.as_ref()).ok_or_else(|| {
+            Problem::new(
+                ErrorCode::ServiceUnavailable,
+                "the routing data is not loaded",
+            )
+        })
     }
 }

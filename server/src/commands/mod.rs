@@ -1,6 +1,7 @@
 //! The command line: one module per command.
 
 pub mod export_openapi;
+pub mod import_osm;
 pub mod migrate;
 pub mod serve;
 
@@ -19,6 +20,8 @@ enum Command {
     Migrate(migrate::Args),
     /// Serve HTTP and WebSocket, and run scheduled jobs
     Serve(Box<serve::Args>),
+    /// Build the routing data file from an OpenStreetMap extract
+    ImportOsm(import_osm::Args),
     /// Print the OpenAPI document
     ExportOpenapi,
 }
@@ -28,6 +31,7 @@ impl Cli {
         match self.command {
             Command::Migrate(args) => migrate::run(args).await,
             Command::Serve(args) => serve::run(*args).await,
+            Command::ImportOsm(args) => import_osm::run(args),
             Command::ExportOpenapi => export_openapi::run(),
         }
     }

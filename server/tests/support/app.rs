@@ -6,12 +6,13 @@ use clap::Parser;
 use elektrota_server::auth::token::SignInMethod;
 use elektrota_server::config::Config;
 use elektrota_server::router::create_app;
+use elektrota_server::routing_data::RoutingData;
 use elektrota_server::state::{AppContext, AppState};
 use entity::user;
 use sea_orm::{ActiveModelTrait, Set};
 use uuid::Uuid;
 
-use super::{TestClock, TestDatabase};
+use super::{TestClock, TestDatabase, create_minimal_routing_data};
 
 /// The server on a loopback port, with a database and a clock of its own.
 pub struct TestApp {
@@ -33,6 +34,17 @@ impl TestApp {
     }
 
     pub async fn start_with(configure: impl FnOnce(&mut Config)) -> Self {
+        Self::start_custom(Some(create_minimal_routing_data()), configure).await
+    }
+
+    pub async fn start_with_routing_data(routing_data: impl Into<Arc<RoutingData>>) -> Self {
+        Self::start_custom(Some(routing_data.into()), |_| {}).await
+    }
+
+    pub async fn start_custom(
+        routing_data: Option<Arc<RoutingData>>,
+        configure: impl FnOnce(&mut Config),
+    ) -> Self {
         let database = TestDatabase::create_migrated().await;
         let mut config = Config::parse_from([
             "elektrota-server",
@@ -45,21 +57,31 @@ impl TestApp {
             "--auth-rate-limit-per-minute=1000000",
         ]);
         configure(&mut config);
-        Self::start_server(config, Arc::default(), Arc::new(database)).await
+        Self::start_server(config, routing_data, Arc::default(), Arc::new(database)).await
     }
 
     /// Starts a second server with the same configuration, database and clock.
     pub async fn start_replica(&self) -> Self {
         let config = self.state.config.clone();
-        Self::start_server(config, self.clock.clone(), self.database.clone()).await
+        let routing_data = self.state.routing_data.clone();
+        Self::start_server(
+            config,
+            routing_data,
+            self.clock.clone(),
+            self.database.clone(),
+        )
+        .await
     }
 
     async fn start_server(
         config: Config,
+        routing_data: Option<Arc<RoutingData>>,
         clock: Arc<TestClock>,
         database: Arc<TestDatabase>,
     ) -> Self {
-        let state = AppContext::create(config, clock.clone()).await.unwrap();
+        let state = AppContext::create(config, clock.clone(), routing_data)
+            .await
+            .unwrap();
         let server = TestServer::builder()
             .http_transport_with_tcp_listener(TcpListener::bind("127.0.0.1:0").unwrap())
             .build(create_app(state.clone()).into_make_service_with_connect_info::<SocketAddr>());

@@ -4,8 +4,10 @@ mod app;
 mod assertions;
 mod clock;
 mod database;
+mod routing_data;
 
 pub use app::{TestApp, TestUser};
 pub use assertions::ProblemAssertions;
 pub use clock::TestClock;
 pub use database::TestDatabase;
+pub use routing_data::create_minimal_routing_data;

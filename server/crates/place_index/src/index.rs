@@ -62,6 +62,14 @@ pub struct PlaceIndex {
 }
 
 impl PlaceIndex {
+    pub fn to_bytes(&self) -> std::io::Result<Vec<u8>> {
+        postcard::to_vec(self).map_err(std::io::Error::other)
+    }
+
+    pub fn from_bytes(bytes: &[u8]) -> std::io::Result<Self> {
+        postcard::from_bytes_exact(bytes).map_err(std::io::Error::other)
+    }
+
     pub fn count_places(&self) -> usize {
         self.records.len()
     }

@@ -16,5 +16,5 @@ mod terms;
 
 pub use builder::PlaceIndexBuilder;
 pub use index::PlaceIndex;
-pub use osm::{PlaceImportError, import_places};
+pub use osm::import_places;
 pub use place::{Place, PlaceInput, PlaceKind};

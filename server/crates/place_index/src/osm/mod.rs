@@ -4,9 +4,9 @@ mod reader;
 mod tags;
 
 use std::collections::HashMap;
-use std::path::{Path, PathBuf};
 
 use geodesy::Coordinate;
+use pbf_reader::{PbfError, PbfFile};
 use rayon::prelude::*;
 
 use self::reader::{BoundaryRelation, Extract};
@@ -15,26 +15,16 @@ use crate::builder::PlaceIndexBuilder;
 use crate::index::PlaceIndex;
 use crate::place::PlaceInput;
 
-#[derive(Debug, thiserror::Error)]
-#[error("cannot read places from OSM PBF file {}", path.display())]
-pub struct PlaceImportError {
-    path: PathBuf,
-    source: osmpbf::Error,
-}
-
-/// Indexes the named settlements, streets and points of interest of the OSM PBF file at `path`.
-pub fn import_places(path: &Path) -> Result<PlaceIndex, PlaceImportError> {
-    let places = read_places(path).map_err(|source| PlaceImportError {
-        path: path.to_owned(),
-        source,
-    })?;
+/// Indexes the named settlements, streets and points of interest of `file`.
+pub fn import_places(file: &PbfFile) -> Result<PlaceIndex, PbfError> {
+    let places = read_places(file)?;
     Ok(PlaceIndexBuilder { places }.build())
 }
 
-fn read_places(path: &Path) -> osmpbf::Result<Vec<PlaceInput>> {
-    let mut extract = reader::read_nodes_and_relations(path)?;
-    reader::read_ways(path, &mut extract)?;
-    let coordinates = reader::read_coordinates(path, &extract)?;
+fn read_places(file: &PbfFile) -> Result<Vec<PlaceInput>, PbfError> {
+    let mut extract = reader::read_nodes_and_relations(file)?;
+    reader::read_ways(file, &mut extract)?;
+    let coordinates = reader::read_coordinates(file, &extract)?;
 
     extract
         .boundaries

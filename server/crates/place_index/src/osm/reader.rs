@@ -2,12 +2,11 @@
 //! grows with the number of named objects and boundary vertices, not with the size of the file.
 
 use std::collections::{HashMap, HashSet};
-use std::path::Path;
 use std::sync::Mutex;
 
 use geodesy::Coordinate;
-use osmpbf::{BlobDecode, BlobReader, Element, RelMemberType, Relation};
-use rayon::prelude::*;
+use osmpbf::{Element, RelMemberType, Relation};
+use pbf_reader::{PbfError, PbfFile};
 
 use super::tags::PlaceTags;
 use crate::place::{PlaceInput, PlaceKind};
@@ -36,9 +35,9 @@ pub(super) struct Extract {
 }
 
 /// The first pass.
-pub(super) fn read_nodes_and_relations(path: &Path) -> osmpbf::Result<Extract> {
+pub(super) fn read_nodes_and_relations(file: &PbfFile) -> Result<Extract, PbfError> {
     let extract = Mutex::new(Extract::default());
-    visit_elements(path, |element| {
+    visit_elements(file, |element| {
         let (tags, coordinate) = match &element {
             Element::Node(node) => (PlaceTags::parse(node.tags()), (node.lat(), node.lon())),
             Element::DenseNode(node) => (PlaceTags::parse(node.tags()), (node.lat(), node.lon())),
@@ -77,13 +76,13 @@ fn add_relation(extract: &mut Extract, relation: &Relation) {
 }
 
 /// The second pass: fills `way_places` and `member_ways`, and empties `relation_places`.
-pub(super) fn read_ways(path: &Path, extract: &mut Extract) -> osmpbf::Result<()> {
+pub(super) fn read_ways(file: &PbfFile, extract: &mut Extract) -> Result<(), PbfError> {
     let boundary_way_ids = extract.boundaries.iter().flat_map(|entry| &entry.way_ids);
     let place_way_ids = extract.relation_places.iter().map(|(way_id, _)| way_id);
     let member_way_ids: HashSet<i64> = boundary_way_ids.chain(place_way_ids).copied().collect();
 
     let shared_extract = Mutex::new(&mut *extract);
-    visit_elements(path, |element| {
+    visit_elements(file, |element| {
         let Element::Way(way) = element else { return };
         if member_way_ids.contains(&way.id()) {
             let node_ids = way.refs().collect();
@@ -106,9 +105,9 @@ pub(super) fn read_ways(path: &Path, extract: &mut Extract) -> osmpbf::Result<()
 
 /// The third pass: the coordinates of the nodes that `extract` refers to.
 pub(super) fn read_coordinates(
-    path: &Path,
+    file: &PbfFile,
     extract: &Extract,
-) -> osmpbf::Result<HashMap<i64, Coordinate>> {
+) -> Result<HashMap<i64, Coordinate>, PbfError> {
     let node_ids: HashSet<i64> = (extract.way_places.iter().map(|(node_id, _)| *node_id))
         .chain(extract.member_ways.values().flatten().copied())
         .chain((extract.boundaries.iter()).filter_map(|boundary| boundary.centre_node_id))
@@ -117,7 +116,7 @@ pub(super) fn read_coordinates(
         return Ok(HashMap::new());
     }
     let coordinates = Mutex::new(HashMap::with_capacity(node_ids.len()));
-    visit_elements(path, |element| {
+    visit_elements(file, |element| {
         let (node_id, coordinate) = match element {
             Element::Node(node) => (node.id(), Coordinate::new(node.lat(), node.lon())),
             Element::DenseNode(node) => (node.id(), Coordinate::new(node.lat(), node.lon())),
@@ -130,16 +129,9 @@ pub(super) fn read_coordinates(
     Ok(std::mem::take(&mut lock(&coordinates)))
 }
 
-/// Decodes blocks in parallel, holding one block per thread in memory.
-fn visit_elements(path: &Path, visit: impl Fn(Element) + Sync) -> osmpbf::Result<()> {
-    BlobReader::from_path(path)?
-        .par_bridge()
-        .try_for_each(|blob| {
-            if let BlobDecode::OsmData(block) = blob?.decode()? {
-                block.for_each_element(&visit);
-            }
-            Ok(())
-        })
+fn visit_elements(file: &PbfFile, visit: impl Fn(Element) + Sync) -> Result<(), PbfError> {
+    file.map_blocks(|block| block.for_each_element(&visit))?;
+    Ok(())
 }
 
 fn lock<Value>(mutex: &Mutex<Value>) -> std::sync::MutexGuard<'_, Value> {

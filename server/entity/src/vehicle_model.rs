@@ -27,6 +27,8 @@ pub struct Model {
     pub price_date: Date,
     pub body_type: Option<BodyType>,
     pub source: String,
+    /// The editor's user id; null for an imported row.
+    pub updated_by: Option<Uuid>,
     pub active: bool,
 }
 

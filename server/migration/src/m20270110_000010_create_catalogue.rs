@@ -17,6 +17,7 @@ CREATE TABLE vehicle_models (
     price_date date NOT NULL,
     body_type text CHECK (body_type IN ('hatchback', 'sedan', 'suv', 'van')),
     source text NOT NULL DEFAULT '',
+    updated_by uuid REFERENCES users ON DELETE SET NULL,
     active boolean NOT NULL DEFAULT true
 );
 CREATE UNIQUE INDEX vehicle_models_active_name_key ON vehicle_models (name_key) WHERE active;

@@ -5,7 +5,7 @@ use clap::Parser;
 use elektrota_server::commands::Cli;
 use tracing_subscriber::EnvFilter;
 
-const DEFAULT_LOG_FILTER: &str = "warn,elektrota_server=info";
+const DEFAULT_LOG_FILTER: &str = "warn,elektrota_server=info,fast_paths=error";
 
 #[tokio::main]
 async fn main() -> ExitCode {

@@ -4,10 +4,16 @@ import { Platform } from 'react-native';
 
 import { NativeDatePicker } from '../NativeDatePicker';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const colors = { accent: 'green', surface: 'white', text: 'black', backdrop: 'grey' };
 
 it('confirms the local day of the selected date', async () => {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  const openDialog = jest.mocked(DateTimePickerAndroid.open);
   const onConfirm = jest.fn();
   await renderAsync(
     <NativeDatePicker

@@ -2,6 +2,9 @@ import { Platform } from 'react-native';
 
 import { replaceNativeModules } from '../../../../dev/testing/nativeModules';
 
+// jest-expo simulates Expo Go, where expo-calendar has no native module.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 const events = new Map();
 
 class ExpoCalendarEvent {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { SignInResponse, User } from '../../src/services/api/types';
 import { type DriverRecords, EMPTY_RECORDS } from '../../src/services/records/driverRecords';
+import { buildUser } from '../testing/recordBuilders';
 import { createProblem, type FakeRequest, type FakeServer } from './fakeServer';
 
 /** The one-time code that the fake server accepts. */
@@ -35,14 +36,12 @@ export function registerAccountHandlers(server: FakeServer): FakeAccounts {
 
   const createAccount: FakeAccounts['createAccount'] = (options = {}) => {
     const { email = 'driver@example.com', password = null, isEditor = false, ...records } = options;
-    const user = {
-      id: randomUUID(),
+    const user = buildUser({
       email,
       isEditor,
-      isEmailVerified: password === null,
-      hasPassword: password !== null,
-      createdAt: '2027-01-01T09:00:00Z',
-    };
+      isEmailVerified: !password,
+      hasPassword: !!password,
+    });
     const account = {
       user,
       token: randomUUID(),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ChargeSession, Vehicle, VehicleModel } from '../../src/services/api/types';
+import type { ChargeSession, User, Vehicle, VehicleModel } from '../../src/services/api/types';
 import { getToday } from '../../src/utils/dates';
 
 const VEHICLE_ID = '0b8f6c52-3d1e-4a7b-9c55-1f2e3d4c5b6a';
@@ -52,6 +52,18 @@ export function buildChargeSession(overrides: Partial<ChargeSession> = {}): Char
     stationId: null,
     stationName: 'ZES Kadıköy',
     odometerKm: null,
+    ...overrides,
+  };
+}
+
+export function buildUser(overrides: Partial<User> = {}): User {
+  return {
+    id: randomUUID(),
+    email: 'driver@example.com',
+    isEditor: false,
+    isEmailVerified: true,
+    hasPassword: false,
+    createdAt: '2027-01-01T09:00:00Z',
     ...overrides,
   };
 }

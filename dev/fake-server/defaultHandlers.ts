@@ -1,0 +1,18 @@
+import type { VehicleModel } from '../../src/services/api/types';
+import { type FakeAccounts, registerAccountHandlers } from './accounts';
+import type { FakeServer } from './fakeServer';
+import { registerRecordHandlers } from './records';
+
+/** Registers the routes that the app calls on any screen. A test overrides them as it needs. */
+export function registerDefaultHandlers(
+  server: FakeServer,
+  vehicleModels: VehicleModel[],
+): FakeAccounts {
+  const accounts = registerAccountHandlers(server);
+  registerRecordHandlers(server, accounts, (modelId) =>
+    vehicleModels.find(({ id }) => id === modelId),
+  );
+  server.handle('get', '/vehicle-models', () => vehicleModels);
+  server.handle('get', '/banners', () => []);
+  return accounts;
+}

@@ -4,7 +4,6 @@ import { createFakePlatform } from '../../../dev/testing/fakePlatform';
 import { buildChargeSession, buildUser, buildVehicle } from '../../../dev/testing/recordBuilders';
 import { createSimulatedNetwork, type Outcome } from '../../../dev/testing/simulatedNetwork';
 import type { KeyValueStorage } from '../../platform/storage';
-import { MAX_RETRY_DELAY_MS } from '../backoff';
 import { DEFAULT_SETTINGS } from '../records/driverRecords';
 import type { Mutation } from '../records/mutations';
 import { loadServices, type Services } from '../services';
@@ -146,7 +145,7 @@ async function runScenario(steps: Step[]): Promise<void> {
         jest.clearAllTimers();
         return (app = await startApp());
       case 'wait':
-        return jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+        return jest.advanceTimersToNextTimerAsync();
       case 'refetch':
         return void getState().account?.cache.refetchRecords();
       case 'signIn':

@@ -1,11 +1,11 @@
-import { createI18n } from '../i18n/createI18n';
+import { translators } from '../i18n/translators';
 import { useLanguage } from '../stores/preferencesStore';
 import { createFormatters, type Formatters } from '../utils/formatters';
 import type { Language } from '../utils/language';
 
 const FORMATTERS: Record<Language, Formatters> = {
-  tr: createFormatters('tr', createI18n('tr').t),
-  en: createFormatters('en', createI18n('en').t),
+  tr: createFormatters('tr', translators.tr.t),
+  en: createFormatters('en', translators.en.t),
 };
 
 export function useFormat(): Formatters {

@@ -14,7 +14,7 @@ declare module 'i18next' {
  * Hermes has no Intl.PluralRules, RelativeTimeFormat or ListFormat, so locale files use only
  * `_one` and `_other` plurals and none of i18next's formatters.
  */
-export function createI18n(language: Language): i18n {
+function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -26,3 +26,5 @@ export function createI18n(language: Language): i18n {
   });
   return instance;
 }
+
+export const translators: Record<Language, i18n> = { tr: createI18n('tr'), en: createI18n('en') };

@@ -1,0 +1,163 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  memo,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../theme/tokens';
+import { createThemedStyles } from '../theme/useTheme';
+import { SheetRegistryContext } from './SheetProvider';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const HANDLE_WIDTH = 40;
+
+export interface SheetModalProps {
+  isOpen: boolean;
+  /** Called when the user closes the sheet; it must set `isOpen` to false. */
+  onClose(): void;
+  /** Otherwise the sheet is as high as its content. A sheet with a text field needs full height. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+// The library's own background and handle are announced as English "adjustable" controls.
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+export function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+/** Keeps the last open content while the sheet slides away, although its owner has cleared it. */
+const RetainedContent = memo(
+  function RetainedContent({ children }: { isOpen: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_previousProps, nextProps) => !nextProps.isOpen,
+);
+
+/** A draggable modal sheet without a header. `children` hold a bottom-sheet scrollable. */
+export function SheetModal({
+  isOpen,
+  onClose,
+  isFullHeight = false,
+  children,
+}: SheetModalProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const registerOpenSheet = useContext(SheetRegistryContext);
+  const modalRef = useRef<BottomSheetModal>(null);
+  // dismiss() on a modal that is not presented blocks the next present().
+  const isPresentedRef = useRef(false);
+  const closeOnBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    isPresentedRef.current = true;
+    const unregisterSheet = registerOpenSheet();
+    const backSubscription =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', () => closeOnBackPress())
+        : null;
+    return () => {
+      backSubscription?.remove();
+      unregisterSheet();
+      if (isPresentedRef.current) {
+        isPresentedRef.current = false;
+        Keyboard.dismiss();
+        modal?.dismiss();
+      }
+    };
+  }, [isOpen, registerOpenSheet]);
+
+  function handleDismiss(): void {
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <View
+        accessibilityElementsHidden={!isOpen}
+        importantForAccessibility={isOpen ? 'auto' : 'no-hide-descendants'}
+        style={styles.content}
+      >
+        <RetainedContent isOpen={isOpen}>{children}</RetainedContent>
+      </View>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: HANDLE_WIDTH,
+    height: spacing.xs,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
+  content: { flex: 1 },
+}));

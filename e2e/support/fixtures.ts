@@ -1,7 +1,7 @@
 import { test as base } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { createI18n } from '../../src/i18n/createI18n';
+import { translators } from '../../src/i18n/translators';
 import { startBackend, type Backend } from './backend';
 import { createPhone, type Phone } from './phone';
 

@@ -54,7 +54,9 @@ export function Button({
       style={[styles.base, styles[size], styles[variant], style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={size === 'small' ? 'sm' : 'md'} color={color} />}
+      {icon && !isLoading && (
+        <Icon name={icon} size={size === 'small' ? 'sm' : 'md'} color={color} />
+      )}
       <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
         {label}
       </AppText>

@@ -38,7 +38,13 @@ function Wheel({ x, radius, sillY }: { x: number; radius: number; sillY: number 
       <Circle cx={x} cy={y} r={radius} fill={carColors.tyre} />
       <G transform={`translate(${x} ${y}) scale(${(radius * RIM_RADIUS_RATIO) / 10})`}>
         <Circle r={10} fill={carColors.rim} />
-        <Path d={RIM_OPENINGS} fill={carColors.trim} stroke={carColors.trim} strokeWidth={0.8} strokeLinejoin="round" />
+        <Path
+          d={RIM_OPENINGS}
+          fill={carColors.trim}
+          stroke={carColors.trim}
+          strokeWidth={0.8}
+          strokeLinejoin="round"
+        />
         <Circle r={1.3} fill={carColors.trim} />
       </G>
     </>
@@ -55,7 +61,12 @@ export const CarDrawing = memo(function CarDrawing({
   const shape = CAR_SHAPES[bodyType ?? 'neutral'];
   const paint = selectPaint(make);
   return (
-    <Svg aria-hidden width={width} height={(width * HEIGHT) / WIDTH} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <Svg
+      aria-hidden
+      width={width}
+      height={(width * HEIGHT) / WIDTH}
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+    >
       <Defs>
         <LinearGradient id={`${id}paint`} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0.3" stopColor={paint[0]} />
@@ -78,8 +89,18 @@ export const CarDrawing = memo(function CarDrawing({
       </G>
       <Path d={shape.trim} fill={carColors.trim} />
       <Path d={shape.mirror} fill={paint[1]} />
-      <Path d={shape.headlight} fill={carColors.headlight} stroke={carColors.trim} strokeWidth={0.8} />
-      <Path d={shape.taillight} fill={carColors.taillight} stroke={carColors.trim} strokeWidth={0.5} />
+      <Path
+        d={shape.headlight}
+        fill={carColors.headlight}
+        stroke={carColors.trim}
+        strokeWidth={0.8}
+      />
+      <Path
+        d={shape.taillight}
+        fill={carColors.taillight}
+        stroke={carColors.trim}
+        strokeWidth={0.5}
+      />
       {shape.wheelXs.map((x) => (
         <Wheel key={x} x={x} radius={shape.wheelRadius} sillY={shape.sillY} />
       ))}

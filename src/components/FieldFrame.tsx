@@ -39,7 +39,13 @@ export function FieldFrame({
       {error ? (
         <Row gap="xs" align="flex-start">
           <Icon name="alert-circle" size="sm" color="error" />
-          <AppText role="alert" aria-live="polite" variant="caption" color="error" style={styles.text}>
+          <AppText
+            role="alert"
+            aria-live="polite"
+            variant="caption"
+            color="error"
+            style={styles.text}
+          >
             {error}
           </AppText>
         </Row>

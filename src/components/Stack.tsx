@@ -19,7 +19,11 @@ export function Column({
   style,
   ...viewProps
 }: StackProps): ReactElement {
-  const layout: ViewStyle = { gap: gap && spacing[gap], alignItems: align, justifyContent: justify };
+  const layout: ViewStyle = {
+    gap: gap && spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View {...viewProps} style={[layout, isFlexible && { flex: 1 }, style]} />;
 }
 

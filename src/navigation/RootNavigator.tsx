@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type InitialState, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,27 +68,31 @@ export function RootNavigator({ initialState, children }: RootNavigatorProps): R
       onReady={() => system.hideSplashScreen()}
     >
       <SheetProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        >
           <Stack.Screen name="Tabs" component={TabNavigator} />
-<Stack.Screen name="ModelDetail" component={ModelDetailScreen} />
-<Stack.Screen name="Compare" component={CompareScreen} />
-<Stack.Screen name="StationDetail" component={StationDetailScreen} />
-<Stack.Screen name="BatteryHealth" component={BatteryHealthScreen} />
-<Stack.Screen name="PendingEdits" component={PendingEditsScreen} />
-<Stack.Screen name="About" component={AboutScreen} />
-<Stack.Screen name="Editor" component={EditorScreen} />
+          <Stack.Screen name="ModelDetail" component={ModelDetailScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="StationDetail" component={StationDetailScreen} />
+          <Stack.Screen name="BatteryHealth" component={BatteryHealthScreen} />
+          <Stack.Screen name="PendingEdits" component={PendingEditsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Editor" component={EditorScreen} />
           {/* Forms only slide up: a native iOS modal would cover sheets and toasts. */}
-          <Stack.Group screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}>
-<Stack.Screen name="SignIn" component={SignInScreen} />
-<Stack.Screen name="SetPassword" component={SetPasswordScreen} />
-<Stack.Screen name="SessionForm" component={SessionFormScreen} />
-<Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
-<Stack.Screen name="BatteryHealthForm" component={BatteryHealthFormScreen} />
-<Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
-<Stack.Screen name="DrivingSettings" component={DrivingSettingsScreen} />
-<Stack.Screen name="EditorModelForm" component={EditorModelFormScreen} />
-<Stack.Screen name="EditorTariffForm" component={EditorTariffFormScreen} />
-<Stack.Screen name="EditorBannerForm" component={EditorBannerFormScreen} />
+          <Stack.Group
+            screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+          >
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+            <Stack.Screen name="SessionForm" component={SessionFormScreen} />
+            <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+            <Stack.Screen name="BatteryHealthForm" component={BatteryHealthFormScreen} />
+            <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
+            <Stack.Screen name="DrivingSettings" component={DrivingSettingsScreen} />
+            <Stack.Screen name="EditorModelForm" component={EditorModelFormScreen} />
+            <Stack.Screen name="EditorTariffForm" component={EditorTariffFormScreen} />
+            <Stack.Screen name="EditorBannerForm" component={EditorBannerFormScreen} />
           </Stack.Group>
         </Stack.Navigator>
         {children}

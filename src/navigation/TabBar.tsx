@@ -46,8 +46,13 @@ function TabButton({ name, isActive, onPress }: TabButtonProps): ReactElement {
       onPress={onPress}
       style={styles.tab}
     >
-      <View style={[styles.iconBox, isActive && styles.activeIconBox, isCenter && styles.centerCircle]}>
-        <Icon name={TAB_ICONS[name][isActive ? 'active' : 'inactive']} color={isCenter ? 'onAccent' : color} />
+      <View
+        style={[styles.iconBox, isActive && styles.activeIconBox, isCenter && styles.centerCircle]}
+      >
+        <Icon
+          name={TAB_ICONS[name][isActive ? 'active' : 'inactive']}
+          color={isCenter ? 'onAccent' : color}
+        />
       </View>
       <AppText
         variant="tabLabel"

@@ -14,11 +14,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-<Tab.Screen name="Catalogue" component={CatalogueScreen} />
-<Tab.Screen name="Route" component={RouteScreen} />
-<Tab.Screen name="Stations" component={StationsScreen} />
-<Tab.Screen name="Log" component={LogScreen} />
-<Tab.Screen name="MyCar" component={MyCarScreen} />
+      <Tab.Screen name="Catalogue" component={CatalogueScreen} />
+      <Tab.Screen name="Route" component={RouteScreen} />
+      <Tab.Screen name="Stations" component={StationsScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="MyCar" component={MyCarScreen} />
     </Tab.Navigator>
   );
 }

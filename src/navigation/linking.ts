@@ -10,7 +10,13 @@ export const linking: LinkingOptions<RootStackParamList> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {
-        screens: { Catalogue: '', Route: 'route', Stations: 'stations', Log: 'log', MyCar: 'my-car' },
+        screens: {
+          Catalogue: '',
+          Route: 'route',
+          Stations: 'stations',
+          Log: 'log',
+          MyCar: 'my-car',
+        },
       },
       ModelDetail: 'models/:modelId',
       Compare: {

@@ -5,7 +5,9 @@ import { TextField, type TextFieldProps } from '../TextField';
 import type { FormFieldProps } from './formFieldProps';
 
 export interface FormTextFieldProps<Input extends FieldValues, Output>
-  extends FormFieldProps<Input, Output>, Omit<TextFieldProps, 'value' | 'error' | 'ref' | 'onBlur'> {
+  extends
+    FormFieldProps<Input, Output>,
+    Omit<TextFieldProps, 'value' | 'error' | 'ref' | 'onBlur'> {
   /** The field that the return key focuses. */
   nextField?: FieldPath<Input>;
 }

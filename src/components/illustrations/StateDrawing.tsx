@@ -85,14 +85,25 @@ export function StateDrawing({ name, isCompact }: StateDrawingProps): ReactEleme
   const { solid, line, accent } = DRAWINGS[name];
   const scale = isCompact ? COMPACT_SCALE : 1;
   return (
-    <Svg aria-hidden width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+    <Svg
+      aria-hidden
+      width={WIDTH * scale}
+      height={HEIGHT * scale}
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+    >
       <Circle cx={90} cy={72} r={64} fill={colors.accentTint} />
       <G fill={colors.accentGraphic} opacity={0.35}>
         <Circle cx={22} cy={40} r={4} />
         <Circle cx={160} cy={104} r={5} />
         <Circle cx={154} cy={26} r={2.5} />
       </G>
-      <G fill="none" stroke={colors.outline} strokeWidth={3} strokeLinecap="round" strokeLinejoin="round">
+      <G
+        fill="none"
+        stroke={colors.outline}
+        strokeWidth={3}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
         <Path d={solid} fill={colors.card} />
         <Path d={line} />
         <Path d={accent} stroke={colors.accentGraphic} strokeWidth={5} />

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../components/Screen';
+
+export function EditorTariffFormScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t('common.appName')}>{null}</Screen>;
+}

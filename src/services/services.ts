@@ -50,6 +50,8 @@ export async function loadServices(
       );
       return () => subscription.remove();
     });
+    // Mounting resumes paused reads on reconnection, and the sync queue may be waiting for one.
+    queryClient.mount();
     const subscriptions = [
       accounts.start(),
       authStore.subscribe(updateLiveConditions),
@@ -60,6 +62,7 @@ export async function loadServices(
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       liveUpdates.setConditions({ isActive: false, token: null });
+      queryClient.unmount();
       queryClient.clear();
     };
   }

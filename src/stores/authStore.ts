@@ -36,8 +36,16 @@ export async function loadAuthStore(secureStorage: SecureStorage): Promise<AuthS
   return createStore<AuthState>(() => ({ session, actionAfterSignIn: null }));
 }
 
-export function writeSession(secureStorage: SecureStorage, session: Session | null): Promise<void> {
-  return session
-    ? secureStorage.setItem(SESSION_KEY, JSON.stringify({ version: FORMAT_VERSION, ...session }))
-    : secureStorage.removeItem(SESSION_KEY);
+export function writeSession(
+  secureStorage: Pick<SecureStorage, 'setItem'>,
+  session: Session,
+): Promise<void> {
+  return secureStorage.setItem(
+    SESSION_KEY,
+    JSON.stringify({ version: FORMAT_VERSION, ...session }),
+  );
+}
+
+export function removeSession(secureStorage: SecureStorage): Promise<void> {
+  return secureStorage.removeItem(SESSION_KEY);
 }

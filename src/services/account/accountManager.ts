@@ -7,7 +7,7 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage, SecureStorage } from '../../platform/storage';
-import { type AuthStore, type Session, writeSession } from '../../stores/authStore';
+import { type AuthStore, removeSession, type Session, writeSession } from '../../stores/authStore';
 import { type ApiClient, createApiClient } from '../api/client';
 import type { User } from '../api/types';
 import { EMPTY_RECORDS } from '../records/driverRecords';
@@ -69,6 +69,13 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
 
   const getSession = (): Session | null => authStore.getState().session;
 
+  async function persistSession(): Promise<void> {
+    const session = getSession();
+    if (session) {
+      await writeSession(secureStorage, session);
+    }
+  }
+
   function publishSnapshot(): void {
     const snapshot = account?.getSnapshot() ?? GUEST_SNAPSHOT;
     // Unchanged records keep their identity, so screens render only for what they show.
@@ -91,7 +98,7 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
     // A late 401 for a token that has since been replaced must not end the new session.
     if (session?.token === refusedToken) {
       authStore.setState({ session: { ...session, token: null } });
-      runSerially(() => writeSession(secureStorage, getSession())).catch((error: unknown) => {
+      runSerially(persistSession).catch((error: unknown) => {
         console.warn('failed to remove the expired token from secure storage', error);
       });
     }
@@ -129,7 +136,7 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
       }
       // Data goes before the session: an interruption must not leave data without a sign-out button.
       await account?.storage.destroy();
-      await writeSession(secureStorage, null);
+      await removeSession(secureStorage);
       activateSession(null, null);
     } finally {
       updateSyncActivity();
@@ -175,7 +182,7 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
         const session = getSession();
         if (session?.user.id === user.id && replaceEqualDeep(session.user, user) !== session.user) {
           authStore.setState({ session: { ...session, user } });
-          await writeSession(secureStorage, getSession());
+          await persistSession();
         }
       }),
 

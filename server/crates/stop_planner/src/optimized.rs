@@ -1,0 +1,102 @@
+//! The fastest and cheapest modes.
+
+use crate::candidates::CandidateSelector;
+use crate::itinerary::Itinerary;
+use crate::leg::Leg;
+use crate::line_usage::LineUsage;
+use crate::request::Mode;
+use crate::rules::ChargeLimits;
+use crate::stop_network::StopNetwork;
+use crate::trip::Trip;
+
+/// The cheapest plan takes at most this multiple of the fastest plan's time.
+const MAX_CHEAPEST_DURATION_RATIO: f64 = 1.15;
+
+/// The exchange rates tried for the cheapest plan, from price almost alone towards time.
+const MINUTES_PER_TRY_STEPS: [f64; 5] = [2.0, 0.4, 0.2, 0.1, 0.04];
+
+/// The exchange rate at which each section's cheap charger is chosen.
+const SELECTION_MINUTES_PER_TRY: f64 = 0.25;
+
+/// Improves on `baseline`, the greedy itinerary, and never returns a worse one. A baseline with an
+/// unreachable leg is replaced only by an itinerary without one.
+pub(crate) fn optimize_itinerary(trip: &Trip, direct_leg: &Leg, baseline: Itinerary) -> Itinerary {
+    let is_baseline_reachable = baseline.is_reachable(trip);
+    if is_baseline_reachable && baseline.stops.is_empty() {
+        return baseline;
+    }
+    let limits = find_attainable_limits(trip, &baseline);
+    let line = LineUsage::new(&trip.consumption, direct_leg);
+    let mut selector = CandidateSelector::new(trip, direct_leg, &line);
+    let mut create_network = |minutes_per_try| {
+        let candidates = selector.select_candidates(minutes_per_try);
+        StopNetwork::from_candidates(trip, limits, &line, &candidates)
+    };
+
+    let alternatives = [
+        create_network(0.0).optimize(0.0),
+        StopNetwork::from_itinerary(trip, limits, &baseline).optimize(0.0),
+    ];
+    let Some(fastest) = select_fastest(trip, alternatives) else {
+        return baseline;
+    };
+    if trip.request.mode != Mode::Cheapest {
+        return fastest;
+    }
+
+    let max_duration_min = fastest.summarize(trip).duration_min * MAX_CHEAPEST_DURATION_RATIO;
+    let cheaper = find_cheap_itinerary(
+        trip,
+        create_network(SELECTION_MINUTES_PER_TRY),
+        max_duration_min,
+    );
+    match cheaper {
+        Some(cheaper) if is_cheaper(trip, &cheaper, &fastest) => cheaper,
+        _ => fastest,
+    }
+}
+
+/// Where no charger allows the requested arrival charge, the baseline's is the goal instead.
+fn find_attainable_limits(trip: &Trip, baseline: &Itinerary) -> ChargeLimits {
+    let mut limits = trip.limits;
+    let last_leg = &baseline.legs[baseline.stops.len()];
+    let departure_pct = baseline.get_departure_pct(trip, baseline.stops.len());
+    if departure_pct < limits.get_final_departure_pct(&last_leg.cost) {
+        let attained_pct = (baseline.get_final_arrival_pct(trip) - 0.1).floor();
+        limits.destination_pct = attained_pct.max(limits.reserve_pct);
+    }
+    limits
+}
+
+/// The itinerary with the fewest stops above the charge target, and then the shortest duration.
+fn select_fastest(trip: &Trip, itineraries: [Option<Itinerary>; 2]) -> Option<Itinerary> {
+    itineraries.into_iter().flatten().min_by(|a, b| {
+        let (a, b) = (a.summarize(trip), b.summarize(trip));
+        (a.above_target_count.cmp(&b.above_target_count))
+            .then(a.duration_min.total_cmp(&b.duration_min))
+    })
+}
+
+/// Gives price less weight step by step, until the itinerary fits `max_duration_min`.
+fn find_cheap_itinerary(
+    trip: &Trip,
+    mut network: StopNetwork,
+    max_duration_min: f64,
+) -> Option<Itinerary> {
+    MINUTES_PER_TRY_STEPS
+        .into_iter()
+        .find_map(|minutes_per_try| {
+            if network.estimate_totals(minutes_per_try)?.duration_min > max_duration_min {
+                return None;
+            }
+            network
+                .optimize(minutes_per_try)
+                .filter(|itinerary| itinerary.summarize(trip).duration_min <= max_duration_min)
+        })
+}
+
+fn is_cheaper(trip: &Trip, itinerary: &Itinerary, other: &Itinerary) -> bool {
+    let (totals, other_totals) = (itinerary.summarize(trip), other.summarize(trip));
+    totals.assumed_cost_try < other_totals.assumed_cost_try
+        && totals.above_target_count <= other_totals.above_target_count
+}

@@ -10,6 +10,7 @@ pub mod events;
 pub mod extract;
 pub mod health;
 pub mod openapi;
+pub mod places;
 pub mod problem;
 pub mod router;
 pub mod routing_data;

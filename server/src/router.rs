@@ -7,7 +7,9 @@ use crate::problem::{ErrorCode, Problem};
 use crate::state::AppState;
 
 pub fn create_api_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().merge(crate::health::create_router())
+    OpenApiRouter::new()
+        .merge(crate::health::create_router())
+        .merge(crate::places::create_router())
 }
 
 pub fn create_app(state: AppState) -> Router {

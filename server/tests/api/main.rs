@@ -5,3 +5,4 @@ pub mod support;
 
 mod health;
 mod openapi;
+mod places;

@@ -8,4 +8,5 @@ pub mod support;
 
 pub mod fixtures;
 
+mod places;
 mod roads;

@@ -20,27 +20,48 @@ fn find_only_place<'index>(index: &'index PlaceIndex, query: &str) -> Place<'ind
 
 #[test]
 fn takes_district_and_province_from_boundaries() {
-    assert_eq!(find_only_place(&import_fixture(), "yuvacik").description, "Başiskele, Kocaeli");
+    assert_eq!(
+        find_only_place(&import_fixture(), "yuvacik").description,
+        "Başiskele, Kocaeli"
+    );
 }
 
 #[test]
 fn assigns_town_by_boundary_although_another_seat_is_nearer() {
     let index = import_fixture();
     let kartepe = find_only_place(&index, "kartepe").coordinate;
-    assert!(index.measure_province_distance_km("Kocaeli", kartepe).unwrap() < 0.001);
-    assert!(index.measure_province_distance_km("Sakarya", kartepe).unwrap() > 10.0);
+    assert!(
+        index
+            .measure_province_distance_km("Kocaeli", kartepe)
+            .unwrap()
+            < 0.001
+    );
+    assert!(
+        index
+            .measure_province_distance_km("Sakarya", kartepe)
+            .unwrap()
+            > 10.0
+    );
 }
 
 #[test]
 fn excludes_enclave_from_surrounding_province() {
     let index = import_fixture();
     let sakarya = find_only_place(&index, "sakarya").coordinate;
-    assert!(index.measure_province_distance_km("Kocaeli", sakarya).unwrap() > 10.0);
+    assert!(
+        index
+            .measure_province_distance_km("Kocaeli", sakarya)
+            .unwrap()
+            > 10.0
+    );
 }
 
 #[test]
 fn takes_province_from_tag_outside_boundaries() {
-    assert_eq!(find_only_place(&import_fixture(), "bolu").description, "Bolu");
+    assert_eq!(
+        find_only_place(&import_fixture(), "bolu").description,
+        "Bolu"
+    );
 }
 
 #[test]
@@ -59,7 +80,10 @@ fn ignores_incomplete_boundary() {
 #[test]
 fn indexes_street_of_two_ways_once() {
     let index = import_fixture();
-    assert_eq!(find_only_place(&index, "inonu").description, "İzmit, Kocaeli");
+    assert_eq!(
+        find_only_place(&index, "inonu").description,
+        "İzmit, Kocaeli"
+    );
 }
 
 #[test]
@@ -69,10 +93,16 @@ fn ignores_footway() {
 
 #[test]
 fn indexes_point_of_interest_mapped_as_way() {
-    assert_eq!(find_only_place(&import_fixture(), "carsi").kind, PlaceKind::PointOfInterest);
+    assert_eq!(
+        find_only_place(&import_fixture(), "carsi").kind,
+        PlaceKind::PointOfInterest
+    );
 }
 
 #[test]
 fn indexes_airport_mapped_as_relation() {
-    assert_eq!(find_only_place(&import_fixture(), "cengiz").kind, PlaceKind::Airport);
+    assert_eq!(
+        find_only_place(&import_fixture(), "cengiz").kind,
+        PlaceKind::Airport
+    );
 }

@@ -27,7 +27,11 @@ fn build_national_index() -> PlaceIndex {
             .with_population(400),
         PlaceInput::new("Kadıköy", PlaceKind::Town, KADIKOY).with_province("İstanbul"),
         PlaceInput::new("Maltepe", PlaceKind::Town, MALTEPE).with_province("İstanbul"),
-        PlaceInput::new("Moda", PlaceKind::Neighbourhood, Coordinate::new(40.98, 29.0)),
+        PlaceInput::new(
+            "Moda",
+            PlaceKind::Neighbourhood,
+            Coordinate::new(40.98, 29.0),
+        ),
         PlaceInput::new("Bağdat Caddesi", PlaceKind::Street, KADIKOY),
         PlaceInput::new("Bağdat Caddesi", PlaceKind::Street, MALTEPE),
         PlaceInput::new("McDonald's", PlaceKind::PointOfInterest, KADIKOY),
@@ -158,15 +162,22 @@ fn ranks_distant_city_before_nearby_street() {
         PlaceInput::new("Ankara Caddesi", PlaceKind::Street, KADIKOY),
         PlaceInput::new("Ankara", PlaceKind::City, ANKARA),
     ]);
-    assert_eq!(index.search_places("ank", Some(KADIKOY), 1)[0].name, "Ankara");
+    assert_eq!(
+        index.search_places("ank", Some(KADIKOY), 1)[0].name,
+        "Ankara"
+    );
 }
 
 #[test]
 fn merges_chain_of_ways_into_its_middle() {
-    let index = build_index([29.0, 29.02, 29.04].map(|lng| {
-        PlaceInput::new("Sahil Yolu", PlaceKind::Street, Coordinate::new(41.0, lng))
-    }));
-    let longitudes: Vec<_> = index.list_places().map(|street| street.coordinate.lng).collect();
+    let index =
+        build_index([29.0, 29.02, 29.04].map(|lng| {
+            PlaceInput::new("Sahil Yolu", PlaceKind::Street, Coordinate::new(41.0, lng))
+        }));
+    let longitudes: Vec<_> = index
+        .list_places()
+        .map(|street| street.coordinate.lng)
+        .collect();
     assert_eq!(longitudes, [29.02]);
 }
 
@@ -174,7 +185,8 @@ fn merges_chain_of_ways_into_its_middle() {
 fn describes_namesake_streets_by_their_villages() {
     let (west, east) = (Coordinate::new(37.05, 27.3), Coordinate::new(37.05, 27.5));
     let index = build_index([
-        PlaceInput::new("Bodrum", PlaceKind::Town, Coordinate::new(37.04, 27.43)).with_province("Muğla"),
+        PlaceInput::new("Bodrum", PlaceKind::Town, Coordinate::new(37.04, 27.43))
+            .with_province("Muğla"),
         PlaceInput::new("Dereköy", PlaceKind::Village, west),
         PlaceInput::new("Kızılağaç", PlaceKind::Village, east),
         PlaceInput::new("Okul Sokak", PlaceKind::Street, west),
@@ -193,10 +205,14 @@ fn describes_namesake_streets_by_their_villages() {
 fn measures_province_distance_to_tagged_town() {
     let anamur = Coordinate::new(36.08, 32.84);
     let index = build_index([
-        PlaceInput::new("Mersin", PlaceKind::City, Coordinate::new(36.81, 34.64)).with_province("Mersin"),
+        PlaceInput::new("Mersin", PlaceKind::City, Coordinate::new(36.81, 34.64))
+            .with_province("Mersin"),
         PlaceInput::new("Anamur", PlaceKind::Town, anamur).with_province("Mersin"),
     ]);
-    assert_eq!(index.measure_province_distance_km("MERSİN", anamur), Some(0.0));
+    assert_eq!(
+        index.measure_province_distance_km("MERSİN", anamur),
+        Some(0.0)
+    );
 }
 
 #[test]
@@ -213,5 +229,8 @@ fn excludes_untagged_town_from_province_of_nearest_seat() {
 
 #[test]
 fn has_no_distance_to_unknown_province() {
-    assert_eq!(build_national_index().measure_province_distance_km("Lefkoşa", ANKARA), None);
+    assert_eq!(
+        build_national_index().measure_province_distance_km("Lefkoşa", ANKARA),
+        None
+    );
 }

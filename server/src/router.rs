@@ -10,6 +10,10 @@ pub fn create_api_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(crate::health::create_router())
         .merge(crate::places::create_router())
+        .merge(crate::vehicle_models::create_router())
+        .merge(crate::tariffs::create_router())
+        .merge(crate::banners::create_router())
+        .merge(crate::stations::create_router())
 }
 
 pub fn create_app(state: AppState) -> Router {

@@ -11,6 +11,7 @@ use crate::config::{Config, get_core_count};
 use crate::events::EventHub;
 use crate::problem::{ApiResult, ErrorCode, Problem};
 use crate::routing_data::RoutingData;
+use crate::snapshot::SnapshotCache;
 
 const PASSWORD_QUEUE_CAPACITY: usize = 64;
 /// Password hashing gets a quarter of the cores, so that a sign-in burst cannot starve routing.
@@ -26,6 +27,7 @@ pub struct AppContext {
     pub events: EventHub,
     /// `None` until `import-osm` has run and the server has restarted.
     pub routing_data: Option<Arc<RoutingData>>,
+    pub snapshots: Arc<SnapshotCache>,
     pub routing_pool: BlockingPool,
     pub password_pool: BlockingPool,
 }
@@ -40,6 +42,7 @@ impl AppContext {
         let database = config.database.connect().await?;
         let password_worker_count = get_core_count().get().div_ceil(CORES_PER_PASSWORD_WORKER);
         Ok(Arc::new(Self {
+            snapshots: SnapshotCache::new(database.clone(), clock.clone(), routing_data.clone()),
             database,
             clock,
             token_keys,

@@ -4,11 +4,19 @@ pub use sea_orm_migration::MigratorTrait;
 use sea_orm_migration::prelude::*;
 
 mod m20270110_000001_create_users;
+mod m20270110_000010_create_catalogue;
+mod m20270110_000011_create_stations;
+mod m20270110_000012_create_status_reports;
 
 pub struct Migrator;
 
 impl MigratorTrait for Migrator {
     fn migrations() -> Vec<Box<dyn MigrationTrait>> {
-        vec![Box::new(m20270110_000001_create_users::Migration)]
+        vec![
+            Box::new(m20270110_000001_create_users::Migration),
+            Box::new(m20270110_000010_create_catalogue::Migration),
+            Box::new(m20270110_000011_create_stations::Migration),
+            Box::new(m20270110_000012_create_status_reports::Migration),
+        ]
     }
 }

@@ -1,7 +1,9 @@
 //! The command line: one module per command.
 
 pub mod export_openapi;
+pub mod import_csv;
 pub mod import_osm;
+pub mod import_stations;
 pub mod migrate;
 pub mod serve;
 
@@ -22,6 +24,12 @@ enum Command {
     Serve(Box<serve::Args>),
     /// Build the routing data file from an OpenStreetMap extract
     ImportOsm(import_osm::Args),
+    /// Replace one source's stations from a JSON file
+    ImportStations(import_stations::Args),
+    /// Add and update vehicle models from a CSV file
+    ImportVehicleModels(import_csv::Args),
+    /// Add and update operator tariffs from a CSV file
+    ImportTariffs(import_csv::Args),
     /// Print the OpenAPI document
     ExportOpenapi,
 }
@@ -32,6 +40,9 @@ impl Cli {
             Command::Migrate(args) => migrate::run(args).await,
             Command::Serve(args) => serve::run(*args).await,
             Command::ImportOsm(args) => import_osm::run(args),
+            Command::ImportStations(args) => import_stations::run(args).await,
+            Command::ImportVehicleModels(args) => import_csv::run_vehicle_model_import(args).await,
+            Command::ImportTariffs(args) => import_csv::run_tariff_import(args).await,
             Command::ExportOpenapi => export_openapi::run(),
         }
     }

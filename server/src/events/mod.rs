@@ -3,6 +3,7 @@
 mod hub;
 
 use chrono::{DateTime, Utc};
+use entity::status_report::ReportedStatus;
 pub use hub::EventHub;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -16,8 +17,7 @@ pub enum LiveEvent {
     #[serde(rename_all = "camelCase")]
     StationStatus {
         station_id: String,
-        #[schema(inline)]
-        status: LiveStationStatus,
+        status: ReportedStatus,
         reported_at: DateTime<Utc>,
     },
     /// One of the authenticated driver's reminders is due.
@@ -27,12 +27,4 @@ pub enum LiveEvent {
     Resync,
     /// Sent every 30 seconds.
     Heartbeat,
-}
-
-#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub enum LiveStationStatus {
-    Free,
-    Busy,
-    Faulty,
 }

@@ -39,6 +39,7 @@ pub struct RankedStation {
 type Entry = GeomWithData<[f64; 3], Candidate>;
 
 /// A spatial index of the candidates for one charging kind.
+#[derive(Default)]
 pub struct RankingIndex {
     priced: RTree<Entry>,
     unpriced: RTree<Entry>,

@@ -32,7 +32,7 @@ export const test = base.extend<Fixtures>({
     await context.close();
   },
   t: async ({ locale }, use) => {
-    await use(createI18n(locale?.startsWith('en') ? 'en' : 'tr').t);
+    await use(translators[locale?.startsWith('en') ? 'en' : 'tr'].t);
   },
 });
 

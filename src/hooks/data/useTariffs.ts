@@ -1,0 +1,15 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { readData } from '../../services/api/client';
+import type { Schemas } from '../../services/api/types';
+import { useApi } from './useApi';
+
+export const TARIFFS_QUERY_KEY = ['tariffs'];
+
+export function useTariffs(): UseQueryResult<Schemas['Tariff'][]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: TARIFFS_QUERY_KEY,
+    queryFn: ({ signal }) => readData(api.GET('/tariffs', { signal })),
+  });
+}

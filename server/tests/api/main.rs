@@ -6,3 +6,4 @@ pub mod support;
 mod health;
 mod openapi;
 mod places;
+mod routing_data;

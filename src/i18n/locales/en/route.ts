@@ -5,6 +5,7 @@ export const route: typeof turkish = {
   map: {
     unavailableTitle: 'Map unavailable',
     unavailableMessage: 'You can keep using the list.',
+    reload: 'Reload the map',
     emptySummary: 'Map of Türkiye',
     routeSummary_one: 'Route map: {{distance}}, {{count}} charging stop',
     routeSummary_other: 'Route map: {{distance}}, {{count}} charging stops',

@@ -3,6 +3,7 @@ export const route = {
   map: {
     unavailableTitle: 'Harita gösterilemiyor',
     unavailableMessage: 'Listeyi kullanmaya devam edebilirsiniz.',
+    reload: 'Haritayı yeniden yükle',
     emptySummary: 'Türkiye haritası',
     routeSummary_one: 'Rota haritası: {{distance}}, {{count}} şarj molası',
     routeSummary_other: 'Rota haritası: {{distance}}, {{count}} şarj molası',

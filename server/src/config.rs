@@ -58,6 +58,18 @@ pub struct Config {
     #[arg(long, env, default_value = "256")]
     pub max_concurrent_requests: NonZeroUsize,
 
+    /// Open /events sockets above which further ones get 503
+    #[arg(long, env, default_value_t = 10_000)]
+    pub max_websocket_connections: usize,
+
+    /// Time after which a request, including its upload, gets 503
+    #[arg(long, env, default_value_t = 30_000)]
+    pub request_timeout_ms: u64,
+
+    /// Time allowed for sending one e-mail
+    #[arg(long, env, default_value_t = 8_000)]
+    pub smtp_timeout_ms: u64,
+
     /// Threads that plan routes
     #[arg(long, env, default_value_t = get_core_count())]
     pub routing_workers: NonZeroUsize,

@@ -3,10 +3,11 @@
 use std::time::Duration;
 
 use anyhow::{Context, anyhow};
-use migration::{Migrator, MigratorTrait};
+use migration::{Migrator, MigratorTrait, SchemaManager, seaql_migrations};
 use sea_orm::sqlx::postgres::PgConnectOptions;
 use sea_orm::{
-    ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DbErr, TransactionTrait,
+    ConnectOptions, ConnectionTrait, Database, DatabaseConnection, DbErr, EntityTrait,
+    TransactionTrait,
 };
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(2);
@@ -56,6 +57,24 @@ pub async fn run_migrations(database: &DatabaseConnection) -> anyhow::Result<()>
         .await
         .context("cannot apply migrations")?;
     Ok(transaction.commit().await?)
+}
+
+/// Migrations that this binary lacks are ignored, so an older replica can restart during an upgrade.
+pub async fn count_pending_migrations(database: &DatabaseConnection) -> anyhow::Result<usize> {
+    let applied_migrations = if SchemaManager::new(database)
+        .has_table("seaql_migrations")
+        .await?
+    {
+        seaql_migrations::Entity::find().all(database).await?
+    } else {
+        Vec::new()
+    };
+    let is_applied = |name: &str| applied_migrations.iter().any(|row| row.version == name);
+    let migrations = Migrator::migrations();
+    Ok(migrations
+        .iter()
+        .filter(|migration| !is_applied(migration.name()))
+        .count())
 }
 
 /// Whether `error` means that PostgreSQL is unreachable, restarting or out of resources.

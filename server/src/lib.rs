@@ -1,8 +1,11 @@
 //! The Elektrota HTTP API and its command-line tools.
 
+pub mod account;
 pub mod auth;
 pub mod banners;
+pub mod battery_health_entries;
 pub mod blocking_pool;
+pub mod charge_sessions;
 pub mod clock;
 pub mod commands;
 pub mod config;
@@ -11,15 +14,22 @@ pub mod events;
 pub mod extract;
 pub mod health;
 pub mod imports;
+pub mod jobs;
+pub mod mail;
+pub mod middleware;
 pub mod openapi;
 pub mod operator_names;
+pub mod owned_records;
 pub mod places;
 pub mod problem;
+pub mod reminders;
 pub mod router;
 pub mod routing_data;
+pub mod settings;
 pub mod snapshot;
 pub mod state;
 pub mod stations;
 pub mod tariffs;
 pub mod upsert;
 pub mod vehicle_models;
+pub mod vehicles;

@@ -4,7 +4,7 @@ use utoipa::OpenApi;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{Content, Ref, ResponseBuilder};
 
-use crate::events::LiveEvent;
+use crate::events::{ClientMessage, LiveEvent};
 use crate::problem::{PROBLEM_CONTENT_TYPE, Problem};
 use crate::router::create_api_router;
 
@@ -14,7 +14,7 @@ use crate::router::create_api_router;
         title = "Elektrota API",
         description = "Catalogue, route planning, charging stations and drivers' records."
     ),
-    components(schemas(Problem, LiveEvent))
+    components(schemas(Problem, LiveEvent, ClientMessage))
 )]
 struct BaseDocument;
 

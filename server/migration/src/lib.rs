@@ -1,12 +1,14 @@
 //! Schema migrations, applied in the order of this list.
 
-pub use sea_orm_migration::MigratorTrait;
 use sea_orm_migration::prelude::*;
+pub use sea_orm_migration::{MigratorTrait, SchemaManager, seaql_migrations};
 
 mod m20270110_000001_create_users;
 mod m20270110_000010_create_catalogue;
 mod m20270110_000011_create_stations;
 mod m20270110_000012_create_status_reports;
+mod m20270110_000020_create_sign_in_tables;
+mod m20270110_000021_create_driver_records;
 
 pub struct Migrator;
 
@@ -17,6 +19,8 @@ impl MigratorTrait for Migrator {
             Box::new(m20270110_000010_create_catalogue::Migration),
             Box::new(m20270110_000011_create_stations::Migration),
             Box::new(m20270110_000012_create_status_reports::Migration),
+            Box::new(m20270110_000020_create_sign_in_tables::Migration),
+            Box::new(m20270110_000021_create_driver_records::Migration),
         ]
     }
 }

@@ -34,7 +34,7 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Sess
     let user = user::Entity::find_by_id(claims.sub)
         .one(&state.database)
         .await?
-        .filter(|user| user.token_version == claims.version)
+        .filter(|user| claims.belongs_to(user))
         .ok_or_else(Problem::unauthorized)?;
     Ok(Session { user, claims })
 }

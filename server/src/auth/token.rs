@@ -29,6 +29,13 @@ pub struct Claims {
     pub method: SignInMethod,
 }
 
+impl Claims {
+    /// Whether the token was issued to `user` and has not been revoked.
+    pub fn belongs_to(&self, user: &user::Model) -> bool {
+        self.sub == user.id && self.version == user.token_version
+    }
+}
+
 pub struct TokenKeys {
     encoding_key: EncodingKey,
     decoding_key: DecodingKey,

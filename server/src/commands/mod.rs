@@ -1,5 +1,6 @@
 //! The command line: one module per command.
 
+pub mod editor;
 pub mod export_openapi;
 pub mod import_csv;
 pub mod import_osm;
@@ -30,6 +31,10 @@ enum Command {
     ImportVehicleModels(import_csv::Args),
     /// Add and update operator tariffs from a CSV file
     ImportTariffs(import_csv::Args),
+    /// Let an existing account edit models, tariffs and banners
+    GrantEditor(editor::Args),
+    /// Take editing rights from an account
+    RevokeEditor(editor::Args),
     /// Print the OpenAPI document
     ExportOpenapi,
 }
@@ -43,6 +48,8 @@ impl Cli {
             Command::ImportStations(args) => import_stations::run(args).await,
             Command::ImportVehicleModels(args) => import_csv::run_vehicle_model_import(args).await,
             Command::ImportTariffs(args) => import_csv::run_tariff_import(args).await,
+            Command::GrantEditor(args) => editor::run(args, true).await,
+            Command::RevokeEditor(args) => editor::run(args, false).await,
             Command::ExportOpenapi => export_openapi::run(),
         }
     }

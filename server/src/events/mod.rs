@@ -1,11 +1,13 @@
 //! Live updates: published with `NOTIFY`, received by every replica, pushed over WebSocket.
 
 mod hub;
+mod socket;
 
 use chrono::{DateTime, Utc};
 use entity::status_report::ReportedStatus;
 pub use hub::EventHub;
 use serde::{Deserialize, Serialize};
+pub use socket::{ClientMessage, create_router};
 use utoipa::ToSchema;
 use uuid::Uuid;
 

@@ -1,0 +1,108 @@
+//! Tells a driver once that a reminder's due date has come, by live event and by e-mail.
+
+use chrono::{Days, NaiveDate};
+use entity::reminder::{Column, Entity, Model};
+use entity::user;
+use sea_orm::sea_query::Expr;
+use sea_orm::{
+    ColumnTrait, ConnectionTrait, DbBackend, EntityTrait, QueryFilter, Statement, TransactionTrait,
+};
+
+use crate::auth::email_address::parse_email_address;
+use crate::events::LiveEvent;
+use crate::mail::MailError;
+use crate::mail::templates::render_reminder_mail;
+use crate::problem::ApiResult;
+use crate::settings::load_settings;
+use crate::state::AppState;
+
+/// A notification that an outage delayed is still sent this long after the due date.
+const MAX_DELAY: Days = Days::new(3);
+
+const CLAIM_EVENTS_SQL: &str = "
+    UPDATE reminders SET published_due_date = due_date
+    WHERE id IN (
+        SELECT id FROM reminders
+        WHERE state = 'open' AND due_date BETWEEN $1 AND $2
+            AND published_due_date IS DISTINCT FROM due_date
+        FOR UPDATE SKIP LOCKED
+    )
+    RETURNING *";
+
+// The random order keeps one temporarily refused recipient from blocking all others.
+const CLAIM_MAIL_SQL: &str = "
+    UPDATE reminders SET mailed_due_date = due_date
+    WHERE id = (
+        SELECT reminders.id FROM reminders JOIN users ON users.id = reminders.user_id
+        WHERE state = 'open' AND due_date BETWEEN $1 AND $2
+            AND mailed_due_date IS DISTINCT FROM due_date AND users.is_email_verified
+        ORDER BY random() LIMIT 1
+        FOR UPDATE OF reminders SKIP LOCKED
+    )
+    RETURNING *";
+
+pub async fn notify_due_reminders(state: AppState) -> ApiResult<()> {
+    publish_events(&state).await?;
+    send_mails(&state).await
+}
+
+async fn claim_reminders(
+    state: &AppState,
+    connection: &impl ConnectionTrait,
+    sql: &str,
+) -> ApiResult<Vec<Model>> {
+    let today = state.clock.today();
+    let date_range = [(today - MAX_DELAY).into(), today.into()];
+    let statement = Statement::from_sql_and_values(DbBackend::Postgres, sql, date_range);
+    Ok(Entity::find()
+        .from_raw_sql(statement)
+        .all(connection)
+        .await?)
+}
+
+async fn publish_events(state: &AppState) -> ApiResult<()> {
+    let transaction = state.database.begin().await?;
+    for reminder in claim_reminders(state, &transaction, CLAIM_EVENTS_SQL).await? {
+        let event = LiveEvent::ReminderDue {
+            reminder_id: reminder.id,
+            title: reminder.title,
+        };
+        state
+            .events
+            .publish_to_user(&transaction, reminder.user_id, &event)
+            .await?;
+    }
+    Ok(transaction.commit().await?)
+}
+
+/// Each claim is committed before sending, so a slow mail server holds no lock, and a crash
+/// between the two loses that mail instead of repeating it.
+async fn send_mails(state: &AppState) -> ApiResult<()> {
+    while let Some(reminder) = claim_reminders(state, &state.database, CLAIM_MAIL_SQL)
+        .await?
+        .pop()
+    {
+        let user = user::Entity::find_by_id(reminder.user_id)
+            .one(&state.database)
+            .await?;
+        let Some((user, due_date)) = user.zip(reminder.due_date) else {
+            continue;
+        };
+        let language = load_settings(state, user.id).await?.language;
+        let mail = render_reminder_mail(language, &reminder.title, due_date, &reminder.note);
+        let result = state
+            .mailer
+            .send_mail(parse_email_address(&user.email)?, mail)
+            .await;
+        if let Err(MailError::Unavailable(_)) = result {
+            // Releasing the claim lets the next run retry.
+            Entity::update_many()
+                .col_expr(Column::MailedDueDate, Expr::value(None::<NaiveDate>))
+                .filter(Column::Id.eq(reminder.id))
+                .exec(&state.database)
+                .await?;
+            break;
+        }
+    }
+    Ok(())
+}

@@ -8,8 +8,8 @@ use crate::topology::Topology;
 
 /// Keeps the largest strongly connected component.
 ///
-/// The result lists junctions along a Hilbert curve and edges by start junction, so that roads
-/// that are close on the ground are close in memory.
+/// The result lists junctions along a Hilbert curve, so that roads that are close on the ground
+/// are close in memory.
 pub(crate) fn extract_largest_component(source: Topology) -> Topology {
     let mut junctions = find_largest_component(&source);
     junctions.sort_by_cached_key(|&junction| {
@@ -23,21 +23,14 @@ pub(crate) fn extract_largest_component(source: Topology) -> Topology {
         new_indexes[junction as usize] = Some(component.add_junction(point));
     }
 
-    component.edges = (source.edges.iter().cloned())
+    component.shape_points = source.shape_points;
+    component.edges = (source.edges.into_iter())
         .filter_map(|mut edge| {
             edge.start = new_indexes[edge.start as usize]?;
             edge.end = new_indexes[edge.end as usize]?;
             Some(edge)
         })
         .collect();
-    component.edges.sort_by_key(|edge| edge.start);
-
-    for edge in &mut component.edges {
-        let shape_start = component.shape_points.len() as u32;
-        let shape_points = source.get_shape_points(&edge.shape);
-        component.shape_points.extend_from_slice(shape_points);
-        edge.shape = shape_start..component.shape_points.len() as u32;
-    }
     component
 }
 

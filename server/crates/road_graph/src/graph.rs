@@ -1,8 +1,9 @@
+use crate::chains::{Chain, build_chains};
 use crate::connectivity::extract_largest_component;
 use crate::edge_index::EdgeIndex;
 use crate::hierarchy::Hierarchy;
 use crate::smoothing::assign_elevations;
-use crate::topology::{Edge, Topology};
+use crate::topology::Topology;
 use crate::{RoadNetwork, Terrain};
 
 #[derive(Debug, PartialEq, Eq, thiserror::Error)]
@@ -16,10 +17,11 @@ pub enum BuildError {
 /// An immutable road network in which every position can reach every other.
 pub struct RoadGraph {
     pub(crate) topology: Topology,
+    pub(crate) chains: Vec<Chain>,
     pub(crate) hierarchy: Hierarchy,
     pub(crate) edge_index: EdgeIndex,
-    /// The edges that start at junction `j` are `first_edges[j]..first_edges[j + 1]`.
-    first_edges: Vec<u32>,
+    /// The chains that start at vertex `v` are `first_chains[v]..first_chains[v + 1]`.
+    first_chains: Vec<u32>,
     has_elevation: bool,
 }
 
@@ -29,25 +31,36 @@ impl RoadGraph {
         if topology.junctions.len() < 2 {
             return Err(BuildError::NoConnectedRoads);
         }
+        let chains = build_chains(&mut topology);
         if let Some(terrain) = terrain
             && !assign_elevations(&mut topology, terrain)
         {
             return Err(BuildError::TerrainOutsideRoads);
         }
-        let hierarchy = Hierarchy::build(&topology.edges);
-        Ok(Self::assemble(topology, hierarchy, terrain.is_some()))
+        let hierarchy = Hierarchy::build(&chains);
+        Ok(Self::assemble(
+            topology,
+            chains,
+            hierarchy,
+            terrain.is_some(),
+        ))
     }
 
     pub fn to_bytes(&self) -> std::io::Result<Vec<u8>> {
-        postcard::to_vec(&(&self.topology, &self.hierarchy, self.has_elevation))
-            .map_err(std::io::Error::other)
+        postcard::to_vec(&(
+            &self.topology,
+            &self.chains,
+            &self.hierarchy,
+            self.has_elevation,
+        ))
+        .map_err(std::io::Error::other)
     }
 
     /// The caller verifies the integrity of `bytes`: indexes in them are not range-checked.
     pub fn from_bytes(bytes: &[u8]) -> std::io::Result<Self> {
-        let (topology, hierarchy, has_elevation) =
+        let (topology, chains, hierarchy, has_elevation) =
             postcard::from_bytes_exact(bytes).map_err(std::io::Error::other)?;
-        Ok(Self::assemble(topology, hierarchy, has_elevation))
+        Ok(Self::assemble(topology, chains, hierarchy, has_elevation))
     }
 
     /// When false, every elevation is 0.
@@ -63,24 +76,29 @@ impl RoadGraph {
         self.topology.edges.len()
     }
 
-    pub(crate) fn get_edges_starting_at(&self, junction: usize) -> &[Edge] {
-        let range = self.first_edges[junction] as usize..self.first_edges[junction + 1] as usize;
-        &self.topology.edges[range]
+    pub(crate) fn get_chains_starting_at(&self, vertex: usize) -> &[Chain] {
+        &self.chains[self.first_chains[vertex] as usize..self.first_chains[vertex + 1] as usize]
     }
 
-    fn assemble(topology: Topology, hierarchy: Hierarchy, has_elevation: bool) -> Self {
-        let mut first_edges = vec![0; topology.junctions.len() + 1];
-        for edge in &topology.edges {
-            first_edges[edge.start as usize + 1] += 1;
+    fn assemble(
+        topology: Topology,
+        chains: Vec<Chain>,
+        hierarchy: Hierarchy,
+        has_elevation: bool,
+    ) -> Self {
+        let mut first_chains = vec![0; hierarchy.vertex_count() + 1];
+        for chain in &chains {
+            first_chains[chain.start_vertex as usize + 1] += 1;
         }
-        for junction in 0..topology.junctions.len() {
-            first_edges[junction + 1] += first_edges[junction];
+        for vertex in 0..hierarchy.vertex_count() {
+            first_chains[vertex + 1] += first_chains[vertex];
         }
         Self {
             edge_index: EdgeIndex::build(&topology),
             topology,
+            chains,
             hierarchy,
-            first_edges,
+            first_chains,
             has_elevation,
         }
     }

@@ -3,32 +3,39 @@
 use fast_paths::{FastGraph, InputGraph, PathCalculator, ShortestPath};
 use serde::{Deserialize, Serialize};
 
-use crate::topology::Edge;
+use crate::chains::Chain;
 
-/// A junction at which a search starts or ends, and the cost of the way to or from it.
+/// A vertex at which a search starts or ends, and the cost of the way to or from it.
 #[derive(Clone, Copy)]
 pub(crate) struct Terminal {
-    pub junction: u32,
-    pub cost_ms: usize,
+    pub vertex: u32,
+    pub cost_ms: u32,
 }
 
 #[derive(Serialize, Deserialize)]
 pub(crate) struct Hierarchy(FastGraph);
 
 impl Hierarchy {
-    pub fn build(edges: &[Edge]) -> Self {
+    pub fn build(chains: &[Chain]) -> Self {
         let mut input = InputGraph::new();
-        for edge in edges.iter().filter(|edge| edge.start != edge.end) {
-            let (start, end) = (edge.start as usize, edge.end as usize);
+        for chain in chains
+            .iter()
+            .filter(|chain| chain.start_vertex != chain.end_vertex)
+        {
+            let (start, end) = (chain.start_vertex as usize, chain.end_vertex as usize);
             // `fast_paths` discards edges of weight 0.
-            let weight = edge.calculate_duration_ms(edge.length_km).max(1);
+            let weight = chain.cost_ms.max(1) as usize;
             input.add_edge(start, end, weight);
-            if !edge.is_oneway {
+            if !chain.is_oneway {
                 input.add_edge(end, start, weight);
             }
         }
         input.freeze();
         Self(fast_paths::prepare(&input))
+    }
+
+    pub fn vertex_count(&self) -> usize {
+        self.0.get_num_nodes()
     }
 }
 
@@ -40,33 +47,33 @@ impl HierarchySearch {
         Self(fast_paths::create_calculator(&hierarchy.0))
     }
 
-    pub fn find_junction_path(
+    pub fn find_vertex_path(
         &mut self,
         hierarchy: &Hierarchy,
         sources: impl Iterator<Item = Terminal>,
         targets: impl Iterator<Item = Terminal>,
-    ) -> Option<JunctionPath> {
-        let to_pair = |terminal: Terminal| (terminal.junction as usize, terminal.cost_ms);
+    ) -> Option<VertexPath> {
+        let to_pair = |terminal: Terminal| (terminal.vertex as usize, terminal.cost_ms as usize);
         self.0
             .calc_path_multiple_sources_and_targets(
                 &hierarchy.0,
                 sources.map(to_pair).collect(),
                 targets.map(to_pair).collect(),
             )
-            .map(JunctionPath)
+            .map(VertexPath)
     }
 }
 
-pub(crate) struct JunctionPath(ShortestPath);
+pub(crate) struct VertexPath(ShortestPath);
 
-impl JunctionPath {
+impl VertexPath {
     /// Includes the costs of both terminals.
     pub fn cost_ms(&self) -> usize {
         self.0.get_weight()
     }
 
     /// Never empty.
-    pub fn junctions(&self) -> &[usize] {
+    pub fn vertices(&self) -> &[usize] {
         self.0.get_nodes()
     }
 }

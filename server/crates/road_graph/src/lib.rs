@@ -18,12 +18,14 @@
 
 mod attributes;
 mod builder;
+mod chains;
 mod connectivity;
 mod edge_index;
 mod elevation_grid;
 mod fixed_coordinate;
 mod graph;
 mod hierarchy;
+mod location;
 mod network;
 mod osm;
 mod path;

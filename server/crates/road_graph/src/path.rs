@@ -1,34 +1,6 @@
-use crate::topology::{Edge, Topology};
+use crate::location::EdgePoint;
+use crate::topology::Edge;
 use crate::{FixedCoordinate, RoadClass, RoadGraph};
-
-/// A point of an edge, measured from the edge's start.
-#[derive(Clone, Copy, Debug, PartialEq)]
-pub(crate) struct EdgePoint {
-    pub point: FixedCoordinate,
-    pub offset_km: f32,
-    /// The index in `Topology::shape_points` of the first shape point towards the edge's end.
-    pub next_shape_index: u32,
-    pub elevation_m: f32,
-}
-
-impl EdgePoint {
-    /// The points at the start and at the end of `edge`.
-    pub fn get_edge_ends(topology: &Topology, edge: &Edge) -> [Self; 2] {
-        let ends = [
-            (edge.start, 0.0, edge.shape.start),
-            (edge.end, edge.length_km, edge.shape.end),
-        ];
-        ends.map(|(junction, offset_km, next_shape_index)| {
-            let junction = topology.get_junction(junction);
-            Self {
-                point: junction.point,
-                offset_km,
-                next_shape_index,
-                elevation_m: junction.elevation_m,
-            }
-        })
-    }
-}
 
 /// An edge, or part of one, in the direction of travel. It is at most
 /// [`crate::MAX_EDGE_LENGTH_KM`] long, and its speed and gradient are constant.

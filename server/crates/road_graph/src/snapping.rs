@@ -2,7 +2,7 @@
 
 use geodesy::{Coordinate, KM_PER_DEGREE};
 
-use crate::path::EdgePoint;
+use crate::location::{ChainPoint, EdgePoint};
 use crate::topology::Edge;
 use crate::{FixedCoordinate, RoadClass, RoadGraph, Structure};
 
@@ -13,20 +13,20 @@ const SEARCH_RADIUS_GROWTH: f64 = 3.0;
 /// A point on a road. It is valid only for the graph that returned it.
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct RoadPosition {
-    pub(crate) edge_index: u32,
-    pub(crate) edge_point: EdgePoint,
+    pub(crate) chain_index: u32,
+    pub(crate) chain_point: ChainPoint,
     gap_km: f64,
 }
 
 impl RoadPosition {
     #[inline]
     pub fn point(&self) -> FixedCoordinate {
-        self.edge_point.point
+        self.chain_point.edge_point.point
     }
 
     #[inline]
     pub fn elevation_m(&self) -> f64 {
-        self.edge_point.elevation_m.into()
+        self.chain_point.edge_point.elevation_m.into()
     }
 
     /// The great-circle distance from the snapped coordinate to [`Self::point`].
@@ -122,6 +122,20 @@ impl RoadGraph {
     }
 
     fn create_position(&self, projection: &Projection, coordinate: Coordinate) -> RoadPosition {
+        let edge_index = projection.edge_index as u32;
+        let edge_point = self.locate_on_edge(projection);
+        let chain_index = self
+            .chains
+            .partition_point(|chain| chain.edges.end <= edge_index);
+        let chain = &self.chains[chain_index];
+        RoadPosition {
+            chain_index: chain_index as u32,
+            chain_point: ChainPoint::new(&self.topology, chain, edge_index, edge_point),
+            gap_km: coordinate.measure_distance_km(edge_point.point.to_coordinate()),
+        }
+    }
+
+    fn locate_on_edge(&self, projection: &Projection) -> EdgePoint {
         let edge = &self.topology.edges[projection.edge_index];
         let mut segments = self.topology.iter_segments(edge);
         let preceding_km: f64 = (segments.by_ref().take(projection.segment_index))
@@ -135,16 +149,11 @@ impl RoadGraph {
         let [start_elevation_m, end_elevation_m] =
             [edge.start, edge.end].map(|junction| self.topology.get_junction(junction).elevation_m);
         let edge_fraction = offset_km / edge.length_km.max(f32::MIN_POSITIVE);
-        RoadPosition {
-            edge_index: projection.edge_index as u32,
-            edge_point: EdgePoint {
-                point,
-                offset_km,
-                next_shape_index: edge.shape.start + projection.segment_index as u32,
-                elevation_m: start_elevation_m
-                    + (end_elevation_m - start_elevation_m) * edge_fraction,
-            },
-            gap_km: coordinate.measure_distance_km(point.to_coordinate()),
+        EdgePoint {
+            point,
+            offset_km,
+            next_shape_index: edge.shape.start + projection.segment_index as u32,
+            elevation_m: start_elevation_m + (end_elevation_m - start_elevation_m) * edge_fraction,
         }
     }
 }

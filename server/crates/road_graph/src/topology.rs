@@ -30,8 +30,12 @@ pub(crate) struct Edge {
 
 impl Edge {
     /// The routing cost of driving `length_km` of this edge.
-    pub fn calculate_duration_ms(&self, length_km: f32) -> usize {
-        (length_km / self.speed_kmh * MILLISECONDS_PER_HOUR) as usize
+    pub fn calculate_cost_ms(&self, length_km: f32) -> u32 {
+        (length_km / self.speed_kmh * MILLISECONDS_PER_HOUR).round() as u32
+    }
+
+    pub fn calculate_full_cost_ms(&self) -> u32 {
+        self.calculate_cost_ms(self.length_km)
     }
 }
 

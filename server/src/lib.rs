@@ -23,6 +23,7 @@ pub mod owned_records;
 pub mod places;
 pub mod problem;
 pub mod reminders;
+pub mod route;
 pub mod router;
 pub mod routing_data;
 pub mod settings;

@@ -17,6 +17,7 @@ pub fn create_api_router() -> OpenApiRouter<AppState> {
         .merge(crate::events::create_router())
         .merge(create_records_router())
         .merge(crate::places::create_router())
+        .merge(crate::route::create_router())
         .merge(crate::vehicle_models::create_router())
         .merge(crate::tariffs::create_router())
         .merge(crate::banners::create_router())

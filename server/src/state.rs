@@ -12,6 +12,7 @@ use crate::events::EventHub;
 use crate::mail::Mailer;
 use crate::middleware::RateLimiters;
 use crate::problem::{ApiResult, ErrorCode, Problem};
+use crate::route::PlannerPool;
 use crate::routing_data::RoutingData;
 use crate::snapshot::SnapshotCache;
 
@@ -33,6 +34,7 @@ pub struct AppContext {
     /// `None` until `import-osm` has run and the server has restarted.
     pub routing_data: Option<Arc<RoutingData>>,
     pub snapshots: Arc<SnapshotCache>,
+    pub planners: PlannerPool,
     pub routing_pool: BlockingPool,
     pub password_pool: BlockingPool,
     pub photo_pool: BlockingPool,
@@ -57,6 +59,7 @@ impl AppContext {
             mailer,
             rate_limiters: RateLimiters::new(&config),
             routing_data,
+            planners: PlannerPool::default(),
             routing_pool: BlockingPool::new(
                 config.routing_workers.get(),
                 config.max_concurrent_requests.get(),

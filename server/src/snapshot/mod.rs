@@ -3,6 +3,7 @@
 //! Each request compares the versions that triggers maintain in `data_versions` with those of the
 //! copy, so a committed write shows in the next request on every replica.
 
+mod chargers;
 mod rankings;
 mod reports;
 mod stations;
@@ -14,6 +15,7 @@ use std::sync::{Arc, PoisonError, RwLock};
 
 use entity::{data_version, station, status_report, tariff, vehicle_model};
 use sea_orm::{DatabaseConnection, EntityName, EntityTrait};
+use stop_planner::ChargerIndex;
 use tokio::sync::Mutex;
 
 pub use rankings::Rankings;
@@ -36,6 +38,8 @@ pub struct Snapshot {
     pub stations: Arc<StationIndex>,
     pub tariffs: Arc<TariffIndex>,
     pub rankings: Arc<Rankings>,
+    /// Empty without routing data.
+    pub chargers: Arc<ChargerIndex>,
     pub vehicle_models: Arc<VehicleModelIndex>,
     pub reports: Arc<ReportIndex>,
 }
@@ -115,6 +119,12 @@ impl SnapshotCache {
         if have_stations_changed {
             let stations = StationIndex::load(&self.database, self.routing_data.clone()).await?;
             snapshot.stations = Arc::new(stations);
+        }
+        if have_stations_changed && let Some(data) = self.routing_data.clone() {
+            let stations = snapshot.stations.clone();
+            let build_index = move || chargers::build_charger_index(&data.road_graph, &stations);
+            let chargers = tokio::task::spawn_blocking(build_index);
+            snapshot.chargers = Arc::new(chargers.await.map_err(Problem::internal)?);
         }
         if have_tariffs_changed {
             snapshot.tariffs = Arc::new(TariffIndex::load(&self.database).await?);

@@ -6,7 +6,7 @@ export type TabParamList = {
   Catalogue: undefined;
   Route: { modelId?: string } | undefined;
   Stations: undefined;
-  Log: undefined;
+  Log: { month?: string } | undefined;
   MyCar: undefined;
 };
 

@@ -1,9 +1,48 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
+import { PasswordField } from '../components/account/PasswordField';
+import { Button } from '../components/Button';
+import { FormScreen } from '../components/FormScreen';
+import { Notice } from '../components/Notice';
+import { PASSWORD_LIMITS } from '../hooks/account/credentialSchemas';
+import { useSetPassword } from '../hooks/account/useSetPassword';
+import type { StackScreenProps } from '../navigation/types';
 
-export function SetPasswordScreen(): ReactElement {
+export function SetPasswordScreen({ navigation }: StackScreenProps<'SetPassword'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+  const { form, hasPassword, needsCurrentPassword, errorMessage, submit } = useSetPassword();
+  return (
+    <FormScreen
+      title={t(hasPassword ? 'account.password.changeTitle' : 'account.password.setTitle')}
+      isDirty={form.formState.isDirty}
+      errorMessage={errorMessage}
+      onSubmit={submit}
+    >
+      {needsCurrentPassword && (
+        <PasswordField
+          form={form}
+          name="currentPassword"
+          nextField="password"
+          label={t('account.password.current')}
+          autoComplete="current-password"
+        />
+      )}
+      <PasswordField
+        form={form}
+        name="password"
+        label={t('account.password.new')}
+        hint={t('account.password.hint', { limit: PASSWORD_LIMITS.minLength })}
+        autoComplete="new-password"
+      />
+      <Notice icon="phone-portrait-outline" message={t('account.password.otherPhones')} />
+      {needsCurrentPassword && (
+        <Button
+          variant="text"
+          label={t('account.signIn.forgotPassword')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+    </FormScreen>
+  );
 }

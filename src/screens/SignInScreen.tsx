@@ -1,9 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
+import { CodeStep } from '../components/account/CodeStep';
+import { CredentialsStep } from '../components/account/CredentialsStep';
+import { useSignIn } from '../hooks/account/useSignIn';
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+  const state = useSignIn();
+  if (state.codeRecipient === null) {
+    return <CredentialsStep state={state} />;
+  }
+  return (
+    <CodeStep
+      email={state.codeRecipient}
+      completeSignIn={state.completeSignIn}
+      onChangeAddress={state.changeAddress}
+    />
+  );
 }

@@ -26,6 +26,8 @@ export interface AuthState {
   session: Session | null;
   /** The action that a guest asked for, which runs after Sign In succeeds. */
   actionAfterSignIn: (() => void) | null;
+  /** For a short time after a code sign-in, a new password does not need the current one. */
+  hasSignedInWithCode: boolean;
 }
 
 export type AuthStore = StoreApi<AuthState>;
@@ -33,7 +35,11 @@ export type AuthStore = StoreApi<AuthState>;
 export async function loadAuthStore(secureStorage: SecureStorage): Promise<AuthStore> {
   const storedSession = parseJson(await secureStorage.getItem(SESSION_KEY), storedSessionSchema);
   const session = storedSession && { user: storedSession.user, token: storedSession.token };
-  return createStore<AuthState>(() => ({ session, actionAfterSignIn: null }));
+  return createStore<AuthState>(() => ({
+    session,
+    actionAfterSignIn: null,
+    hasSignedInWithCode: false,
+  }));
 }
 
 export function writeSession(

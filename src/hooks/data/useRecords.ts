@@ -1,6 +1,4 @@
 /** The driver's records, with queued edits applied. A guest has no records and default settings. */
-import { useState } from 'react';
-
 import type {
   BatteryHealthEntry,
   ChargeSession,
@@ -43,9 +41,8 @@ export interface RecordsLoadState {
   status: RecordsStatus;
   /** The failure of the last read, also when cached records are shown. */
   error: Error | null;
-  isRefreshing: boolean;
   /** Reads the records again and retries unsent edits, for pull to refresh. */
-  refresh(): void;
+  refresh(): Promise<void>;
 }
 
 export function useRecordsLoadState(): RecordsLoadState {
@@ -54,7 +51,6 @@ export function useRecordsLoadState(): RecordsLoadState {
   const error = useAccountState((state) => state.loadError);
   const isOnline = useIsOnline();
   const isSessionExpired = useIsSessionExpired();
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
   function getStatus(): RecordsStatus {
     if (hasRecords) {
@@ -69,13 +65,12 @@ export function useRecordsLoadState(): RecordsLoadState {
     return error ? 'error' : 'loading';
   }
 
-  function refresh(): void {
+  async function refresh(): Promise<void> {
     if (account && isOnline && !isSessionExpired) {
-      setIsRefreshing(true);
       account.queue.resume();
-      void account.cache.refetchRecords().then(() => setIsRefreshing(false));
+      await account.cache.refetchRecords();
     }
   }
 
-  return { status: getStatus(), error, isRefreshing, refresh };
+  return { status: getStatus(), error, refresh };
 }

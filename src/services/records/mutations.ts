@@ -56,8 +56,8 @@ function assignPrimaryVehicle(vehicles: Vehicle[], primaryId: string | undefined
 function saveVehicle(records: DriverRecords, vehicle: Vehicle): DriverRecords {
   // A queued edit may predate a photo upload, and saving a vehicle never changes its photo.
   const { photoUrl } = records.vehicles.find(({ id }) => id === vehicle.id) ?? vehicle;
-  const primaryVehicle = [vehicle, ...records.vehicles].find(({ isPrimary }) => isPrimary);
   const vehicles = upsertItem(records.vehicles, { ...vehicle, photoUrl });
+  const primaryVehicle = [vehicle, ...vehicles].find(({ isPrimary }) => isPrimary);
   return { ...records, vehicles: assignPrimaryVehicle(vehicles, primaryVehicle?.id) };
 }
 
@@ -92,4 +92,8 @@ export function applyMutation(records: DriverRecords, mutation: Mutation): Drive
         ? upsertItem(items, mutation.record)
         : items.filter(({ id }) => id !== mutation.record.id),
   };
+}
+
+export function isDeletion(mutation: Mutation): boolean {
+  return mutation.resource !== 'settings' && mutation.operation === 'delete';
 }

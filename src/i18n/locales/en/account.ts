@@ -1,3 +1,73 @@
 import type { account as turkish } from '../tr/account';
 
-export const account: typeof turkish = {};
+export const account: typeof turkish = {
+  signIn: {
+    title: 'Sign in',
+    heading: 'Welcome',
+    introduction: 'Keep your car, charging log and reminders with you on every phone.',
+    expired:
+      'Your session has ended. Your edits are safe on this phone and are sent once you sign in.',
+    method: 'Sign-in method',
+    withPassword: 'With password',
+    withCode: 'With e-mail code',
+    email: 'E-mail',
+    emailPlaceholder: 'name@example.com',
+    invalidEmail: 'Enter a valid e-mail address.',
+    password: 'Password',
+    forgotPassword: 'Forgot password',
+    firstUse: 'If you have no account, your first sign-in creates one.',
+    codeExplanation: 'We will send a 6-digit code to your address. No password needed.',
+    sendCode: 'Send code',
+    signedIn: 'You are signed in',
+    newAccount: 'A new account was created for {{email}}.',
+  },
+  code: {
+    heading: 'Check your e-mail',
+    sentTo: 'We sent a 6-digit code to {{email}}. It is valid for 10 minutes.',
+    label: 'Sign-in code',
+    incomplete: 'Enter all 6 digits of the code.',
+    resend: 'Send a new code',
+    resendIn: 'Send again in {{seconds}} s',
+    resent: 'A new code was sent',
+    changeEmail: 'Change address',
+  },
+  password: {
+    setTitle: 'Set a password',
+    changeTitle: 'Change password',
+    current: 'Current password',
+    new: 'New password',
+    hint: 'At least {{limit}} characters.',
+    show: 'Show password',
+    hide: 'Hide password',
+    otherPhones: 'Saving signs you out on your other phones.',
+    saved: 'Your password was saved',
+  },
+  section: {
+    title: 'Account',
+    verified: 'Verified e-mail',
+    unverified: 'Unverified e-mail',
+    verify: 'Verify e-mail',
+    verifyHint: 'Reminder e-mails go only to a verified address.',
+    editor: 'Editor',
+    editorHint: 'Models, tariffs and ads',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your data is removed from this phone and stays in your account.',
+    unsentTitle: 'You have unsent edits',
+    unsentMessage_one: '{{count}} edit has not been sent yet. It is lost if you sign out now.',
+    unsentMessage_other:
+      '{{count}} edits have not been sent yet. They are lost if you sign out now.',
+    unsentAction: 'Sign out anyway',
+    done: 'You are signed out',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'The account {{email}} is deleted for good, with its cars, photos, charging log and reminders. This cannot be undone.',
+    confirm: 'Delete for good',
+    done: 'Your account was deleted',
+  },
+};

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCodeVerification } from '../../hooks/account/useCodeVerification';
+import type { CompleteSignIn } from '../../hooks/account/useCompleteSignIn';
+import { Button } from '../Button';
+import { IconTile } from '../IconTile';
+import { Screen } from '../Screen';
+import { Column } from '../Stack';
+import { CodeInput } from './CodeInput';
+import { SignInHeading } from './SignInHeading';
+
+interface CodeStepProps {
+  email: string;
+  completeSignIn: CompleteSignIn;
+  onChangeAddress(): void;
+}
+
+export function CodeStep({ email, completeSignIn, onChangeAddress }: CodeStepProps): ReactElement {
+  const { t } = useTranslation();
+  const verification = useCodeVerification(email, completeSignIn);
+  const { resendDelayS } = verification;
+  return (
+    <Screen
+      isModal
+      title={t('account.signIn.title')}
+      footer={
+        <Button
+          size="large"
+          label={t('common.signIn')}
+          isLoading={verification.isVerifying}
+          onPress={verification.submit}
+        />
+      }
+    >
+      <SignInHeading
+        symbol={<IconTile icon="mail-unread-outline" size="lg" shape="square" />}
+        title={t('account.code.heading')}
+        message={t('account.code.sentTo', { email })}
+      />
+      <CodeInput
+        label={t('account.code.label')}
+        value={verification.code}
+        error={verification.errorMessage}
+        onChangeText={verification.changeCode}
+      />
+      <Column gap="xs">
+        <Button
+          variant="secondary"
+          label={
+            resendDelayS > 0
+              ? t('account.code.resendIn', { seconds: resendDelayS })
+              : t('account.code.resend')
+          }
+          isDisabled={resendDelayS > 0}
+          isLoading={verification.isResending}
+          onPress={verification.resend}
+        />
+        <Button variant="text" label={t('account.code.changeEmail')} onPress={onChangeAddress} />
+      </Column>
+    </Screen>
+  );
+}

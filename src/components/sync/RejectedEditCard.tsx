@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { translateErrorCode, translateFieldErrorCode } from '../../hooks/data/useErrorMessage';
+import { useMutationDescription } from '../../hooks/sync/useMutationDescription';
+import { useRejectedEntryActions } from '../../hooks/sync/useRejectedEntryActions';
+import { isDeletion } from '../../services/records/mutations';
+import type { RejectedEntry } from '../../services/sync/classifyEntries';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card, InsetPanel } from '../Card';
+import { Notice } from '../Notice';
+import { Column, Row } from '../Stack';
+import { EditHeading } from './EditHeading';
+
+export function RejectedEditCard({ entry }: { entry: RejectedEntry }): ReactElement {
+  const { t } = useTranslation();
+  const { mutation, rejection, dependants } = entry;
+  const values = useMutationDescription()(mutation);
+  const { correct, resend, discard } = useRejectedEntryActions(entry);
+  const fieldMessages = new Map(
+    rejection.fieldErrors.map(({ field, code }) => [field, translateFieldErrorCode(t, code)]),
+  );
+  // An error whose field has no row, such as a deleted car, becomes the reason.
+  const unlistedError = [...fieldMessages].find(
+    ([name]) => !values.some(({ field }) => field === name),
+  );
+  const reason = unlistedError?.[1] ?? translateErrorCode(t, rejection.code);
+
+  return (
+    <Card>
+      <EditHeading mutation={mutation} subtitle={reason} tone="error" />
+      <InsetPanel>
+        {values.map(({ field, label, text }) => (
+          <Column key={field} accessible gap="xxs">
+            <Row align="flex-start" gap="lg">
+              <AppText color="muted" style={styles.label}>
+                {label}
+              </AppText>
+              <AppText variant="bodyStrong" align="right" style={styles.flexible}>
+                {text}
+              </AppText>
+            </Row>
+            {fieldMessages.has(field) && (
+              <AppText variant="captionStrong" color="error" align="right">
+                {fieldMessages.get(field)}
+              </AppText>
+            )}
+          </Column>
+        ))}
+      </InsetPanel>
+      {dependants.length > 0 && (
+        <Notice message={t('sync.dependants', { count: dependants.length })} />
+      )}
+      <Row>
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('sync.discard.action')}
+          onPress={() => void discard()}
+          style={styles.flexible}
+        />
+        <Button
+          size="small"
+          label={t(isDeletion(mutation) ? 'common.retry' : 'sync.correct')}
+          onPress={isDeletion(mutation) ? () => void resend() : correct}
+          style={styles.flexible}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ label: { maxWidth: '55%' }, flexible: { flex: 1 } });

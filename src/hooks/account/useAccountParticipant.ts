@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+
+import type { AccountParticipant } from '../../services/account/accountManager';
+import { useServices } from '../../services/ServicesProvider';
+
+/**
+ * Includes a feature in the unsent-edits warning, sign-out and account deletion while the calling
+ * component is mounted. `participant` must keep its identity between renders.
+ */
+export function useAccountParticipant(participant: AccountParticipant): void {
+  const { accounts } = useServices();
+  useEffect(() => accounts.registerParticipant(participant), [accounts, participant]);
+}

@@ -1,0 +1,11 @@
+import { useIsSessionExpired } from '../account/useCurrentUser';
+import { useAccountState } from '../data/useAccountState';
+import { useIsOnline } from '../data/useIsOnline';
+
+/** False while edits go out at once, so that an ordinary save flashes no "unsent" marker. */
+export function useIsSyncDelayed(): boolean {
+  const isOnline = useIsOnline();
+  const isSessionExpired = useIsSessionExpired();
+  const isRetrying = useAccountState(({ queue }) => queue.isRetrying);
+  return !isOnline || isSessionExpired || isRetrying;
+}

@@ -1,6 +1,7 @@
 import type { InitialState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { SessionWatcher } from './components/account/SessionWatcher';
 import { DesignProvider } from './components/DesignProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { PlatformContext } from './platform/PlatformContext';
@@ -18,7 +19,9 @@ export function App({ platform, apiUrl, initialNavigationState }: AppProps): Rea
     <PlatformContext value={platform}>
       <DesignProvider>
         <ServicesProvider apiUrl={apiUrl}>
-          <RootNavigator initialState={initialNavigationState} />
+          <RootNavigator initialState={initialNavigationState}>
+            <SessionWatcher />
+          </RootNavigator>
         </ServicesProvider>
       </DesignProvider>
     </PlatformContext>

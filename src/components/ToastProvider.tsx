@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,11 +18,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { haptics } = usePlatform();
-  const [toast, setToast] = useState<{ message: string; tone: Tone } | null>(null);
+  const [toasts, setToasts] = useState<{ message: string; tone: Tone }[]>([]);
 
   const showToast = useCallback<ShowToast>(
     (message, tone = 'success') => {
-      setToast({ message, tone });
+      // An `info` toast is news, such as a new account; the next confirmation must not hide it.
+      setToasts((shownToasts) => [
+        ...shownToasts.filter((toast) => toast.tone === 'info' && toast.message !== message),
+        { message, tone },
+      ]);
       AccessibilityInfo.announceForAccessibility(message);
       if (tone === 'success') {
         haptics.playSuccess();
@@ -34,37 +38,44 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 
   useEffect(() => {
-    if (!toast) {
+    if (toasts.length === 0) {
       return undefined;
     }
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const timer = setTimeout(() => setToasts([]), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toasts]);
 
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <Animated.View
-          role="status"
-          entering={FadeInUp.duration(motion.fadeDurationMs)}
-          style={[styles.toast, { top: insets.top + spacing.sm }]}
-        >
-          <IconTile icon={TONE_ICONS[toast.tone]} tone={toast.tone} size="sm" />
-          <AppText variant="bodyStrong" style={styles.message}>
-            {toast.message}
-          </AppText>
-        </Animated.View>
-      )}
+      <View style={[styles.list, { top: insets.top + spacing.sm }]}>
+        {toasts.map((toast) => (
+          <Animated.View
+            key={toast.message}
+            role="status"
+            entering={FadeInUp.duration(motion.fadeDurationMs)}
+            style={styles.toast}
+          >
+            <IconTile icon={TONE_ICONS[toast.tone]} tone={toast.tone} size="sm" />
+            <AppText variant="bodyStrong" style={styles.message}>
+              {toast.message}
+            </AppText>
+          </Animated.View>
+        ))}
+      </View>
     </ToastContext>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
-  toast: {
+  list: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
+  toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -72,7 +83,6 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
-    pointerEvents: 'none',
   },
   message: { flex: 1 },
 }));

@@ -1,6 +1,7 @@
 import type { Vehicle } from '../services/api/types';
+import { formatModelName } from '../utils/vehicleModel';
 
 /** The driver's own name for the car, or else its make and model. */
 export function getVehicleName({ nickname, model }: Vehicle): string {
-  return nickname || `${model.make} ${model.model}`;
+  return nickname || formatModelName(model);
 }

@@ -4,6 +4,7 @@ import { getVehicleName } from '../../domain/vehicleName';
 import type { sync } from '../../i18n/locales/tr/sync';
 import type { Settings } from '../../services/api/types';
 import type { Mutation } from '../../services/records/mutations';
+import { formatModelName } from '../../utils/vehicleModel';
 import { useVehicles } from '../data/useRecords';
 import { useFormat } from '../useFormat';
 
@@ -59,7 +60,7 @@ export function useMutationDescription(): (mutation: Mutation) => DescribedValue
     const { resource, record } = mutation;
     switch (resource) {
       case 'vehicles':
-        return { modelId: getVehicleName({ ...record, nickname: '' }), nickname: record.nickname };
+        return { modelId: formatModelName(record.model), nickname: record.nickname };
       case 'chargeSessions':
         return {
           date: formatDate(record.date),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { schemaLimits } from '../api/limits';
 import type { BatteryHealthEntry, ChargeSession, Reminder, Settings, Vehicle } from '../api/types';
 import {
   batteryHealthEntrySchema,
@@ -31,10 +32,10 @@ export const driverRecordsSchema: z.ZodType<DriverRecords> = z.object({
 
 export const DEFAULT_SETTINGS: Settings = {
   petrolPriceTryPerL: null,
-  petrolLPer100Km: 7,
-  rangeFactor: 0.85,
-  arrivalReservePct: 10,
-  chargeToPct: 80,
+  petrolLPer100Km: schemaLimits.Settings.petrolLPer100Km.default,
+  rangeFactor: schemaLimits.Settings.rangeFactor.default,
+  arrivalReservePct: schemaLimits.Settings.arrivalReservePct.default,
+  chargeToPct: schemaLimits.Settings.chargeToPct.default,
   language: 'tr',
 };
 

@@ -8,7 +8,7 @@ use rust_decimal::prelude::ToPrimitive;
 const DECIMAL_SEPARATORS: [char; 2] = ['.', ','];
 const GROUP_SEPARATORS: [char; 5] = ['.', ',', ' ', '\u{a0}', '\u{202f}'];
 const CURRENCY_SYMBOLS: [&str; 3] = ["₺", "TL", "TRY"];
-const DATE_FORMATS: [&str; 2] = ["%Y-%m-%d", "%d.%m.%Y"];
+const DATE_FORMATS: [&str; 3] = ["%Y-%m-%d", "%Y/%m/%d", "%d.%m.%Y"];
 
 /// Parses `42,5`, `42.5` or `1.234,56`. Rejects `1.234`, which has two readings.
 pub fn parse_decimal(text: &str) -> Result<Decimal> {
@@ -137,7 +137,7 @@ mod tests {
 
     #[test]
     fn parses_date_notations() {
-        for text in ["2027-02-01", "01.02.2027", "1.2.2027 00:00"] {
+        for text in ["2027-02-01", "2027/02/01", "01.02.2027", "1.2.2027 00:00"] {
             assert_eq!(parse_date(text).unwrap().to_string(), "2027-02-01");
         }
     }

@@ -27,6 +27,8 @@ pub enum CellType {
     /// An enum value, in any case.
     Keyword,
     Integer,
+    /// An integer with an optional percent sign, which Turkish writes first.
+    Percent,
     Decimal,
     Date,
 }
@@ -206,6 +208,7 @@ fn parse_cell(cell: &str, cell_type: CellType) -> Result<Value> {
         }
         CellType::Keyword => json!(fold_text(cell)),
         CellType::Integer => json!(parse_integer(cell)?),
+        CellType::Percent => json!(parse_integer(cell.trim_matches('%'))?),
         CellType::Decimal => json!(parse_decimal(cell)?),
         CellType::Date => json!(parse_date(cell)?),
     })

@@ -73,7 +73,7 @@ impl Display for UpsertSummary {
             let lines = &self.superseded_lines;
             write!(
                 formatter,
-                "\nSkipped lines (the stored row is newer): {lines:?}"
+                "\nSkipped lines (the stored row is newer, or an editor's of the same date): {lines:?}"
             )?;
         }
         if !self.ignored_columns.is_empty() {

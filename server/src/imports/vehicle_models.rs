@@ -22,7 +22,7 @@ const FORMAT: TableFormat<VehicleModelInput, Model> = TableFormat {
         ("batteryKwh", CellType::Decimal),
         ("accel0to100S", CellType::Decimal),
         ("dcChargeMin", CellType::Integer),
-        ("dcChargeFromPct", CellType::Integer),
+        ("dcChargeFromPct", CellType::Percent),
         ("dcMaxKw", CellType::Integer),
         ("priceTry", CellType::Integer),
         ("priceDate", CellType::Date),

@@ -3,7 +3,15 @@
 #[path = "../support/mod.rs"]
 pub mod support;
 
+mod banners;
+mod csv_imports;
+mod editor_access;
 mod health;
 mod openapi;
 mod places;
 mod routing_data;
+mod station_imports;
+mod station_search;
+mod status_reports;
+mod tariffs;
+mod vehicle_models;

@@ -10,3 +10,4 @@ pub mod fixtures;
 
 mod places;
 mod roads;
+mod stations;

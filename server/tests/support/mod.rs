@@ -2,9 +2,12 @@
 
 mod app;
 mod assertions;
+pub mod catalogue;
+pub mod cli;
 mod clock;
 mod database;
 mod routing_data;
+pub mod stations;
 
 pub use app::{TestApp, TestUser};
 pub use assertions::ProblemAssertions;

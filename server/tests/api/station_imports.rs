@@ -1,0 +1,320 @@
+use std::time::Duration;
+
+use sea_orm::{ConnectionTrait, DbBackend, Statement, TransactionTrait};
+use serde_json::{Value, json};
+
+use crate::support::TestApp;
+use crate::support::catalogue::{merge_json, pluck_property};
+use crate::support::cli::{CommandResult, assert_contains, write_temporary_file};
+use crate::support::stations::get_station_path;
+
+const EPDK_COMMAND: [&str; 2] = ["import-stations", "--format=epdk"];
+const OCPI_COMMAND: [&str; 3] = ["import-stations", "--format=ocpi", "--source=Voltaj"];
+
+fn build_epdk_station(id: &str, overrides: Value) -> Value {
+    let defaults = json!({
+        "sarjIstasyonuNo": id, "sarjIstasyonuAdi": "Moda  Otoparkı", "marka": "zes",
+        "adres": "Kadıköy / İSTANBUL", "enlem": 41.0, "boylam": 29.0, "hizmetSekli": "HALKA_ACIK",
+        "soketler": [{ "soketTipi": "AC", "soketTuru": "AC_TYPE2", "soketGucu": "7.4" }],
+    });
+    merge_json(defaults, overrides)
+}
+
+fn build_epdk_stations(ids: &[&str]) -> Vec<Value> {
+    ids.iter()
+        .map(|id| build_epdk_station(id, json!({})))
+        .collect()
+}
+
+fn build_ocpi_location(overrides: Value) -> Value {
+    let defaults = json!({
+        "country_code": "TR", "party_id": "VLT", "id": "1", "publish": true,
+        "address": "Moda Cd. 1", "city": "Kadıköy", "state": "İstanbul",
+        "coordinates": { "latitude": "41.000000", "longitude": "29.000000" },
+        "evses": [build_evse("AVAILABLE", json!({}))],
+    });
+    merge_json(defaults, overrides)
+}
+
+fn build_evse(status: &str, connector_overrides: Value) -> Value {
+    let connector = json!({
+        "standard": "IEC_62196_T2", "power_type": "AC_3_PHASE", "max_voltage": 230, "max_amperage": 32,
+    });
+    json!({ "status": status, "connectors": [merge_json(connector, connector_overrides)] })
+}
+
+async fn import_epdk(app: &TestApp, stations: Vec<Value>) -> CommandResult {
+    app.run_import(&EPDK_COMMAND, json!({ "data": stations }).to_string())
+        .await
+}
+
+/// Starts the server and imports the EPDK stations `A`, `B` and `C`.
+async fn start_with_three_stations() -> TestApp {
+    let app = TestApp::start().await;
+    import_epdk(&app, build_epdk_stations(&["A", "B", "C"]))
+        .await
+        .unwrap();
+    app
+}
+
+async fn list_station_ids(app: &TestApp) -> Vec<Value> {
+    pluck_property(&app.get_json("/stations/nearby?lat=41&lng=29").await, "id")
+}
+
+async fn wait_until_session_is_blocked(app: &TestApp) {
+    let sql = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    let statement = Statement::from_string(DbBackend::Postgres, sql);
+    let poll = async {
+        while app
+            .state
+            .database
+            .query_one_raw(statement.clone())
+            .await
+            .unwrap()
+            .is_none()
+        {
+            tokio::time::sleep(Duration::from_millis(20)).await;
+        }
+    };
+    tokio::time::timeout(Duration::from_secs(60), poll)
+        .await
+        .unwrap();
+}
+
+#[tokio::test]
+async fn imports_epdk_fields() {
+    let app = TestApp::start().await;
+    let file = json!({ "generatedAt": "2026-12-31T21:00:00+00:00", "data": build_epdk_stations(&["ŞRJ/1"]) });
+
+    app.run_import(&EPDK_COMMAND, format!("\u{feff}{file}"))
+        .await
+        .unwrap();
+
+    app.server
+        .get(&get_station_path("ŞRJ/1"))
+        .await
+        .assert_json_contains(&json!({
+            "name": "Moda Otoparkı", "operator": "ZES", "address": "Kadıköy / İSTANBUL",
+            "lat": 41.0, "lng": 29.0, "cachedAt": "2026-12-31T21:00:00Z",
+            "connectors": [{ "type": "Type2", "powerKw": 7.4, "isDc": false }],
+        }));
+}
+
+#[tokio::test]
+async fn summarizes_changes() {
+    let app = start_with_three_stations().await;
+    let mut stations = build_epdk_stations(&["A", "D"]);
+    stations.push(build_epdk_station("B", json!({ "marka": "Trugo" })));
+    stations.push(build_epdk_station("E", json!({ "hizmetSekli": "OZEL" })));
+
+    let summary = import_epdk(&app, stations).await.unwrap();
+
+    assert_contains(
+        &summary,
+        "1 added, 1 changed, 1 unchanged, 1 deactivated, 1 skipped",
+    );
+}
+
+#[tokio::test]
+async fn states_reason_for_each_skipped_station() {
+    let app = TestApp::start().await;
+    let mut stations = build_epdk_stations(&["A", "A"]);
+    stations.push(build_epdk_station("B", json!({ "hizmetSekli": "OZEL" })));
+    stations.push(build_epdk_station("C", json!({ "enlem": null })));
+    stations.push(build_epdk_station("D", json!({ "soketler": [] })));
+
+    let summary = import_epdk(&app, stations).await.unwrap();
+
+    for expected in [
+        "repeated id: A",
+        "private site: B",
+        "coordinates: C",
+        "connector: D",
+    ] {
+        assert_contains(&summary, expected);
+    }
+    assert_eq!(list_station_ids(&app).await, ["A"]);
+}
+
+#[tokio::test]
+async fn deactivates_omitted_station_without_restart() {
+    let app = start_with_three_stations().await;
+    assert_eq!(list_station_ids(&app).await, ["A", "B", "C"]);
+
+    import_epdk(&app, build_epdk_stations(&["A", "B"]))
+        .await
+        .unwrap();
+
+    assert_eq!(list_station_ids(&app).await, ["A", "B"]);
+    assert_eq!(app.get_json("/stations/C").await["active"], false);
+}
+
+#[tokio::test]
+async fn reactivates_station_that_is_listed_again() {
+    let app = start_with_three_stations().await;
+    import_epdk(&app, build_epdk_stations(&["A", "B"]))
+        .await
+        .unwrap();
+
+    import_epdk(&app, build_epdk_stations(&["A", "B", "C"]))
+        .await
+        .unwrap();
+
+    assert_eq!(list_station_ids(&app).await, ["A", "B", "C"]);
+}
+
+#[tokio::test]
+async fn refuses_to_deactivate_most_stations() {
+    let app = start_with_three_stations().await;
+
+    let error = import_epdk(&app, build_epdk_stations(&["A", "D"]))
+        .await
+        .unwrap_err();
+
+    assert_contains(&error, "would deactivate 2 of the 3");
+    assert_eq!(list_station_ids(&app).await, ["A", "B", "C"]);
+}
+
+#[tokio::test]
+async fn deactivates_most_stations_with_override_flag() {
+    let app = start_with_three_stations().await;
+    let command = [&EPDK_COMMAND[..], &["--allow-mass-deactivation"]].concat();
+
+    app.run_import(&command, json!(build_epdk_stations(&["A"])).to_string())
+        .await
+        .unwrap();
+
+    assert_eq!(list_station_ids(&app).await, ["A"]);
+}
+
+#[tokio::test]
+async fn retains_stations_after_corrupt_file() {
+    let app = start_with_three_stations().await;
+    let cases = [
+        (
+            r#"{"data": [{"sarjIstasyonuNo": "A""#,
+            "is not complete, valid JSON",
+        ),
+        (
+            r#"{"message": "quota exceeded"}"#,
+            "expected an EPDK response",
+        ),
+        (
+            r#"{"data": [{"sarjIstasyonuNo": "A"}]}"#,
+            "station 1 in the file: missing field `hizmetSekli`",
+        ),
+    ];
+
+    for (content, expected_message) in cases {
+        assert_contains(
+            &app.run_import(&EPDK_COMMAND, content).await.unwrap_err(),
+            expected_message,
+        );
+    }
+
+    assert_eq!(list_station_ids(&app).await, ["A", "B", "C"]);
+}
+
+#[tokio::test]
+async fn retains_stations_after_import_is_killed_midway() {
+    let app = start_with_three_stations().await;
+    // The import inserts D, then waits for this lock to deactivate C.
+    let blocker = app.state.database.begin().await.unwrap();
+    blocker
+        .execute_unprepared("SELECT FROM stations WHERE id = 'C' FOR SHARE")
+        .await
+        .unwrap();
+    let file = write_temporary_file(json!(build_epdk_stations(&["A", "B", "D"])).to_string());
+    let mut import = app
+        .database
+        .create_command(&EPDK_COMMAND)
+        .arg(file.path())
+        .spawn()
+        .unwrap();
+    wait_until_session_is_blocked(&app).await;
+
+    import.kill().await.unwrap();
+    blocker.rollback().await.unwrap();
+
+    let summary = import_epdk(&app, build_epdk_stations(&["A", "B", "C"]))
+        .await
+        .unwrap();
+    assert_contains(&summary, "0 added, 0 changed, 3 unchanged, 0 deactivated");
+}
+
+#[tokio::test]
+async fn imports_ocpi_object_array_and_envelope_beside_other_source() {
+    let app = start_with_three_stations().await;
+    let location = build_ocpi_location(json!({}));
+    let envelope = json!({ "status_code": 1000, "data": [location] });
+
+    for document in [json!(location), json!([location]), envelope] {
+        app.run_import(&OCPI_COMMAND, document.to_string())
+            .await
+            .unwrap();
+        assert_eq!(list_station_ids(&app).await, ["A", "B", "C", "TR/VLT/1"]);
+    }
+}
+
+#[tokio::test]
+async fn imports_ocpi_fields() {
+    let app = TestApp::start().await;
+    let ccs = json!({ "standard": "IEC_62196_T2_COMBO", "power_type": "DC", "max_electric_power": 180_000 });
+    let location = build_ocpi_location(json!({ "evses": [
+        build_evse("AVAILABLE", json!({})),
+        build_evse("CHARGING", json!({ "max_voltage": 400 })),
+        build_evse("AVAILABLE", ccs),
+        build_evse("REMOVED", json!({})),
+    ] }));
+
+    app.run_import(&OCPI_COMMAND, location.to_string())
+        .await
+        .unwrap();
+
+    app.server
+        .get(&get_station_path("TR/VLT/1"))
+        .await
+        .assert_json_contains(&json!({
+            "name": "Moda Cd. 1", "operator": "Voltaj", "address": "Moda Cd. 1 Kadıköy / İstanbul",
+            "connectors": [
+                { "type": "Type2", "powerKw": 22.1, "isDc": false },
+                { "type": "Type2", "powerKw": 22.2, "isDc": false },
+                { "type": "CCS", "powerKw": 180.0, "isDc": true },
+            ],
+        }));
+}
+
+#[tokio::test]
+async fn skips_unpublished_ocpi_location() {
+    let app = TestApp::start().await;
+    let location = build_ocpi_location(json!({ "publish": false }));
+
+    let summary = app
+        .run_import(&OCPI_COMMAND, location.to_string())
+        .await
+        .unwrap();
+
+    assert_contains(&summary, "Skipped, private site: TR/VLT/1");
+}
+
+#[tokio::test]
+async fn rejects_ocpi_error_response() {
+    let app = TestApp::start().await;
+
+    let result = app
+        .run_import(&OCPI_COMMAND, r#"{"status_code": 2001, "data": []}"#)
+        .await;
+
+    assert_contains(&result.unwrap_err(), "status_code 2001");
+}
+
+#[tokio::test]
+async fn requires_source_for_ocpi() {
+    let app = TestApp::start().await;
+
+    let result = app
+        .run_import(&["import-stations", "--format=ocpi"], "[]")
+        .await;
+
+    assert_contains(&result.unwrap_err(), "--source");
+}

@@ -7,6 +7,8 @@ export interface Savings {
   petrolCostTry: number;
   /** Negative if charging cost more than petrol. */
   savingsTry: number;
+  petrolPriceTryPerL: number;
+  petrolLPer100Km: number;
 }
 
 /** Returns null without a petrol price. */
@@ -26,5 +28,6 @@ export function calculateSavings(
     chargingCostTry += totals.amountTry;
   }
   const petrolCostTry = roundToKurus(((distanceKm * petrolLPer100Km) / 100) * petrolPriceTryPerL);
-  return { distanceKm, petrolCostTry, savingsTry: roundToKurus(petrolCostTry - chargingCostTry) };
+  const savingsTry = roundToKurus(petrolCostTry - chargingCostTry);
+  return { distanceKm, petrolCostTry, savingsTry, petrolPriceTryPerL, petrolLPer100Km };
 }

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getVehicleName } from '../../domain/vehicleName';
+import { useVehicles } from '../../hooks/data/useRecords';
+import { CHARGE_KINDS } from '../../hooks/log/sessionFormSchema';
+import { type SessionFormOptions, useSessionForm } from '../../hooks/log/useSessionForm';
+import { useStationChoice } from '../../hooks/log/useStationChoice';
+import { useFormat } from '../../hooks/useFormat';
+import { FormChoiceField } from '../form/FormChoiceField';
+import { FormDateField } from '../form/FormDateField';
+import { FormNumberField } from '../form/FormNumberField';
+import { FormScreen } from '../FormScreen';
+import { Notice } from '../Notice';
+import { Column, Row } from '../Stack';
+import { OdometerField } from './OdometerField';
+import { StationField } from './StationField';
+
+interface SessionEditorProps extends SessionFormOptions {
+  title: string;
+  initialStationId?: string;
+}
+
+export function SessionEditor({
+  title,
+  initialStationId,
+  ...options
+}: SessionEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumberInput, formatPricePerKwh } = useFormat();
+  const vehicles = useVehicles();
+  const { form, sessionId, errorMessage, submit, deleteSession } = useSessionForm(options);
+  const stationChoice = useStationChoice(form, initialStationId);
+  const suggestion = stationChoice.amountSuggestion;
+
+  return (
+    <FormScreen
+      title={title}
+      isDirty={form.formState.isDirty}
+      errorMessage={errorMessage}
+      onSubmit={submit}
+      onDelete={deleteSession}
+    >
+      <FormDateField form={form} name="date" label={t('log.form.date')} />
+      <StationField form={form} choice={stationChoice} />
+      <FormChoiceField
+        form={form}
+        name="kind"
+        label={t('log.form.kind')}
+        options={CHARGE_KINDS.map((kind) => ({ value: kind, label: kind }))}
+      />
+      <Row align="flex-start" gap="md">
+        <Column isFlexible>
+          <FormNumberField
+            form={form}
+            name="kwh"
+            nextField="amountTry"
+            label={t('log.form.kwh')}
+            unit="kWh"
+          />
+        </Column>
+        <Column isFlexible>
+          <FormNumberField
+            form={form}
+            name="amountTry"
+            nextField="odometerKm"
+            label={t('log.form.amount')}
+            unit={t('log.form.amountUnit')}
+          />
+        </Column>
+      </Row>
+      {suggestion && (
+        <Notice
+          tone="success"
+          icon="calculator-outline"
+          message={t(`log.form.priceSources.${suggestion.priceSource}`, {
+            price: formatPricePerKwh(suggestion.priceTryPerKwh),
+          })}
+          action={{
+            label: t('log.form.useAmount', { amount: formatMoney(suggestion.amountTry) }),
+            onPress: () =>
+              form.setValue('amountTry', formatNumberInput(suggestion.amountTry), {
+                shouldDirty: true,
+                shouldValidate: true,
+              }),
+          }}
+        />
+      )}
+      {vehicles.length > 1 && (
+        <FormChoiceField
+          form={form}
+          name="vehicleId"
+          presentation="sheet"
+          label={t('log.form.vehicle')}
+          options={vehicles.map((vehicle) => ({
+            value: vehicle.id,
+            label: getVehicleName(vehicle),
+          }))}
+        />
+      )}
+      <OdometerField form={form} sessionId={sessionId} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import {
+  type AmountSuggestion,
+  createStationChoice,
+  listEarlierStations,
+  type StationChoice,
+  suggestAmount,
+} from '../../domain/stationChoices';
+import { foldText } from '../../utils/foldText';
+import { parseDecimalInput } from '../../utils/numberInput';
+import { useChargeSessions } from '../data/useRecords';
+import { useStationQuery } from '../stations/useStationQuery';
+import type { SessionForm } from './sessionFormSchema';
+
+const MAX_EARLIER_STATION_COUNT = 8;
+
+export interface StationChoiceState {
+  /** The driver's earlier stations that match the typed name. */
+  earlierStations: StationChoice[];
+  amountSuggestion: AmountSuggestion | null;
+  chooseStation(station: StationChoice): void;
+  /** Typing makes the name free text again. */
+  clearChoice(): void;
+}
+
+/** The station of the session form. It starts as station `initialStationId`, if there is one. */
+export function useStationChoice(
+  form: SessionForm,
+  initialStationId: string | undefined,
+): StationChoiceState {
+  const sessions = useChargeSessions();
+  const allEarlierStations = useMemo(() => listEarlierStations(sessions), [sessions]);
+  const initialStation = useStationQuery(initialStationId).data;
+  const [chosenStation, setChosenStation] = useState<StationChoice | null>(null);
+  const [stationId, stationName, kind, kwhText, amountText] = useWatch({
+    control: form.control,
+    name: ['stationId', 'stationName', 'kind', 'kwh', 'amountTry'],
+  });
+
+  function fillFields(station: StationChoice, shouldDirty: boolean): void {
+    form.setValue('stationId', station.stationId, { shouldDirty });
+    form.setValue('stationName', station.name, { shouldDirty });
+    form.setValue('kind', station.kind, { shouldDirty });
+  }
+
+  const initialChoice = initialStation && createStationChoice(initialStation);
+  const fillInitialStation = useEffectEvent(() => {
+    // A slow response must not replace what the driver has typed meanwhile.
+    if (initialChoice && form.getValues('stationName') === '') {
+      fillFields(initialChoice, false);
+    }
+  });
+  useEffect(() => fillInitialStation(), [initialStation?.id]);
+
+  const typedName = foldText(stationName);
+  const station =
+    chosenStation ??
+    (initialChoice?.stationId === stationId ? initialChoice : undefined) ??
+    allEarlierStations.find(({ name }) => foldText(name) === typedName);
+  const kwh = parseDecimalInput(kwhText);
+  const canSuggest = station && kwh.isValid && kwh.value > 0 && amountText.trim() === '';
+
+  return {
+    earlierStations: allEarlierStations
+      .filter(({ name }) => name !== stationName && foldText(name).includes(typedName))
+      .slice(0, MAX_EARLIER_STATION_COUNT),
+    amountSuggestion: canSuggest ? suggestAmount(station, kind, kwh.value) : null,
+    chooseStation(choice) {
+      setChosenStation(choice);
+      fillFields(choice, true);
+    },
+    clearChoice() {
+      setChosenStation(null);
+      form.setValue('stationId', null);
+    },
+  };
+}

@@ -11,7 +11,7 @@ import {
 import { foldText } from '../../utils/foldText';
 import { parseDecimalInput } from '../../utils/numberInput';
 import { useChargeSessions } from '../data/useRecords';
-import { useStationQuery } from '../stations/useStationQuery';
+import { useStation } from '../data/useStation';
 import type { SessionForm } from './sessionFormSchema';
 
 const MAX_EARLIER_STATION_COUNT = 8;
@@ -32,7 +32,7 @@ export function useStationChoice(
 ): StationChoiceState {
   const sessions = useChargeSessions();
   const allEarlierStations = useMemo(() => listEarlierStations(sessions), [sessions]);
-  const initialStation = useStationQuery(initialStationId).data;
+  const initialStation = useStation(initialStationId).data;
   const [chosenStation, setChosenStation] = useState<StationChoice | null>(null);
   const [stationId, stationName, kind, kwhText, amountText] = useWatch({
     control: form.control,

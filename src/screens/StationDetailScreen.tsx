@@ -1,9 +1,77 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { NavigationSheet } from '../components/externalNavigation/NavigationSheet';
 import { Screen } from '../components/Screen';
+import { Row } from '../components/Stack';
+import { ConnectorTiles } from '../components/stationDetail/ConnectorTiles';
+import { ReportHistory } from '../components/stationDetail/ReportHistory';
+import { ReportTiles } from '../components/stationDetail/ReportTiles';
+import { StationOverview } from '../components/stationDetail/StationOverview';
+import { StationPlaceholder } from '../components/stationDetail/StationPlaceholder';
+import { TariffCard } from '../components/stationDetail/TariffCard';
+import { useIsOnline } from '../hooks/data/useIsOnline';
+import { useStationDetailScreen } from '../hooks/stationDetail/useStationDetailScreen';
+import { useFormat } from '../hooks/useFormat';
+import type { StackScreenProps } from '../navigation/types';
 
-export function StationDetailScreen(): ReactElement {
+export function StationDetailScreen({ route }: StackScreenProps<'StationDetail'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+  const { formatDate } = useFormat();
+  const isOnline = useIsOnline();
+  const [isNavigationOpen, setIsNavigationOpen] = useState(false);
+  const { query, station, nowMs, reportStatus, logCharge } = useStationDetailScreen(
+    route.params.stationId,
+  );
+
+  if (!station) {
+    return (
+      <Screen title={t('stations.detail.title')}>
+        <StationPlaceholder query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('stations.detail.title')}
+      onRefresh={isOnline ? query.refetch : undefined}
+      footer={
+        <Row align="stretch">
+          <Button
+            size="large"
+            variant="secondary"
+            label={t('stations.detail.logCharge')}
+            onPress={logCharge}
+            style={styles.action}
+          />
+          <Button
+            size="large"
+            icon="navigate"
+            label={t('stations.directions')}
+            onPress={() => setIsNavigationOpen(true)}
+            style={styles.action}
+          />
+        </Row>
+      }
+    >
+      <StationOverview station={station} nowMs={nowMs} />
+      {station.active && <ReportTiles onReport={reportStatus} />}
+      <ConnectorTiles connectors={station.connectors} />
+      <TariffCard tariff={station.tariff} />
+      <ReportHistory reports={station.reports} nowMs={nowMs} />
+      <AppText variant="caption" color="muted" align="center">
+        {t('stations.dataDate', { date: formatDate(station.cachedAt) })}
+      </AppText>
+      <NavigationSheet
+        target={isNavigationOpen ? station : null}
+        subtitle={station.address}
+        onClose={() => setIsNavigationOpen(false)}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -1,0 +1,114 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getStationPower, getStationPrice } from '../../domain/stations';
+import { useFormat } from '../../hooks/useFormat';
+import type { ChargeKind, StationDetail } from '../../services/api/types';
+import { createThemedStyles, useTheme } from '../../theme/useTheme';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { AppMap } from '../map/AppMap';
+import { MapPin } from '../map/MapPin';
+import { MetricPanel, type Metric } from '../MetricPanel';
+import { Notice } from '../Notice';
+import { Column, Row } from '../Stack';
+import { KIND_TONES } from '../stations/PricePanel';
+import { StatusBadge } from '../stations/StatusBadge';
+
+export const STATION_MAP_HEIGHT = 148;
+
+interface StationOverviewProps {
+  station: StationDetail;
+  nowMs: number;
+}
+
+/** The map, identity, status and headline figures of a station. */
+export function StationOverview({ station, nowMs }: StationOverviewProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatNumber } = useFormat();
+  const mapSummary = t('stations.detail.mapSummary', { name: station.name });
+
+  function createPriceMetric(kind: ChargeKind): Metric {
+    const priceTry = getStationPrice(station, kind);
+    const metric = {
+      icon: 'pricetag',
+      tone: KIND_TONES[kind],
+      label: t('stations.detail.price', { kind }),
+    } as const;
+    if (priceTry !== null) {
+      return {
+        ...metric,
+        value: formatNumber(priceTry, 2, 2),
+        unit: t('stations.detail.pricePerKwhUnit'),
+      };
+    }
+    const hasConnector = getStationPower(station, kind) !== null;
+    return {
+      ...metric,
+      isMissing: true,
+      value: t(hasConnector ? 'common.notAvailable' : 'stations.noConnector'),
+    };
+  }
+
+  const powerMetric: Metric = {
+    icon: 'flash',
+    tone: 'warning',
+    label: t('stations.detail.maxPower'),
+    value: formatNumber(Math.max(station.maxDcPowerKw ?? 0, station.maxAcPowerKw ?? 0), 1),
+    unit: t('stations.detail.powerUnit'),
+  };
+
+  return (
+    <>
+      <View style={styles.map}>
+        <AppMap
+          isInteractive={false}
+          accessibilitySummary={mapSummary}
+          markers={[
+            {
+              id: station.id,
+              coordinate: { lat: station.lat, lng: station.lng },
+              anchor: 'bottom',
+              accessibilityLabel: mapSummary,
+              content: <MapPin isSelected icon="flash" color={colors.pins[station.status]} />,
+            },
+          ]}
+        />
+      </View>
+      <Column gap="xs">
+        <Row canWrap gap="xs" testID="station-status" aria-live="polite">
+          <StatusBadge station={station} nowMs={nowMs} />
+          <Badge tone="info" label={station.operator} />
+        </Row>
+        <AppText role="heading" variant="title">
+          {station.name}
+        </AppText>
+        <AppText selectable color="muted">
+          {station.address}
+        </AppText>
+      </Column>
+      {!station.active && <Notice tone="error" message={t('stations.detail.inactive')} />}
+      {station.isResidential && (
+        <Notice
+          tone="warning"
+          icon="lock-closed"
+          title={t('stations.restrictedAccess')}
+          message={t('stations.detail.residential')}
+        />
+      )}
+      <MetricPanel metrics={[powerMetric, createPriceMetric('DC'), createPriceMetric('AC')]} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  map: {
+    height: STATION_MAP_HEIGHT,
+    borderRadius: radii.card,
+    backgroundColor: colors.inset,
+    overflow: 'hidden',
+  },
+}));

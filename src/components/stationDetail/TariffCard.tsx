@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import type { StationDetail } from '../../services/api/types';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { SectionHeader } from '../SectionHeader';
+import { Column, Row } from '../Stack';
+
+export function TariffCard({ tariff }: Pick<StationDetail, 'tariff'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatPower, formatPricePerKwh } = useFormat();
+  if (!tariff) {
+    return <Notice title={t('stations.priceUnknown')} message={t('stations.detail.noTariff')} />;
+  }
+  const power =
+    tariff.highPowerThresholdKw === null ? null : formatPower(tariff.highPowerThresholdKw);
+  const dcRows =
+    power === null
+      ? [{ label: 'DC', priceTry: tariff.dcTryPerKwh }]
+      : [
+          { label: t('stations.detail.belowThreshold', { power }), priceTry: tariff.dcTryPerKwh },
+          {
+            label: t('stations.detail.fromThreshold', { power }),
+            priceTry: tariff.highPowerDcTryPerKwh,
+          },
+        ];
+  return (
+    <Card>
+      <Column gap="md">
+        <SectionHeader
+          title={t('stations.detail.tariff', { operator: tariff.operator })}
+          subtitle={t('stations.detail.tariffDate', { date: formatDate(tariff.updatedAt) })}
+        />
+        {[{ label: 'AC', priceTry: tariff.acTryPerKwh }, ...dcRows].map(({ label, priceTry }) => (
+          <Row key={label} accessible canWrap justify="space-between">
+            <AppText>{label}</AppText>
+            {priceTry === null ? (
+              <AppText color="muted">{t('common.notAvailable')}</AppText>
+            ) : (
+              <AppText variant="bodyStrong">{formatPricePerKwh(priceTry)}</AppText>
+            )}
+          </Row>
+        ))}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../../hooks/data/useErrorMessage';
+import type { StationsScreenState } from '../../hooks/stations/useStationsScreen';
+import { ConnectionError } from '../../services/api/errors';
+import { Notice } from '../Notice';
+import { SkeletonCards } from '../Skeleton';
+import { EmptyState, ErrorState, OfflineState } from '../StateViews';
+import { StationList } from './StationList';
+
+/** The list in each state of its query. A failed refresh keeps the stations already shown. */
+export function StationResults({ state }: { state: StationsScreenState }): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { query, kind, isOnline } = state;
+  const retry = (): void => void query.refetch();
+
+  if (!query.data) {
+    if (!isOnline || query.error instanceof ConnectionError) {
+      return <OfflineState onRetry={retry} />;
+    }
+    return query.error ? (
+      <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />
+    ) : (
+      <SkeletonCards />
+    );
+  }
+  if (query.data.rankedStations.length + query.data.unpricedStations.length === 0) {
+    return (
+      <EmptyState
+        drawing="station"
+        title={t('stations.best.emptyTitle', { kind })}
+        message={t('stations.best.emptyMessage')}
+        action={{
+          label: t('stations.best.emptyAction'),
+          icon: 'search',
+          onPress: () => state.setIsPlaceSearchOpen(true),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      {state.isMapUnavailable && (
+        <Notice
+          tone="warning"
+          icon="map-outline"
+          title={t('route.map.unavailableTitle')}
+          message={t('route.map.unavailableMessage')}
+        />
+      )}
+      {(!isOnline || query.isError) && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={isOnline ? undefined : t('common.states.offlineTitle')}
+          message={t('stations.stale')}
+        />
+      )}
+      <StationList
+        {...query.data}
+        kind={kind}
+        nowMs={state.nowMs}
+        onNavigate={state.setNavigationTarget}
+      />
+    </>
+  );
+}

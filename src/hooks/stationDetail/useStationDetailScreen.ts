@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { expireStatus, type ReportedStatus } from '../../domain/stations';
+import { readData } from '../../services/api/client';
+import type { StationDetail } from '../../services/api/types';
+import { useRequireSignIn } from '../account/useRequireSignIn';
+import { useApi } from '../data/useApi';
+import { useErrorMessage } from '../data/useErrorMessage';
+import { useLiveEvents } from '../data/useLiveEvents';
+import { BEST_STATIONS_QUERY_KEY } from '../stations/useBestStations';
+import { useNowMs } from '../useNowMs';
+import { useToast } from '../useToast';
+
+interface StationDetailScreenState {
+  query: UseQueryResult<StationDetail>;
+  /** Shows a report that is being sent as if the server had accepted it. */
+  station: StationDetail | undefined;
+  nowMs: number;
+  reportStatus(status: ReportedStatus): void;
+  logCharge(): void;
+}
+
+export function useStationDetailScreen(stationId: string): StationDetailScreenState {
+  const { t } = useTranslation();
+  const api = useApi();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const requireSignIn = useRequireSignIn();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const nowMs = useNowMs();
+  const queryKey = ['station', stationId];
+  const params = { path: { id: stationId } };
+
+  const query = useQuery({
+    queryKey,
+    queryFn: ({ signal }) => readData(api.GET('/stations/{id}', { params, signal })),
+    staleTime: 0,
+  });
+
+  useLiveEvents((event) => {
+    if (
+      event.type === 'resync' ||
+      (event.type === 'stationStatus' && event.stationId === stationId)
+    ) {
+      void query.refetch();
+    }
+  });
+
+  const report = useMutation({
+    // Reports on one station are sent in the order they were tapped.
+    scope: { id: stationId },
+    mutationFn: (status: ReportedStatus) =>
+      readData(api.POST('/stations/{id}/reports', { params, body: { status } })),
+    onSuccess(station) {
+      queryClient.setQueryData(queryKey, station);
+      void queryClient.invalidateQueries({ queryKey: BEST_STATIONS_QUERY_KEY });
+      showToast(t('stations.detail.reportSent'));
+    },
+    onError: (error) =>
+      showToast(t('stations.detail.reportFailed', { reason: getErrorMessage(error) }), 'error'),
+  });
+
+  const pendingStatus = report.isPending && {
+    status: report.variables,
+    statusReportedAt: new Date(report.submittedAt).toISOString(),
+  };
+
+  return {
+    query,
+    station: query.data && expireStatus({ ...query.data, ...pendingStatus }, nowMs),
+    nowMs,
+    reportStatus: (status) => requireSignIn(() => report.mutate(status)),
+    logCharge: () => requireSignIn(() => navigation.navigate('SessionForm', { stationId })),
+  };
+}

@@ -3,12 +3,14 @@
 #[path = "../support/mod.rs"]
 pub mod support;
 
+mod accounts;
 mod banners;
 mod csv_imports;
 mod editor_access;
 mod health;
 mod openapi;
 mod places;
+mod records;
 mod routing_data;
 mod station_imports;
 mod station_search;

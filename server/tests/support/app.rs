@@ -12,13 +12,14 @@ use entity::user;
 use sea_orm::{ActiveModelTrait, Set};
 use uuid::Uuid;
 
-use super::{TestClock, TestDatabase, create_minimal_routing_data};
+use super::{SmtpSink, TestClock, TestDatabase, create_minimal_routing_data};
 
-/// The server on a loopback port, with a database and a clock of its own.
+/// The server on a loopback port, with a database, a mail server and a clock of its own.
 pub struct TestApp {
     pub server: TestServer,
     pub state: AppState,
     pub clock: Arc<TestClock>,
+    pub smtp: Arc<SmtpSink>,
     pub database: Arc<TestDatabase>,
 }
 
@@ -46,18 +47,26 @@ impl TestApp {
         configure: impl FnOnce(&mut Config),
     ) -> Self {
         let database = TestDatabase::create_migrated().await;
+        let smtp = SmtpSink::start().await;
         let mut config = Config::parse_from([
             "elektrota-server",
             &format!("--database-url={}", database.url),
             "--database-max-connections=4",
             "--jwt-secret=a-test-secret-of-more-than-32-bytes",
-            "--smtp-url=smtp://127.0.0.1:41399",
+            &format!("--smtp-url={}", smtp.url),
             "--mail-from=Elektrota <no-reply@elektrota.test>",
             "--rate-limit-per-minute=1000000",
             "--auth-rate-limit-per-minute=1000000",
         ]);
         configure(&mut config);
-        Self::start_server(config, routing_data, Arc::default(), Arc::new(database)).await
+        Self::start_server(
+            config,
+            routing_data,
+            Arc::default(),
+            smtp,
+            Arc::new(database),
+        )
+        .await
     }
 
     /// Starts a second server with the same configuration, database and clock.
@@ -68,6 +77,7 @@ impl TestApp {
             config,
             routing_data,
             self.clock.clone(),
+            self.smtp.clone(),
             self.database.clone(),
         )
         .await
@@ -77,6 +87,7 @@ impl TestApp {
         config: Config,
         routing_data: Option<Arc<RoutingData>>,
         clock: Arc<TestClock>,
+        smtp: Arc<SmtpSink>,
         database: Arc<TestDatabase>,
     ) -> Self {
         let state = AppContext::create(config, clock.clone(), routing_data)
@@ -89,6 +100,7 @@ impl TestApp {
             server,
             state,
             clock,
+            smtp,
             database,
         }
     }

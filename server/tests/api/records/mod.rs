@@ -1,0 +1,6 @@
+mod ownership;
+mod photos;
+mod reminder_notifications;
+mod storage;
+mod validation;
+mod vehicles;

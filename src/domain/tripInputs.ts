@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { queryLimits } from '../services/api/limits';
 import { placeSchema } from './places';
 
 export const PLAN_MODES = ['standard', 'fastest', 'cheapest'] as const;
@@ -35,6 +36,7 @@ export type Endpoint = z.infer<typeof endpointSchema>;
 export type EndpointRole = 'origin' | 'destination';
 export type Conditions = z.infer<typeof conditionsSchema>;
 export type TripOptions = z.infer<typeof tripOptionsSchema>;
+export type ExcludedStation = TripOptions['excludedStations'][number];
 export type TripInputs = z.infer<typeof tripInputsSchema>;
 
 export const DEFAULT_TRIP_OPTIONS: TripOptions = {
@@ -74,4 +76,19 @@ export function countStationFilters(options: TripOptions): number {
 
 export function countActiveOptions(options: TripOptions): number {
   return countStationFilters(options) + (options.destinationPct === null ? 0 : 1);
+}
+
+/** Over the API's limit, the oldest exclusion is dropped. */
+export function excludeStation(options: TripOptions, station: ExcludedStation): TripOptions {
+  const { stationId, name } = station;
+  const stations = [...options.excludedStations, { stationId, name }];
+  const { maxItems } = queryLimits['/route'].excludeStationId;
+  return { ...options, excludedStations: stations.slice(-maxItems) };
+}
+
+/** Over the API's limit, the oldest exclusion is dropped. */
+export function excludeOperator(options: TripOptions, operator: string): TripOptions {
+  const operators = [...options.excludedOperators, operator];
+  const { maxItems } = queryLimits['/route'].excludeOperator;
+  return { ...options, excludedOperators: operators.slice(-maxItems) };
 }

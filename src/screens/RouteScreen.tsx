@@ -1,9 +1,84 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
-import { TabScreen } from '../components/TabScreen';
+import { BottomPanel } from '../components/route/BottomPanel';
+import { PlanDetails, PlanDetailsSkeleton } from '../components/route/PlanDetails';
+import { PlanSheet } from '../components/route/PlanSheet';
+import { RouteFailure } from '../components/route/RouteFailure';
+import { RouteForm } from '../components/route/RouteForm';
+import { RouteMap } from '../components/route/RouteMap';
+import { RouteOverlays } from '../components/route/RouteOverlays';
+import { RouteTopBar } from '../components/route/RouteTopBar';
+import { StopSheet } from '../components/route/StopSheet';
+import { useRouteLayout } from '../hooks/route/useRouteLayout';
+import { useRouteNavigation } from '../hooks/route/useRouteNavigation';
+import { useRouteScreen } from '../hooks/route/useRouteScreen';
+import type { TabScreenProps } from '../navigation/types';
 
-export function RouteScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Route')}>{null}</TabScreen>;
+export function RouteScreen(screenProps: TabScreenProps<'Route'>): ReactElement {
+  const trip = useRouteScreen();
+  const { view } = trip;
+  const layout = useRouteLayout(view.status === 'loading' || view.status === 'ready');
+  const [selectedStationId, selectStation] = useState<string | null>(null);
+  useRouteNavigation(trip, screenProps);
+  const plan = view.status === 'ready' ? view.plans[view.mode] : undefined;
+
+  function openStationDetail(stationId: string): void {
+    screenProps.navigation.navigate('StationDetail', { stationId });
+  }
+
+  function renderBottomContent(): ReactElement {
+    switch (view.status) {
+      case 'editing':
+        return <RouteForm trip={trip} layout={layout} />;
+      case 'loading':
+        return (
+          <PlanSheet layout={layout}>
+            <PlanDetailsSkeleton />
+          </PlanSheet>
+        );
+      case 'ready':
+        return (
+          <PlanSheet layout={layout}>
+            <PlanDetails
+              trip={trip}
+              shown={view}
+              onSelectStation={selectStation}
+              onOpenStationDetail={openStationDetail}
+            />
+          </PlanSheet>
+        );
+      default:
+        return (
+          <BottomPanel layout={layout}>
+            <RouteFailure trip={trip} view={view} />
+          </BottomPanel>
+        );
+    }
+  }
+
+  return (
+    <View
+      style={{ flex: 1, overflow: 'hidden' }}
+      onLayout={({ nativeEvent }) => layout.setScreenHeight(nativeEvent.layout.height)}
+    >
+      <RouteMap
+        trip={trip}
+        plan={plan}
+        selectedStationId={selectedStationId}
+        insets={layout.mapInsets}
+        onSelectStation={selectStation}
+      />
+      <RouteTopBar trip={trip} onHeightChange={layout.setTopBarHeight} />
+      {trip.isRestored && renderBottomContent()}
+      <RouteOverlays trip={trip} />
+      <StopSheet
+        trip={trip}
+        plan={plan}
+        stationId={selectedStationId}
+        onSelectStation={selectStation}
+        onOpenStationDetail={openStationDetail}
+      />
+    </View>
+  );
 }

@@ -49,14 +49,16 @@ export const route: typeof turkish = {
     profileVehicle: 'My car',
     startCharge: 'Starting charge',
     submit: 'Plan route',
+    offline: 'Your trip is kept. You can plan it once you are back online.',
   },
   conditions: {
-    label: 'Driving conditions',
+    label: 'Conditions and range',
     normal: 'Normal',
     motorway: 'Motorway',
     winter: 'Winter',
     range: 'Range {{range}}',
-    speed: 'Motorway speed',
+    unknownRange: '– km',
+    speed: 'Speed',
     temperature: 'Temperature',
     temperatureValue: '{{value}} °C',
     decrease: 'Decrease: {{label}}',
@@ -83,15 +85,13 @@ export const route: typeof turkish = {
     cheapest: 'Cheapest',
     shorter: '{{duration}} shorter',
     cheaper: '{{amount}} cheaper',
-    chargeTarget: 'Charges to {{percent}}',
     hasGap: 'Out of range',
   },
   summary: {
     edit: 'Edit trip',
-    sheet: 'Trip plan',
-    totalTime: 'Total time',
-    timeSplit: '{{driving}} driving · {{charging}} charging',
-    drivingOnly: 'No charging stop needed',
+    sheet: 'Full plan',
+    drivingTime: '{{duration}} driving',
+    stopTime: '{{duration}} at chargers',
     stopCount_one: '{{count}} stop',
     stopCount_other: '{{count}} stops',
     noStops: 'No stops',
@@ -115,7 +115,7 @@ export const route: typeof turkish = {
     useExpected: 'Replan for real conditions',
     modeFallbackTitle: 'Showing the “{{mode}}” plan',
     modeFallbackMessage: 'The “{{preferredMode}}” plan has a stretch with no charger in range.',
-    unreachableTitle: 'No reachable charger',
+    unreachableTitle: 'Part of this trip is out of range',
     unreachableMessage:
       'Your charge does not cover the red stretch. Leave with a fuller battery or plan an AC charge on the way.',
     unreachableWithOptionsMessage:
@@ -127,6 +127,7 @@ export const route: typeof turkish = {
     destinationChargerMessage:
       'The nearest fast charger is {{distance}} from your destination: {{name}}. The charge left does not reach it.',
     raiseArrivalCharge: 'Raise arrival charge',
+    changeOptions: 'Change options',
   },
   chart: {
     title: 'Battery along the way',
@@ -137,13 +138,14 @@ export const route: typeof turkish = {
       'Battery chart: starts at {{start}}, is lowest at {{lowest}}, and ends at {{arrival}} after {{distance}}.',
   },
   timeline: {
-    title: 'Charging stops',
+    title: 'Itinerary',
     departure: 'Leave with {{percent}}',
     arrival: 'Arrive with {{percent}}',
     arrivalUnreachable: 'Your charge does not reach here',
     stop: 'Stop {{number}}: {{name}}',
     stopHint: 'Opens navigation options',
-    atDistance: 'km {{distance}}',
+    unreachable: 'No reachable charger',
+    unreachableDistance: 'Your charge falls below the reserve on this {{distance}} stretch.',
     sockets_one: '{{count}} CCS socket',
     sockets_other: '{{count}} CCS sockets',
     chargeSpan: '{{from}} → {{to}}',
@@ -157,7 +159,8 @@ export const route: typeof turkish = {
     noDestinationCharger: 'No fast charger was found near the destination.',
   },
   stop: {
-    charge: 'Charge',
+    chargeTarget: 'Charge to',
+    arrival: 'Arrive at {{percent}}',
     duration: 'Time',
     backupTitle: 'Backup station',
     residentialMessage: 'This station is in a residential complex. Access may be restricted.',
@@ -180,10 +183,10 @@ export const route: typeof turkish = {
     submit: 'Replan',
   },
   states: {
-    planning: 'Planning your route',
     notFoundTitle: 'Route not found',
     notFoundMessage: 'We found no road between these places. Choose somewhere closer to a road.',
     typeOrigin: 'Type a location',
+    changePlaces: 'Choose another place',
     openSettings: 'Open settings',
     location: {
       denied: {

@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { RouteLayout } from '../../hooks/route/useRouteLayout';
+import { useTabBarInset } from '../../navigation/useTabBarInset';
+import { createThemedStyles } from '../../theme/useTheme';
+
+interface BottomPanelProps {
+  layout: RouteLayout;
+  /** Stays visible while `children` scroll. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A panel over the map that is as high as its content, and scrolls on a small screen. */
+export function BottomPanel({ layout, footer, children }: BottomPanelProps): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useTabBarInset();
+  return (
+    <View
+      style={[styles.panel, { maxHeight: layout.maxPanelHeight, paddingBottom }]}
+      onLayout={({ nativeEvent }) => layout.setPanelHeight(nativeEvent.layout.height)}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
+  panel: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+}));

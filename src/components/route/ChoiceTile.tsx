@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/useTheme';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Row } from '../Stack';
+import { Touchable } from '../Touchable';
+
+/** Multiplied by the font scale, so that tiles stack at large text sizes. */
+const MIN_TILE_WIDTH = 88;
+
+interface ChoiceTileProps {
+  title: string;
+  icon: IconName;
+  /** What `children` say, for screen readers. */
+  details: string[];
+  isSelected: boolean;
+  onPress(): void;
+  children: ReactNode;
+}
+
+/** One of three radio tiles in a wrapping row. */
+export function ChoiceTile({
+  title,
+  icon,
+  details,
+  isSelected,
+  onPress,
+  children,
+}: ChoiceTileProps): ReactElement {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const color = isSelected ? 'accent' : 'body';
+  return (
+    <Touchable
+      role="radio"
+      label={[title, ...details].join(', ')}
+      aria-checked={isSelected}
+      hasSelectionHaptic
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selected, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+    >
+      <Row gap="xs">
+        {width >= sizes.compactWidth && <Icon name={icon} size="xs" color={color} />}
+        <AppText variant="captionStrong" color={color} style={styles.title}>
+          {title}
+        </AppText>
+      </Row>
+      {children}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: sizes.selectedBorder,
+    borderColor: colors.transparent,
+    backgroundColor: colors.inset,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  title: { flexShrink: 1 },
+}));

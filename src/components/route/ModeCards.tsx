@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { calculateModeAdvantage, hasUnreachableLeg, type PlanSet } from '../../domain/routePlan';
+import { PLAN_MODES, type PlanMode } from '../../domain/tripInputs';
+import { useRouteText } from '../../hooks/route/useRouteText';
+import { useFormat } from '../../hooks/useFormat';
+import { AppText } from '../AppText';
+import type { IconName } from '../Icon';
+import { Row } from '../Stack';
+import { ChoiceTile } from './ChoiceTile';
+
+const MODE_ICONS: Record<PlanMode, IconName> = {
+  standard: 'battery-charging',
+  fastest: 'flash',
+  cheapest: 'wallet',
+};
+
+interface ModeCardsProps {
+  plans: PlanSet;
+  selectedMode: PlanMode;
+  onSelect(mode: PlanMode): void;
+}
+
+function ModeCard({
+  plans,
+  selectedMode,
+  onSelect,
+  mode,
+}: ModeCardsProps & { mode: PlanMode }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const { formatCost, formatStopCount } = useRouteText();
+  const plan = plans[mode];
+  const isIncomplete = hasUnreachableLeg(plan);
+
+  function formatNote(): string | undefined {
+    if (isIncomplete) {
+      return t('route.modes.hasGap');
+    }
+    const advantage = calculateModeAdvantage(plans, mode);
+    if (advantage?.kind === 'time') {
+      return t('route.modes.shorter', { duration: formatDuration(advantage.savedMin) });
+    }
+    return advantage
+      ? t('route.modes.cheaper', { amount: formatCost(advantage.savedTry) })
+      : undefined;
+  }
+
+  const duration = formatDuration(plan.totalDurationMin);
+  const figures = `${formatCost(plan.costTry)} · ${formatStopCount(plan)}`;
+  const note = formatNote();
+  return (
+    <ChoiceTile
+      title={t(`route.modes.${mode}`)}
+      icon={MODE_ICONS[mode]}
+      details={note ? [duration, figures, note] : [duration, figures]}
+      isSelected={mode === selectedMode}
+      onPress={() => onSelect(mode)}
+    >
+      <AppText variant="bodyStrong" align="center">
+        {duration}
+      </AppText>
+      <AppText variant="caption" color="muted" align="center">
+        {figures}
+      </AppText>
+      {note && (
+        <AppText variant="tabLabel" tone={isIncomplete ? 'error' : 'success'} align="center">
+          {note}
+        </AppText>
+      )}
+    </ChoiceTile>
+  );
+}
+
+export function ModeCards(props: ModeCardsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row role="radiogroup" aria-label={t('route.modes.label')} align="stretch" canWrap>
+      {PLAN_MODES.map((mode) => (
+        <ModeCard key={mode} mode={mode} {...props} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,67 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { type RouteLayout, SHEET_INDEX } from '../../hooks/route/useRouteLayout';
+import { useTabBarInset } from '../../navigation/useTabBarInset';
+import { spacing } from '../../theme/tokens';
+import { SheetBackground, SheetHandle } from '../SheetModal';
+
+interface PlanSheetProps {
+  layout: RouteLayout;
+  children: ReactNode;
+}
+
+/** The draggable sheet over the map. Its handle is also a button, for those who cannot drag. */
+export function PlanSheet({ layout, children }: PlanSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const tabBarInset = useTabBarInset();
+  const { sheetIndex, setSheetIndex } = layout;
+  const [collapsedHeight, halfHeight, expandedHeight] = layout.sheetHeights;
+  const snapPoints = useMemo(
+    () => [collapsedHeight, halfHeight, expandedHeight],
+    [collapsedHeight, halfHeight, expandedHeight],
+  );
+  const isExpanded = sheetIndex === SHEET_INDEX.expanded;
+  const renderHandle = useCallback(
+    () => (
+      <Pressable
+        role="button"
+        aria-label={t('route.summary.sheet')}
+        aria-expanded={isExpanded}
+        hitSlop={spacing.md}
+        onPress={() => setSheetIndex(isExpanded ? SHEET_INDEX.half : SHEET_INDEX.expanded)}
+        style={{ paddingVertical: spacing.xxs }}
+      >
+        <SheetHandle />
+      </Pressable>
+    ),
+    [isExpanded, setSheetIndex, t],
+  );
+
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      index={sheetIndex}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      // The library ignores a change of `index` until its mount animation has finished.
+      animateOnMount={false}
+      backgroundComponent={SheetBackground}
+      handleComponent={renderHandle}
+      onChange={(index) => index >= 0 && setSheetIndex(index)}
+    >
+      <BottomSheetScrollView
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: tabBarInset + spacing.sm,
+        }}
+      >
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { isDestinationReachable, type RoutePlan } from '../../domain/routePlan';
+import { useRouteText } from '../../hooks/route/useRouteText';
+import { useFormat } from '../../hooks/useFormat';
+import { createThemedStyles } from '../../theme/useTheme';
+import { AppText } from '../AppText';
+import { HighlightCard } from '../Card';
+import { Column, Row } from '../Stack';
+
+/** Multiplied by the font scale, so that figures wrap at large text sizes. */
+const MIN_FIGURE_WIDTH = 64;
+
+interface FigureProps {
+  label: string;
+  value: string;
+  isError?: boolean;
+}
+
+function Figure({ label, value, isError }: FigureProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View accessible style={{ flexGrow: 1, minWidth: MIN_FIGURE_WIDTH * fontScale }}>
+      <AppText variant="caption" color="onHighlightMuted">
+        {label}
+      </AppText>
+      <AppText variant="headline" color={isError ? 'onHighlightError' : 'onHighlight'}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+export function PlanSummary({ plan }: { plan: RoutePlan }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatDistance, formatDuration, formatPercent } = useFormat();
+  const { formatCost } = useRouteText();
+  return (
+    <HighlightCard style={styles.card}>
+      <Row accessible justify="space-between" canWrap>
+        <AppText variant="largeFigure" color="onHighlight">
+          {formatDuration(plan.totalDurationMin)}
+        </AppText>
+        <Column>
+          <AppText variant="caption" color="onHighlightMuted">
+            {t('route.summary.drivingTime', { duration: formatDuration(plan.durationMin) })}
+          </AppText>
+          <AppText variant="captionStrong" color="onHighlightAccent">
+            {plan.stops.length === 0
+              ? t('route.summary.noStops')
+              : t('route.summary.stopTime', {
+                  duration: formatDuration(
+                    Math.round(plan.totalDurationMin) - Math.round(plan.durationMin),
+                  ),
+                })}
+          </AppText>
+        </Column>
+      </Row>
+      <Row align="flex-start" canWrap style={styles.figures}>
+        <Figure label={t('route.summary.distance')} value={formatDistance(plan.distanceKm)} />
+        <Figure label={t('route.summary.cost')} value={formatCost(plan.costTry)} />
+        <Figure
+          label={t('route.summary.arrival')}
+          value={formatPercent(plan.arrivePct)}
+          isError={!isDestinationReachable(plan)}
+        />
+      </Row>
+    </HighlightCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  figures: {
+    paddingTop: spacing.sm,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.highlightInset,
+  },
+}));

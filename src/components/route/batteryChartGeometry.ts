@@ -1,0 +1,73 @@
+import type { RoutePlan } from '../../domain/routePlan';
+
+export const CHART_HEIGHT = 168;
+/** Space for the percentage labels, the stop numbers and the distance labels. */
+const MARGIN = { top: 20, right: 8, bottom: 20, left: 34 };
+/** The share of the plot's height that the highest point of the terrain takes. */
+const ELEVATION_HEIGHT_RATIO = 0.45;
+/** A smaller scale would draw a coastal plain as mountains. */
+const MIN_ELEVATION_SCALE_M = 1000;
+
+type ProfilePoint = RoutePlan['profile'][number];
+
+export interface ChartGeometry {
+  plot: { left: number; right: number; top: number; bottom: number };
+  scaleDistance(distanceKm: number): number;
+  scaleCharge(chargePct: number): number;
+  chargeLine: string;
+  chargeArea: string;
+  /** Null without terrain data. */
+  elevationArea: string | null;
+  unreachableLines: string[];
+}
+
+/** Null without terrain data. */
+export function findHighestElevation({ profile }: RoutePlan): number | null {
+  const elevations = profile.flatMap(({ elevationM }) => elevationM ?? []);
+  return elevations.length === 0 ? null : Math.max(...elevations);
+}
+
+/** A stop has an arrival point and a departure point; a leg takes only the one on its side. */
+function selectLegPoints(profile: ProfilePoint[], fromKm: number, toKm: number): ProfilePoint[] {
+  const startIndex = profile.findLastIndex(({ atKm }) => atKm <= fromKm);
+  const endIndex = profile.findIndex(({ atKm }) => atKm >= toKm);
+  return profile.slice(Math.max(startIndex, 0), endIndex < 0 ? undefined : endIndex + 1);
+}
+
+export function calculateChartGeometry(plan: RoutePlan, width: number): ChartGeometry {
+  const plot = {
+    left: MARGIN.left,
+    right: width - MARGIN.right,
+    top: MARGIN.top,
+    bottom: CHART_HEIGHT - MARGIN.bottom,
+  };
+  const scaleRatio = (ratio: number): number => plot.bottom - ratio * (plot.bottom - plot.top);
+  const scaleCharge = (chargePct: number): number => scaleRatio(chargePct / 100);
+  const scaleDistance = (distanceKm: number): number =>
+    plot.left + (distanceKm / (plan.distanceKm || 1)) * (plot.right - plot.left);
+
+  const buildLine = (points: ProfilePoint[], scaleY: (point: ProfilePoint) => number): string =>
+    `M${points.map((point) => `${scaleDistance(point.atKm)},${scaleY(point)}`).join('L')}`;
+  const buildChargeLine = (points: ProfilePoint[]): string =>
+    buildLine(points, ({ chargePct }) => scaleCharge(chargePct));
+  const closeArea = (line: string): string => `${line}V${plot.bottom}H${plot.left}Z`;
+
+  const highestElevationM = findHighestElevation(plan);
+  const elevationScaleM = Math.max(highestElevationM ?? 0, MIN_ELEVATION_SCALE_M);
+  const elevationLine = buildLine(plan.profile, ({ elevationM }) =>
+    scaleRatio((Math.max(elevationM ?? 0, 0) / elevationScaleM) * ELEVATION_HEIGHT_RATIO),
+  );
+  const chargeLine = buildChargeLine(plan.profile);
+
+  return {
+    plot,
+    scaleDistance,
+    scaleCharge,
+    chargeLine,
+    chargeArea: closeArea(chargeLine),
+    elevationArea: highestElevationM === null ? null : closeArea(elevationLine),
+    unreachableLines: plan.legs
+      .filter(({ isReachable }) => !isReachable)
+      .map(({ fromKm, toKm }) => buildChargeLine(selectLegPoints(plan.profile, fromKm, toKm))),
+  };
+}

@@ -1,0 +1,139 @@
+import { useRef, useState } from 'react';
+
+import type { ConditionsBasis } from '../../domain/planSelection';
+import { buildRouteQuery } from '../../domain/routeQuery';
+import {
+  CURRENT_LOCATION,
+  type Endpoint,
+  type EndpointRole,
+  getPresetConditions,
+  type PlanMode,
+  type TripOptions,
+} from '../../domain/tripInputs';
+import type { LocationFailure } from '../../platform/location';
+import { useSettings } from '../data/useRecords';
+import { type TripEndpoints, useTripEndpoints } from './useTripEndpoints';
+import { type TripInputsState, useTripInputs } from './useTripInputs';
+import { type TripPlans, useTripPlans } from './useTripPlans';
+
+export type RouteView =
+  { status: 'editing' } | { status: 'locationFailure'; failure: LocationFailure } | TripPlans;
+
+/** The picker or sheet that is open above the screen. */
+export type RouteOverlay = EndpointRole | 'model' | 'options' | 'replan';
+
+/** One request to plan, with the driver's choices among its plans. */
+interface Submission {
+  id: number;
+  isModePinned: boolean;
+  pinnedBasis: ConditionsBasis | null;
+}
+
+export interface RouteScreenState extends TripInputsState {
+  view: RouteView;
+  endpoints: TripEndpoints;
+  overlay: RouteOverlay | null;
+  setOverlay(overlay: RouteOverlay | null): void;
+  setEndpoint(role: EndpointRole, endpoint: Endpoint): void;
+  swapEndpoints(): void;
+  /** Plans the trip, or opens the picker of the first input that is missing. */
+  planTrip(): void;
+  editTrip(): void;
+  selectMode(mode: PlanMode): void;
+  selectBasis(basis: ConditionsBasis): void;
+  /** Replans if a plan is shown. */
+  applyOptions(options: TripOptions): void;
+  replanFromHere(startPct: number): void;
+}
+
+export function useRouteScreen(): RouteScreenState {
+  const tripInputs = useTripInputs();
+  const { inputs, model, updateInputs } = tripInputs;
+  const settings = useSettings();
+  const submissionCount = useRef(0);
+  const [submission, setSubmission] = useState<Submission | null>(null);
+  const [overlay, setOverlay] = useState<RouteOverlay | null>(null);
+
+  const endpoints = useTripEndpoints(inputs, submission?.id ?? null);
+  const { from, to, locationFailure } = endpoints;
+  const { startPct, options, preferredMode } = inputs;
+  const plans = useTripPlans(
+    submission && model && from && to
+      ? {
+          submissionId: submission.id,
+          query: buildRouteQuery({ from, to, modelId: model.id, startPct, options }, settings),
+          conditions: getPresetConditions(inputs, inputs.preset),
+        }
+      : undefined,
+    { isModePinned: false, pinnedBasis: null, ...submission, preferredMode },
+  );
+  const isShowingExpected = plans.status === 'ready' && plans.basis === 'expected';
+
+  function findMissingInput(): RouteOverlay | null {
+    if (!inputs.destination) {
+      return 'destination';
+    }
+    if (!inputs.origin) {
+      return 'origin';
+    }
+    return model ? null : 'model';
+  }
+
+  function selectView(): RouteView {
+    if (!submission || findMissingInput()) {
+      return { status: 'editing' };
+    }
+    return locationFailure ? { status: 'locationFailure', failure: locationFailure } : plans;
+  }
+
+  /** A replan keeps the expected conditions. A return to the requested ones is checked afresh. */
+  function submitTrip(): void {
+    submissionCount.current += 1;
+    setSubmission({
+      id: submissionCount.current,
+      isModePinned: false,
+      pinnedBasis: isShowingExpected ? 'expected' : null,
+    });
+  }
+
+  function updateSubmission(changes: Partial<Submission>): void {
+    setSubmission((current) => current && { ...current, ...changes });
+  }
+
+  return {
+    ...tripInputs,
+    view: selectView(),
+    endpoints,
+    overlay,
+    setOverlay,
+    setEndpoint: (role, endpoint) => updateInputs({ [role]: endpoint }),
+    swapEndpoints: () => updateInputs({ origin: inputs.destination, destination: inputs.origin }),
+    planTrip() {
+      const missingInput = findMissingInput();
+      setOverlay(missingInput);
+      if (!missingInput) {
+        submitTrip();
+      }
+    },
+    editTrip: () => setSubmission(null),
+    selectMode(mode) {
+      updateInputs({ preferredMode: mode });
+      // Without the pin, another mode could switch all three cards back to other conditions.
+      updateSubmission({
+        isModePinned: true,
+        ...(isShowingExpected && { pinnedBasis: 'expected' }),
+      });
+    },
+    selectBasis: (pinnedBasis) => updateSubmission({ pinnedBasis }),
+    applyOptions(nextOptions) {
+      updateInputs({ options: nextOptions });
+      if (submission) {
+        submitTrip();
+      }
+    },
+    replanFromHere(currentPct) {
+      updateInputs({ origin: CURRENT_LOCATION, startPct: currentPct });
+      submitTrip();
+    },
+  };
+}

@@ -10,14 +10,20 @@ use crate::place::{Area, PlaceInput, PlaceKind};
 fn get_merge_distance_km(kind: PlaceKind) -> f64 {
     match kind {
         PlaceKind::PointOfInterest => 0.1,
-        PlaceKind::Neighbourhood | PlaceKind::Village => 1.0,
+        PlaceKind::Neighbourhood | PlaceKind::Village => 3.0,
         PlaceKind::Street => 2.0,
         _ => 5.0,
     }
 }
 
 fn get_identity(place: &PlaceInput) -> (PlaceKind, &str, &Area) {
-    (place.kind, &place.name, &place.area)
+    // One settlement is often mapped both as a village and as a neighbourhood.
+    let kind = if place.kind.is_locality() {
+        PlaceKind::Village
+    } else {
+        place.kind
+    };
+    (kind, &place.name, &place.area)
 }
 
 /// Keeps one place of each cluster of namesakes. The order of `places` changes.

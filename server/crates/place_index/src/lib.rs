@@ -3,6 +3,7 @@
 //! [`import_places`] builds a [`PlaceIndex`] from an OSM PBF file, and [`PlaceIndexBuilder`] builds
 //! one in memory. The index is immutable and serializable.
 
+mod address_words;
 mod areas;
 mod boundary;
 mod builder;

@@ -1,6 +1,8 @@
 //! The inverted index from folded words (terms) to place ids.
 
-use std::collections::{BTreeMap, HashMap};
+use std::cmp::Reverse;
+use std::collections::binary_heap::PeekMut;
+use std::collections::{BTreeMap, BinaryHeap, HashMap};
 
 use serde::{Deserialize, Serialize};
 use text_folding::fold_text;
@@ -114,4 +116,22 @@ fn merge_short_prefixes(terms: &StringTable, postings: &IdTable) -> BTreeMap<Str
         place_ids.shrink_to_fit();
     }
     postings_by_prefix
+}
+
+/// The union of ascending `postings`, in ascending order.
+pub(crate) fn merge_postings(mut postings: Vec<&[u32]>) -> impl Iterator<Item = u32> {
+    let mut heads: BinaryHeap<_> = (postings.iter_mut().enumerate())
+        .filter_map(|(list_index, list)| Some(Reverse((*list.split_off_first()?, list_index))))
+        .collect();
+    let mut previous_id = None;
+    std::iter::from_fn(move || {
+        let mut head = heads.peek_mut()?;
+        let Reverse((place_id, list_index)) = *head;
+        match postings[list_index].split_off_first() {
+            Some(next_id) => *head = Reverse((*next_id, list_index)),
+            None => drop(PeekMut::pop(head)),
+        }
+        Some(place_id)
+    })
+    .filter(move |place_id| previous_id.replace(*place_id) != Some(*place_id))
 }

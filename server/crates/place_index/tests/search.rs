@@ -234,3 +234,39 @@ fn has_no_distance_to_unknown_province() {
         None
     );
 }
+
+#[test]
+fn ranks_name_match_before_description_match() {
+    let index = build_index([
+        PlaceInput::new("Atatürk", PlaceKind::Neighbourhood, KADIKOY),
+        PlaceInput::new("Gül Caddesi", PlaceKind::Street, KADIKOY),
+        PlaceInput::new("Atatürk Caddesi", PlaceKind::Street, ANKARA),
+    ]);
+    let places = index.search_places("ataturk cad", Some(KADIKOY), 1);
+    assert_eq!(places[0].name, "Atatürk Caddesi");
+}
+
+#[test]
+fn ranks_district_before_point_of_interest_named_after_it() {
+    let index = build_index([
+        PlaceInput::new(
+            "İstanbul Kadıköy Lisesi",
+            PlaceKind::PointOfInterest,
+            KADIKOY,
+        ),
+        PlaceInput::new("Kadıköy", PlaceKind::Town, KADIKOY).with_province("İstanbul"),
+    ]);
+    assert_eq!(
+        index.search_places("kadikoy istanbul", None, 1)[0].name,
+        "Kadıköy"
+    );
+}
+
+#[test]
+fn merges_village_with_namesake_neighbourhood() {
+    let index = build_index(
+        [PlaceKind::Village, PlaceKind::Neighbourhood]
+            .map(|kind| PlaceInput::new("Side", kind, ANKARA)),
+    );
+    assert_eq!(index.count_places(), 1);
+}

@@ -14,7 +14,7 @@ use super::RoutingData;
 const SIGNATURE: [u8; 8] = *b"ELKROUTE";
 
 /// Increment this whenever a serialized type of `road_graph` or `place_index` changes.
-pub const FORMAT_VERSION: u32 = 2;
+pub const FORMAT_VERSION: u32 = 3;
 
 #[derive(Debug, thiserror::Error)]
 #[error("cannot load routing data file {}: {reason}", path.display())]

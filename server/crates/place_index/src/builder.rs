@@ -9,6 +9,7 @@ use crate::areas::{assign_localities, infer_missing_areas};
 use crate::duplicates::merge_duplicates;
 use crate::index::{FixedCoordinate, PlaceIndex, PlaceRecord};
 use crate::place::PlaceInput;
+use crate::signature::PrefixSignature;
 use crate::terms::TermIndex;
 
 /// Collects places and builds a [`PlaceIndex`] that does not depend on their order.
@@ -47,8 +48,7 @@ impl PlaceIndexBuilder {
         sort_by_rank(&mut places);
 
         let mut index = store_places(places);
-        let area_ids: Vec<_> = index.records.iter().map(|record| record.area_id).collect();
-        index.term_index = TermIndex::build(&index.names, &index.descriptions, &area_ids);
+        index_terms(&mut index);
         index.province_towns = province_towns;
         index
     }
@@ -89,10 +89,24 @@ fn store_places(places: Vec<PlaceInput>) -> PlaceIndex {
         index.names.push(&place.name);
         index.records.push(PlaceRecord {
             coordinate: place.coordinate.into(),
+            signature: PrefixSignature::default(),
             area_id,
             kind: place.kind,
             population_class: (place.population.checked_ilog10()).map_or(0, |log| log as u8 + 1),
         });
     }
     index
+}
+
+/// Fills `term_index` and the signatures of `records`.
+fn index_terms(index: &mut PlaceIndex) {
+    let area_ids: Vec<_> = index.records.iter().map(|record| record.area_id).collect();
+    let term_index = TermIndex::build(&index.names, &index.descriptions, &area_ids);
+    for (place_id, record) in (0..).zip(&mut index.records) {
+        let name_terms = term_index.name_terms.get(place_id).iter();
+        let term_ids = name_terms.chain(term_index.area_terms.get(record.area_id));
+        record.signature =
+            PrefixSignature::from_words(term_ids.map(|id| term_index.terms.get(*id)));
+    }
+    index.term_index = term_index;
 }

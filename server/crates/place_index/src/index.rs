@@ -5,6 +5,7 @@ use serde::{Deserialize, Serialize};
 use text_folding::fold_text;
 
 use crate::place::{Place, PlaceKind};
+use crate::signature::PrefixSignature;
 use crate::tables::StringTable;
 use crate::terms::TermIndex;
 
@@ -39,6 +40,8 @@ impl From<FixedCoordinate> for Coordinate {
 #[derive(Debug, Serialize, Deserialize)]
 pub(crate) struct PlaceRecord {
     pub coordinate: FixedCoordinate,
+    /// Covers the terms of the name and the description.
+    pub signature: PrefixSignature,
     pub area_id: u32,
     pub kind: PlaceKind,
     /// The number of digits in the population; zero when it is unknown.

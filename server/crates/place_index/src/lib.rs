@@ -12,6 +12,7 @@ mod index;
 mod osm;
 mod place;
 mod search;
+mod signature;
 mod tables;
 mod terms;
 

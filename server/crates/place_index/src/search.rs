@@ -9,6 +9,7 @@ use geodesy::Coordinate;
 use crate::address_words::relax_words;
 use crate::index::{FixedCoordinate, PlaceIndex};
 use crate::place::{Place, PlaceKind};
+use crate::signature::PrefixSignature;
 use crate::terms::{merge_postings, tokenize_text};
 
 /// How many further candidates of the same kind are compared once `limit` results are found. It
@@ -37,6 +38,7 @@ struct Rank {
 
 struct Query<'query> {
     words: Vec<QueryWord<'query>>,
+    signature: PrefixSignature,
     bias: Option<&'query LocationBias>,
     limit: usize,
 }
@@ -107,6 +109,7 @@ impl PlaceIndex {
     fn rank_matches(&self, words: &[&str], bias: Option<&LocationBias>, limit: usize) -> Vec<Rank> {
         let query = Query {
             words: words.iter().map(|word| self.resolve_word(word)).collect(),
+            signature: PrefixSignature::from_words(words.iter().copied()),
             bias,
             limit,
         };
@@ -123,6 +126,9 @@ impl PlaceIndex {
         let mut rerank_count = 0;
         for place_id in merge_postings(self.select_postings(&query.words, scope)) {
             let record = &self.records[place_id as usize];
+            if !record.signature.may_match(query.signature) {
+                continue;
+            }
             let mut rank = Rank {
                 kind: record.kind,
                 scope,

@@ -12,6 +12,7 @@ mod openapi;
 mod places;
 mod records;
 mod routing_data;
+mod sample_data;
 mod station_imports;
 mod station_search;
 mod status_reports;

@@ -17,7 +17,11 @@ const PROVINCE_COUNT: usize = 81;
 
 async fn start_sample_app() -> TestApp {
     let directory = Path::new(SAMPLE_DIRECTORY);
-    let routing_data = RoutingData::import(&directory.join("turkey.osm.pbf"), None, &ProgressBar::hidden());
+    let routing_data = RoutingData::import(
+        &directory.join("turkey.osm.pbf"),
+        None,
+        &ProgressBar::hidden(),
+    );
     let app = TestApp::start_with_routing_data(routing_data.unwrap()).await;
     let database = &app.state.database;
     let station_import = StationImport {
@@ -27,21 +31,34 @@ async fn start_sample_app() -> TestApp {
         allow_mass_deactivation: false,
     };
     import_stations(database, station_import).await.unwrap();
-    import_tariffs(database, Path::new("data/tariffs.csv")).await.unwrap();
-    import_vehicle_models(database, Path::new("data/vehicle-models.csv")).await.unwrap();
+    import_tariffs(database, Path::new("data/tariffs.csv"))
+        .await
+        .unwrap();
+    import_vehicle_models(database, Path::new("data/vehicle-models.csv"))
+        .await
+        .unwrap();
     app
 }
 
 fn list_province_seats(app: &TestApp) -> Vec<Place<'_>> {
-    let places = app.state.require_routing_data().unwrap().place_index.list_places();
-    let seats: Vec<_> = places.filter(|place| place.kind == PlaceKind::City).collect();
+    let places = app
+        .state
+        .require_routing_data()
+        .unwrap()
+        .place_index
+        .list_places();
+    let seats: Vec<_> = places
+        .filter(|place| place.kind == PlaceKind::City)
+        .collect();
     assert_eq!(seats.len(), PROVINCE_COUNT);
     seats
 }
 
 async fn find_shortest_range_model_id(app: &TestApp) -> String {
     let models: Vec<Value> = app.server.get("/vehicle-models").await.json();
-    let model = models.iter().min_by_key(|model| model["wltpCombinedKm"].as_u64());
+    let model = models
+        .iter()
+        .min_by_key(|model| model["wltpCombinedKm"].as_u64());
     model.unwrap()["id"].as_str().unwrap().to_owned()
 }
 
@@ -59,7 +76,10 @@ async fn connects_all_seats_for_shortest_range_model() {
         let plan: Value = app.server.get(&url).expect_success().await.json();
 
         let legs = plan["legs"].as_array().unwrap();
-        assert!(legs.iter().all(|leg| leg["isReachable"] == true), "{pair:?}");
+        assert!(
+            legs.iter().all(|leg| leg["isReachable"] == true),
+            "{pair:?}"
+        );
     }
 }
 
@@ -70,7 +90,10 @@ async fn ranks_three_ac_and_dc_stations_at_each_seat() {
     for seat in list_province_seats(&app) {
         for kind in ["AC", "DC"] {
             let position = seat.coordinate;
-            let url = format!("/stations/best?lat={}&lng={}&kind={kind}", position.lat, position.lng);
+            let url = format!(
+                "/stations/best?lat={}&lng={}&kind={kind}",
+                position.lat, position.lng
+            );
             let best: Value = app.server.get(&url).expect_success().await.json();
 
             let ranked_stations = best["rankedStations"].as_array().unwrap();

@@ -1,0 +1,84 @@
+import { expect, test } from '../support/captureFixtures';
+import { signInNewDriver } from '../support/signIn';
+import { replaceStations } from '../support/stations';
+
+const LONG_NAME = 'Fenerbahçe Kalamış Marina Rezidans ve Alışveriş Merkezi Kapalı Otoparkı';
+const STATIONS = [
+  { name: 'Moda İskele Otoparkı', operator: 'ZES', lat: 40.986, lng: 29.026 },
+  { name: LONG_NAME, operator: 'Trugo', lat: 40.982, lng: 29.038 },
+  { name: 'Opet Söğütlüçeşme', operator: 'Eşarj', lat: 40.9861, lng: 29.0261 },
+  { name: 'Tepe Nautilus', operator: 'Voltrun', lat: 41.03, lng: 29.08 },
+  { name: 'Haydarpaşa Otopark', operator: 'Örnek Şarj', lat: 40.997, lng: 29.02 },
+];
+
+test('stations: location states', async ({ phone, page, t, capture }) => {
+  await phone.setDeviceState({ locationOutcome: 'blocked' });
+  await phone.open('/stations');
+  const locateButton = page.getByRole('button', { name: t('stations.location.useCurrent') });
+  await expect(locateButton).toBeVisible();
+  await capture('stations-permission');
+
+  await locateButton.click();
+  await expect(page.getByText(t('stations.location.openSettings'))).toBeVisible();
+  await capture('stations-location-blocked');
+});
+
+test('stations: results and detail', async ({ backend, phone, page, t, capture }) => {
+  replaceStations(backend, STATIONS);
+  const { api } = await signInNewDriver(phone, backend);
+  for (const [id, status] of [
+    ['TEST/0', 'free'],
+    ['TEST/1', 'busy'],
+  ] as const) {
+    await api.POST('/stations/{id}/reports', { params: { path: { id } }, body: { status } });
+  }
+  await phone.setDeviceState({ locationPermission: 'granted' });
+  await phone.open('/stations');
+  await expect(page.getByTestId('ranked-station')).toHaveCount(3);
+  await capture('stations-list');
+
+  await page.getByText('Haydarpaşa Otopark').scrollIntoViewIfNeeded();
+  await capture('stations-unpriced');
+
+  await page.getByLabel(t('stations.map'), { exact: true }).click();
+  await capture('stations-map');
+
+  await page.getByLabel(t('stations.list'), { exact: true }).click();
+  await page.getByText(LONG_NAME).click();
+  await expect(page.getByText(t('stations.detail.reportTitle'))).toBeVisible();
+  await capture('station-detail');
+
+  await page.getByText(t('stations.detail.reports')).scrollIntoViewIfNeeded();
+  await capture('station-detail-reports');
+
+  await page.getByRole('button', { name: t('stations.directions'), exact: true }).click();
+  await expect(page.getByText('Google', { exact: false })).toBeVisible();
+  await capture('station-navigation');
+});
+
+test('stations: empty and failure states', async ({ backend, phone, page, t, capture }) => {
+  replaceStations(backend, STATIONS.slice(0, 1));
+  await phone.setDeviceState({ locationPermission: 'granted', mapUnavailable: true });
+  await phone.open('/stations');
+  await page.getByLabel(t('stations.map'), { exact: true }).click();
+  await expect(page.getByText(t('route.map.unavailableTitle'))).toBeVisible();
+  await capture('stations-map-unavailable');
+
+  await phone.setDeviceState({ coordinate: { lat: 42.5, lng: 33 } });
+  await phone.open('/stations');
+  await expect(page.getByText(t('stations.best.emptyAction'))).toBeVisible();
+  await capture('stations-empty');
+
+  await phone.open('/stations/missing');
+  await expect(page.getByText(t('stations.detail.notFoundTitle'))).toBeVisible();
+  await capture('station-detail-not-found');
+
+  await page.route('**/stations/best*', () => undefined);
+  await phone.open('/stations');
+  await expect(page.getByLabel(t('stations.map'), { exact: true })).toBeVisible();
+  await capture('stations-loading');
+
+  await phone.setOffline(true);
+  await expect(page.getByText(t('common.states.offlineTitle'))).toBeVisible();
+  await capture('stations-offline');
+});

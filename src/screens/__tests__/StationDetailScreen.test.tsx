@@ -1,0 +1,75 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { createProblem } from '../../../dev/fake-server/fakeServer';
+import { buildStation, registerStationHandlers } from '../../../dev/fake-server/stations';
+import { setUpApp, t } from '../../../dev/testing/appHarness';
+
+const STATION_PATH = `/stations/${encodeURIComponent(buildStation().id)}`;
+
+async function setUpStation(station = buildStation()) {
+  const app = await setUpApp();
+  registerStationHandlers(app.server, [station]);
+  return app;
+}
+
+const getStatusRow = () => within(screen.getByTestId('station-status'));
+
+it('opens Sign In when a guest reports', async () => {
+  const app = await setUpStation();
+  await app.open(STATION_PATH);
+
+  await app.user.press(await screen.findByLabelText('Report: Faulty'));
+
+  expect(await screen.findByText(t('account.signIn.heading'))).toBeOnTheScreen();
+});
+
+it('shows a report before the server answers', async () => {
+  const app = await setUpStation();
+  app.server.handle('post', '/stations/{id}/reports', () => new Promise(() => {}));
+  await app.signIn();
+  await app.open(STATION_PATH);
+
+  await app.user.press(await screen.findByLabelText('Report: Faulty'));
+
+  expect(await getStatusRow().findByText('Faulty · just now')).toBeOnTheScreen();
+});
+
+it('rolls a refused report back with a message', async () => {
+  const app = await setUpStation();
+  app.server.handle('post', '/stations/{id}/reports', () =>
+    createProblem(429, 'report_limit_reached'),
+  );
+  await app.signIn();
+  await app.open(STATION_PATH);
+
+  await app.user.press(await screen.findByLabelText('Report: Faulty'));
+
+  expect(await screen.findByText(/Your report was not sent/)).toBeOnTheScreen();
+  expect(await getStatusRow().findByText('Status unknown')).toBeOnTheScreen();
+});
+
+it('shows both power bands of a tariff', async () => {
+  const tariff = {
+    id: '1',
+    operator: 'ZES',
+    acTryPerKwh: 10.99,
+    dcTryPerKwh: 12.99,
+    highPowerDcTryPerKwh: 16.49,
+    highPowerThresholdKw: 180,
+    updatedAt: '2027-01-02T09:00:00Z',
+  };
+  const app = await setUpStation(buildStation({ tariff }));
+
+  await app.open(STATION_PATH);
+
+  expect(await screen.findByText('DC, 180 kW and above')).toBeOnTheScreen();
+  expect(screen.getByText('16.49 ₺/kWh')).toBeOnTheScreen();
+});
+
+it('says when the station does not exist', async () => {
+  const app = await setUpStation();
+
+  await app.open('/stations/missing');
+
+  expect(await screen.findByText(t('stations.detail.notFoundTitle'))).toBeOnTheScreen();
+});

@@ -1,0 +1,114 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { buildStation, registerStationHandlers } from '../../../dev/fake-server/stations';
+import { setUpApp, t } from '../../../dev/testing/appHarness';
+import { FailingMap } from '../../../dev/testing/FakeMap';
+import type { LocationResult } from '../../platform/location';
+
+async function setUpStations(stations = [buildStation()]) {
+  const app = await setUpApp();
+  registerStationHandlers(app.server, stations);
+  return app;
+}
+
+it('explains the location request before prompting', async () => {
+  const app = await setUpStations();
+  app.platform.location.getPermission = async () => 'undetermined';
+  const getCurrentLocation = jest.spyOn(app.platform.location, 'getCurrentLocation');
+
+  await app.open('/stations');
+
+  expect(await screen.findByText(t('stations.location.introMessage'))).toBeOnTheScreen();
+  expect(getCurrentLocation).not.toHaveBeenCalled();
+});
+
+it('links to the settings when the permission is blocked', async () => {
+  const app = await setUpStations();
+  app.platform.location.getPermission = async () => 'blocked';
+  await app.open('/stations');
+
+  await app.user.press(await screen.findByText(t('stations.location.openSettings')));
+
+  expect(app.platform.system.openSettings).toHaveBeenCalled();
+});
+
+it('keeps a typed place when a slow position fix arrives later', async () => {
+  const app = await setUpStations();
+  const place = { name: 'Ankara', description: '', lat: 39.9, lng: 32.8, kind: 'city' } as const;
+  app.server.handle('get', '/places', () => [place]);
+  let resolveLocation: (result: LocationResult) => void = () => {};
+  app.platform.location.getCurrentLocation = () =>
+    new Promise((resolve) => (resolveLocation = resolve));
+  await app.open('/stations');
+  await app.user.press(await screen.findByText(t('stations.location.typedPlaceholder')));
+  await app.user.paste(screen.getByLabelText(t('route.placeSearch.label')), 'ankara');
+  await app.user.press(await screen.findByText('Ankara'));
+
+  await act(async () => resolveLocation({ status: 'located', coordinate: { lat: 41, lng: 29 } }));
+
+  expect(
+    screen.getByLabelText(t('stations.location.change', { name: 'Ankara' })),
+  ).toBeOnTheScreen();
+});
+
+it('requests the ranking of the selected kind', async () => {
+  const app = await setUpStations();
+  await app.open('/stations');
+
+  await app.user.press(await screen.findByLabelText('AC'));
+
+  await waitFor(() =>
+    expect(app.server.requests.map(({ query }) => query.get('kind'))).toContain('AC'),
+  );
+});
+
+it('says when fewer than three stations are priced', async () => {
+  const app = await setUpStations();
+
+  await app.open('/stations');
+
+  expect(
+    await screen.findByText(t('stations.best.fewer', { count: 1, kind: 'DC' })),
+  ).toBeOnTheScreen();
+});
+
+it('says when no station is within range', async () => {
+  const app = await setUpStations([]);
+
+  await app.open('/stations');
+
+  expect(await screen.findByText(t('stations.best.emptyTitle', { kind: 'DC' }))).toBeOnTheScreen();
+});
+
+it('shows "Needs connection" offline', async () => {
+  const app = await setUpStations();
+  app.platform.connectivity.setOnline(false);
+
+  await app.open('/stations');
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+});
+
+it('returns to the list when the map is unavailable', async () => {
+  const app = await setUpStations([buildStation(), buildStation({ id: 'ŞRJ/2', name: 'Rıhtım' })]);
+  app.platform.Map = FailingMap;
+  await app.open('/stations');
+  await screen.findByText('Rıhtım');
+
+  await app.user.press(screen.getByLabelText(t('stations.map')));
+
+  expect(await screen.findByText(t('route.map.unavailableTitle'))).toBeOnTheScreen();
+  expect(screen.getByText('Rıhtım')).toBeOnTheScreen();
+});
+
+it('refetches statuses after a gap in live updates', async () => {
+  const station = buildStation();
+  const app = await setUpStations([station]);
+  await app.open('/stations');
+  await screen.findByText(station.name);
+  Object.assign(station, { status: 'busy', statusReportedAt: new Date().toISOString() });
+
+  await app.emitLiveEvent({ type: 'resync' });
+
+  expect(await screen.findByText('Busy · just now')).toBeOnTheScreen();
+});

@@ -55,7 +55,7 @@ test('acceptance 7: finds stations for a typed city when location is denied', as
   await phone.setDeviceState({ locationOutcome: 'denied' });
   await phone.open('/stations');
   await page.getByRole('button', { name: t('stations.location.useCurrent') }).click();
-  await expect(page.getByText(t('stations.location.failures.denied.title'))).toBeVisible();
+  await expect(page.getByText(t('route.states.location.denied.title'))).toBeVisible();
 
   await page.getByRole('button', { name: 'Use a typed location' }).click();
   await page.getByLabel(t('route.placeSearch.label'), { exact: true }).fill('ankara');

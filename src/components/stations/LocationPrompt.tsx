@@ -59,12 +59,12 @@ export function LocationPrompt({
           title={t(
             isFirstRequest
               ? 'stations.location.introTitle'
-              : `stations.location.failures.${status}.title`,
+              : `route.states.location.${status}.title`,
           )}
           message={t(
             isFirstRequest
               ? 'stations.location.introMessage'
-              : `stations.location.failures.${status}.message`,
+              : `route.states.location.${status}.message`,
           )}
         />
         {isFirstRequest && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { expireStatus, type ReportedStatus } from '../../domain/stations';
@@ -9,6 +9,7 @@ import { useRequireSignIn } from '../account/useRequireSignIn';
 import { useApi } from '../data/useApi';
 import { useErrorMessage } from '../data/useErrorMessage';
 import { useLiveEvents } from '../data/useLiveEvents';
+import { getStationQueryKey, useStation } from '../data/useStation';
 import { BEST_STATIONS_QUERY_KEY } from '../stations/useBestStations';
 import { useNowMs } from '../useNowMs';
 import { useToast } from '../useToast';
@@ -31,14 +32,7 @@ export function useStationDetailScreen(stationId: string): StationDetailScreenSt
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const nowMs = useNowMs();
-  const queryKey = ['station', stationId];
-  const params = { path: { id: stationId } };
-
-  const query = useQuery({
-    queryKey,
-    queryFn: ({ signal }) => readData(api.GET('/stations/{id}', { params, signal })),
-    staleTime: 0,
-  });
+  const query = useStation(stationId);
 
   useLiveEvents((event) => {
     if (
@@ -53,9 +47,14 @@ export function useStationDetailScreen(stationId: string): StationDetailScreenSt
     // Reports on one station are sent in the order they were tapped.
     scope: { id: stationId },
     mutationFn: (status: ReportedStatus) =>
-      readData(api.POST('/stations/{id}/reports', { params, body: { status } })),
+      readData(
+        api.POST('/stations/{id}/reports', {
+          params: { path: { id: stationId } },
+          body: { status },
+        }),
+      ),
     onSuccess(station) {
-      queryClient.setQueryData(queryKey, station);
+      queryClient.setQueryData(getStationQueryKey(stationId), station);
       void queryClient.invalidateQueries({ queryKey: BEST_STATIONS_QUERY_KEY });
       showToast(t('stations.detail.reportSent'));
     },

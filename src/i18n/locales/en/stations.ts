@@ -18,24 +18,6 @@ export const stations: typeof turkish = {
     typedPlaceholder: 'City, district or address',
     openSettings: 'Open settings',
     locating: 'Finding your location…',
-    failures: {
-      denied: {
-        title: 'Location was not allowed',
-        message: 'Type a place instead, or try again and allow it.',
-      },
-      blocked: {
-        title: 'Location access is off',
-        message: 'Type a place instead, or allow it in your phone’s settings.',
-      },
-      servicesDisabled: {
-        title: 'Location services are off',
-        message: 'Type a place instead, or turn on location on your phone.',
-      },
-      unavailable: {
-        title: 'We could not find you',
-        message: 'The signal may be weak. Type a place, or try again.',
-      },
-    },
   },
   best: {
     title_one: 'Best station',

@@ -16,24 +16,6 @@ export const stations = {
     typedPlaceholder: 'İl, ilçe veya adres',
     openSettings: 'Ayarları aç',
     locating: 'Konumunuz bulunuyor…',
-    failures: {
-      denied: {
-        title: 'Konum izni verilmedi',
-        message: 'Bir yer yazarak arayabilir ya da yeniden deneyip izin verebilirsiniz.',
-      },
-      blocked: {
-        title: 'Konum izni kapalı',
-        message: 'Bir yer yazarak arayabilir ya da izni telefonunuzun ayarlarından açabilirsiniz.',
-      },
-      servicesDisabled: {
-        title: 'Konum servisleri kapalı',
-        message: 'Bir yer yazarak arayabilir ya da telefonunuzda konumu açabilirsiniz.',
-      },
-      unavailable: {
-        title: 'Konumunuz bulunamadı',
-        message: 'Sinyal zayıf olabilir. Bir yer yazarak arayın ya da yeniden deneyin.',
-      },
-    },
   },
   best: {
     title_one: 'En iyi istasyon',

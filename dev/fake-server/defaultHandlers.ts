@@ -1,7 +1,9 @@
 import type { VehicleModel } from '../../src/services/api/types';
 import { type FakeAccounts, registerAccountHandlers } from './accounts';
 import type { FakeServer } from './fakeServer';
+import { registerPlaceHandlers } from './places';
 import { registerRecordHandlers } from './records';
+import { registerRouteHandlers } from './routePlans';
 
 /** Registers the routes that the app calls on any screen. A test overrides them as it needs. */
 export function registerDefaultHandlers(
@@ -14,5 +16,7 @@ export function registerDefaultHandlers(
   );
   server.handle('get', '/vehicle-models', () => vehicleModels);
   server.handle('get', '/banners', () => []);
+  registerPlaceHandlers(server);
+  registerRouteHandlers(server);
   return accounts;
 }

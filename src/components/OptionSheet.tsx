@@ -29,7 +29,7 @@ export function OptionSheet<Value>({
       <View role={isMenu ? 'group' : 'radiogroup'} aria-label={sheetProps.title}>
         {options.map((option) => (
           <OptionRow
-            key={String(option.value)}
+            key={option.label}
             label={option.label}
             description={option.description}
             leading={option.icon && <IconTile icon={option.icon} size="sm" />}

@@ -8,6 +8,8 @@ import { ScreenScrollView, type ScreenContentProps } from './ScreenScrollView';
 import { StackHeader, type StackHeaderProps } from './StackHeader';
 
 interface ScreenProps extends StackHeaderProps, ScreenContentProps {
+  /** Fixed below the header. */
+  headerContent?: ReactNode;
   /** Fixed at the bottom, above the home indicator and the keyboard. */
   footer?: ReactNode;
 }
@@ -17,6 +19,7 @@ export function Screen({
   title,
   isModal,
   headerAction,
+  headerContent,
   footer,
   ...contentProps
 }: ScreenProps): ReactElement {
@@ -31,6 +34,7 @@ export function Screen({
       style={styles.screen}
     >
       <StackHeader title={title} isModal={isModal} headerAction={headerAction} />
+      {headerContent}
       <ScreenScrollView {...contentProps} bottomInset={spacing.lg + (footer ? 0 : insets.bottom)} />
       {footer ? (
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>

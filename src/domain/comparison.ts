@@ -52,3 +52,10 @@ export function compareFigure([first, second]: Pair<VehicleModel>, figure: Figur
     ? { ...comparison, outcome: { kind: 'differentWindows' } }
     : comparison;
 }
+
+export function mapPair<Value, Result>(
+  [first, second]: Pair<Value>,
+  transform: (value: Value) => Result,
+): Pair<Result> {
+  return [transform(first), transform(second)];
+}

@@ -1,9 +1,51 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CatalogueFilters } from '../components/catalogue/CatalogueFilters';
+import { CompareBar } from '../components/catalogue/CompareBar';
+import { ModelList } from '../components/catalogue/ModelList';
+import { Chip } from '../components/Chip';
 import { TabScreen } from '../components/TabScreen';
+import { useCatalogueScreen } from '../hooks/catalogue/useCatalogueScreen';
+import { useCompareSelection } from '../hooks/catalogue/useCompareSelection';
+import { useTabBarInset } from '../navigation/useTabBarInset';
 
 export function CatalogueScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Catalogue')}>{null}</TabScreen>;
+  const state = useCatalogueScreen();
+  const selection = useCompareSelection(state.allModels);
+  const tabBarInset = useTabBarInset();
+  const [compareBarHeight, setCompareBarHeight] = useState(0);
+  const canCompare = state.allModels.length > 1;
+
+  return (
+    <TabScreen
+      isScrollable={false}
+      title={t('common.tabs.Catalogue')}
+      headerActions={
+        (canCompare || selection.isActive) && (
+          <Chip
+            role="checkbox"
+            label={t('catalogue.compare.title')}
+            icon={selection.isActive ? 'close' : 'git-compare-outline'}
+            isSelected={selection.isActive}
+            onPress={selection.toggleMode}
+          />
+        )
+      }
+      headerContent={<CatalogueFilters state={state} />}
+    >
+      <ModelList
+        state={state}
+        selection={selection}
+        bottomInset={tabBarInset + (selection.isActive ? compareBarHeight : 0)}
+      />
+      {selection.isActive && (
+        <CompareBar
+          selectedModels={selection.selectedModels}
+          onLayout={(event) => setCompareBarHeight(event.nativeEvent.layout.height)}
+        />
+      )}
+    </TabScreen>
+  );
 }

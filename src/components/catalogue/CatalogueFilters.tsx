@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PRICE_BANDS, SORT_ORDERS, type PriceBand } from '../../domain/catalogue';
+import type { CatalogueScreenState } from '../../hooks/catalogue/useCatalogueScreen';
+import { useFormat } from '../../hooks/useFormat';
+import { Chip, ChipRow } from '../Chip';
+import type { IconName } from '../Icon';
+import type { Option } from '../option';
+import { OptionSheet } from '../OptionSheet';
+import { SearchField } from '../SearchField';
+import { Column } from '../Stack';
+
+const MILLION = 1_000_000;
+
+interface MenuChipProps<Value> {
+  title: string;
+  icon: IconName;
+  /** The first option is the default. */
+  options: Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+function MenuChip<Value>({
+  title,
+  icon,
+  options,
+  value,
+  onChange,
+}: MenuChipProps<Value>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const activeLabel = options.slice(1).find((option) => option.value === value)?.label;
+  return (
+    <>
+      <Chip
+        label={activeLabel ?? title}
+        accessibilityLabel={activeLabel ? `${title}: ${activeLabel}` : title}
+        icon={icon}
+        trailingIcon="chevron-down"
+        isSelected={activeLabel !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        title={title}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+export function CatalogueFilters({ state }: { state: CatalogueScreenState }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const { filter, updateFilter, makes, sortOrder, setSortOrder } = state;
+
+  function describePriceBand({ minimumTry, maximumTry }: PriceBand): string {
+    const minimum = formatNumber(minimumTry / MILLION, 1);
+    if (maximumTry === Infinity) {
+      return t('catalogue.filters.over', { minimum });
+    }
+    const maximum = formatNumber(maximumTry / MILLION, 1);
+    return minimumTry === 0
+      ? t('catalogue.filters.under', { maximum })
+      : t('catalogue.filters.between', { minimum, maximum });
+  }
+
+  return (
+    <Column gap="xs">
+      <SearchField
+        label={t('catalogue.searchLabel')}
+        value={filter.query}
+        onChangeText={(query) => updateFilter({ query })}
+      />
+      <ChipRow>
+        <MenuChip
+          title={t('catalogue.filters.make')}
+          icon="car-outline"
+          options={[
+            { value: null, label: t('catalogue.filters.allMakes') },
+            ...makes.map((make) => ({ value: make, label: make })),
+          ]}
+          value={filter.make}
+          onChange={(make) => updateFilter({ make })}
+        />
+        <MenuChip
+          title={t('catalogue.filters.price')}
+          icon="pricetag-outline"
+          options={[
+            { value: null, label: t('catalogue.filters.allPrices') },
+            ...PRICE_BANDS.map((band) => ({ value: band, label: describePriceBand(band) })),
+          ]}
+          value={filter.priceBand}
+          onChange={(priceBand) => updateFilter({ priceBand })}
+        />
+        <MenuChip
+          title={t('catalogue.filters.sort')}
+          icon="swap-vertical"
+          options={SORT_ORDERS.map((order) => ({
+            value: order,
+            label: t(`catalogue.sortOrders.${order}`),
+          }))}
+          value={sortOrder}
+          onChange={setSortOrder}
+        />
+      </ChipRow>
+    </Column>
+  );
+}

@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { calculatePricePerKm } from '../../domain/catalogue';
+import { useFormat } from '../../hooks/useFormat';
+import type { VehicleModel } from '../../services/api/types';
+import { createThemedStyles } from '../../theme/useTheme';
+import { formatModelName } from '../../utils/vehicleModel';
+import { AppText } from '../AppText';
+import { CarDrawing } from '../CarDrawing';
+import { InsetPanel, PressableCard } from '../Card';
+import { Icon } from '../Icon';
+import { ProgressBar } from '../ProgressBar';
+import { Column, Row } from '../Stack';
+
+const DRAWING_WIDTH_RATIO = 0.36;
+const MAX_DRAWING_WIDTH = 168;
+
+interface ModelCardProps {
+  model: VehicleModel;
+  longestRangeKm: number;
+  /** Undefined outside compare mode, where the card is a button and not a checkbox. */
+  isSelected?: boolean;
+  onPress(): void;
+}
+
+export function ModelCard({
+  model,
+  longestRangeKm,
+  isSelected,
+  onPress,
+}: ModelCardProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatDistance, formatMoney } = useFormat();
+  const drawingWidth = Math.min(
+    useWindowDimensions().width * DRAWING_WIDTH_RATIO,
+    MAX_DRAWING_WIDTH,
+  );
+  const isSelectable = isSelected !== undefined;
+  const range = formatDistance(model.wltpCombinedKm);
+  const price = formatMoney(model.priceTry);
+
+  return (
+    <PressableCard
+      role={isSelectable ? 'checkbox' : 'button'}
+      label={t('catalogue.cardLabel', { name: formatModelName(model), range, price })}
+      aria-checked={isSelected}
+      hasSelectionHaptic={isSelectable}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      <Row style={styles.identity}>
+        {isSelectable && (
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size="lg"
+            color={isSelected ? 'accent' : 'outline'}
+          />
+        )}
+        <Column isFlexible>
+          <AppText variant="captionStrong" color="accent">
+            {model.make}
+          </AppText>
+          <AppText variant="headline">{model.model}</AppText>
+        </Column>
+        <CarDrawing bodyType={model.bodyType} make={model.make} width={drawingWidth} />
+      </Row>
+      <InsetPanel style={styles.figures}>
+        <Column gap="xs" style={styles.range}>
+          <Row gap="xs" align="baseline" canWrap>
+            <AppText variant="bodyStrong">{range}</AppText>
+            <AppText variant="caption" color="muted">
+              {t('catalogue.range')}
+            </AppText>
+          </Row>
+          <ProgressBar fraction={model.wltpCombinedKm / longestRangeKm} />
+        </Column>
+        <View style={styles.price}>
+          <AppText variant="headline">{price}</AppText>
+          <AppText variant="caption" color="muted">
+            {t('catalogue.pricePerKm', {
+              price: formatMoney(Math.round(calculatePricePerKm(model))),
+            })}
+          </AppText>
+        </View>
+      </InsetPanel>
+    </PressableCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
+  card: {
+    gap: spacing.sm,
+    marginBottom: spacing.md,
+    padding: spacing.md - sizes.selectedBorder,
+    borderWidth: sizes.selectedBorder,
+    borderColor: colors.transparent,
+  },
+  selectedCard: { borderColor: colors.accent },
+  identity: { paddingLeft: spacing.xs },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+  },
+  // Fixed shares give every card's bar the same track.
+  range: { flexGrow: 1, flexBasis: '48%' },
+  price: { flexGrow: 1, minWidth: '48%', alignItems: 'flex-end' },
+}));

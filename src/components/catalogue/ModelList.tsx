@@ -1,0 +1,106 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EMPTY_FILTER } from '../../domain/catalogue';
+import type { CatalogueScreenState } from '../../hooks/catalogue/useCatalogueScreen';
+import type { CompareSelection } from '../../hooks/catalogue/useCompareSelection';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import type { VehicleModel } from '../../services/api/types';
+import { spacing } from '../../theme/tokens';
+import { AdSlot } from '../AdSlot';
+import { AppText } from '../AppText';
+import { Notice } from '../Notice';
+import { Column } from '../Stack';
+import { CatalogueFallback } from './CatalogueFallback';
+import { ModelCard } from './ModelCard';
+import { NoResultsState } from './NoResultsState';
+
+/** The advertisement follows this card, or the last one of a shorter list. */
+const AD_INDEX = 2;
+// The list is filtered and sorted, so it must not follow the previously visible card.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+interface ModelListProps {
+  state: CatalogueScreenState;
+  selection: CompareSelection;
+  bottomInset: number;
+}
+
+export function ModelList({ state, selection, bottomInset }: ModelListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { visibleModels, cacheReason, filter, sortOrder } = state;
+  const refreshControl = useRefreshControl(state.refresh);
+  const listRef = useRef<FlashListRef<VehicleModel>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, sortOrder]);
+
+  function renderModel({
+    item: model,
+    index,
+  }: {
+    item: VehicleModel;
+    index: number;
+  }): ReactElement {
+    return (
+      <>
+        <ModelCard
+          model={model}
+          longestRangeKm={state.longestRangeKm}
+          isSelected={selection.isActive ? selection.selectedModels.includes(model) : undefined}
+          onPress={() =>
+            selection.isActive
+              ? selection.toggleModel(model.id)
+              : navigation.navigate('ModelDetail', { modelId: model.id })
+          }
+        />
+        {index === Math.min(AD_INDEX, visibleModels.length - 1) && <AdSlot style={styles.ad} />}
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={visibleModels}
+      keyExtractor={(model) => model.id}
+      renderItem={renderModel}
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+      ListHeaderComponent={
+        <Column gap="sm" style={styles.header}>
+          {cacheReason && (
+            <Notice
+              tone="warning"
+              icon="cloud-offline-outline"
+              message={t(`catalogue.${cacheReason}Banner`)}
+            />
+          )}
+          {visibleModels.length > 0 && (
+            <AppText aria-live="polite" variant="captionStrong" color="muted">
+              {t('catalogue.modelCount', { count: visibleModels.length })}
+            </AppText>
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <CatalogueFallback query={state.modelsQuery}>
+          <NoResultsState onClear={() => state.updateFilter(EMPTY_FILTER)} />
+        </CatalogueFallback>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  ad: { marginBottom: spacing.md },
+});

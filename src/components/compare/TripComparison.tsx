@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Pair } from '../../domain/comparison';
+import type { SelectedPlace } from '../../domain/places';
+import type { EndpointRole } from '../../domain/tripInputs';
+import { useTripComparison } from '../../hooks/catalogue/useTripComparison';
+import { useTripPrices, type TripPrices } from '../../hooks/catalogue/useTripPrices';
+import { useErrorMessage } from '../../hooks/data/useErrorMessage';
+import type { VehicleModel } from '../../services/api/types';
+import { spacing } from '../../theme/tokens';
+import { Card } from '../Card';
+import { PlaceSearchModal } from '../places/PlaceSearchModal';
+import { SectionHeader } from '../SectionHeader';
+import { SelectField } from '../SelectField';
+import { SkeletonCards } from '../Skeleton';
+import { EmptyState, ErrorState, OfflineState } from '../StateViews';
+import { TripFigures } from './TripFigures';
+
+interface PlaceFieldProps {
+  endpointRole: EndpointRole;
+  place: SelectedPlace | null;
+  onSelect(place: SelectedPlace): void;
+}
+
+function PlaceField({ endpointRole, place, onSelect }: PlaceFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const label = t(`catalogue.trip.${endpointRole}`);
+  return (
+    <>
+      <SelectField
+        label={label}
+        icon={endpointRole === 'origin' ? 'radio-button-on' : 'location'}
+        valueText={place?.name ?? null}
+        placeholder={t('catalogue.trip.placePlaceholder')}
+        onPress={() => setIsSearchOpen(true)}
+      />
+      <PlaceSearchModal
+        isOpen={isSearchOpen}
+        title={label}
+        onSelect={onSelect}
+        onClose={() => setIsSearchOpen(false)}
+      />
+    </>
+  );
+}
+
+interface TripResultProps {
+  models: Pair<VehicleModel>;
+  origin: SelectedPlace;
+  destination: SelectedPlace;
+  prices: TripPrices;
+}
+
+function TripResult({ models, origin, destination, prices }: TripResultProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const trip = useTripComparison(models, origin, destination);
+  switch (trip.status) {
+    case 'loading':
+      return <SkeletonCards count={1} />;
+    case 'offline':
+      return <OfflineState isCompact />;
+    case 'routeNotFound':
+      return (
+        <EmptyState
+          isCompact
+          drawing="route"
+          title={t('catalogue.trip.routeNotFound')}
+          message={t('catalogue.trip.routeNotFoundMessage')}
+        />
+      );
+    case 'error':
+      return <ErrorState isCompact message={getErrorMessage(trip.error)} onRetry={trip.retry} />;
+    case 'ready':
+      return <TripFigures models={models} plans={trip.plans} prices={prices} />;
+  }
+}
+
+export function TripComparison({ models }: { models: Pair<VehicleModel> }): ReactElement {
+  const { t } = useTranslation();
+  const [origin, setOrigin] = useState<SelectedPlace | null>(null);
+  const [destination, setDestination] = useState<SelectedPlace | null>(null);
+  const prices = useTripPrices();
+  return (
+    <>
+      <SectionHeader title={t('catalogue.trip.title')} subtitle={t('catalogue.trip.subtitle')} />
+      <Card style={{ padding: spacing.md }}>
+        <PlaceField endpointRole="origin" place={origin} onSelect={setOrigin} />
+        <PlaceField endpointRole="destination" place={destination} onSelect={setDestination} />
+      </Card>
+      {origin && destination && (
+        <TripResult models={models} origin={origin} destination={destination} prices={prices} />
+      )}
+    </>
+  );
+}

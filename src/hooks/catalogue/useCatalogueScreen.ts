@@ -1,0 +1,74 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+
+import {
+  EMPTY_FILTER,
+  filterModels,
+  listMakes,
+  sortModels,
+  type CatalogueFilter,
+  type SortOrder,
+} from '../../domain/catalogue';
+import type { VehicleModel } from '../../services/api/types';
+import { useIsOnline } from '../data/useIsOnline';
+import { useVehicleModels } from '../data/useVehicleModels';
+
+const NO_MODELS: VehicleModel[] = [];
+
+export interface CatalogueScreenState {
+  modelsQuery: UseQueryResult<VehicleModel[]>;
+  allModels: VehicleModel[];
+  visibleModels: VehicleModel[];
+  makes: string[];
+  /** The scale of the range bars, which filters do not change. */
+  longestRangeKm: number;
+  /** Why the list comes from the cache, if it does. */
+  cacheReason: 'offline' | 'stale' | null;
+  filter: CatalogueFilter;
+  updateFilter(changes: Partial<CatalogueFilter>): void;
+  sortOrder: SortOrder;
+  setSortOrder(order: SortOrder): void;
+  refresh(): Promise<void>;
+}
+
+export function useCatalogueScreen(): CatalogueScreenState {
+  const modelsQuery = useVehicleModels();
+  const isOnline = useIsOnline();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [sortOrder, setSortOrder] = useState<SortOrder>('name');
+  const allModels = modelsQuery.data ?? NO_MODELS;
+  const sortedModels = useMemo(() => sortModels(allModels, sortOrder), [allModels, sortOrder]);
+  const visibleModels = useMemo(() => filterModels(sortedModels, filter), [sortedModels, filter]);
+  const makes = useMemo(() => listMakes(allModels), [allModels]);
+
+  function getCacheReason(): CatalogueScreenState['cacheReason'] {
+    if (!modelsQuery.data) {
+      return null;
+    }
+    if (!isOnline) {
+      return 'offline';
+    }
+    return modelsQuery.isError ? 'stale' : null;
+  }
+
+  async function refresh(): Promise<void> {
+    // Offline, a refetch stays pending until the connection returns.
+    if (isOnline) {
+      await modelsQuery.refetch();
+    }
+  }
+
+  return {
+    modelsQuery,
+    allModels,
+    visibleModels,
+    makes,
+    longestRangeKm: Math.max(0, ...allModels.map((model) => model.wltpCombinedKm)),
+    cacheReason: getCacheReason(),
+    filter,
+    updateFilter: (changes) => setFilter((current) => ({ ...current, ...changes })),
+    sortOrder,
+    setSortOrder,
+    refresh,
+  };
+}

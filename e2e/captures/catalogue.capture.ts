@@ -1,0 +1,118 @@
+import { expect, test } from '../support/captureFixtures';
+import {
+  chooseComparedTrip,
+  createCatalogueEditor,
+  createVehicleModel,
+  findModelId,
+} from '../support/catalogue';
+
+test('catalogue', async ({ phone, page, t, capture }) => {
+  const searchField = page.getByRole('searchbox');
+  const cards = page.getByRole('checkbox', { name: /km/ });
+  await phone.open();
+  await expect(page.getByRole('button', { name: /^BMW/ }).first()).toBeVisible();
+  await capture('catalogue');
+
+  await page.getByRole('button', { name: t('catalogue.filters.price'), exact: true }).click();
+  await capture('catalogue-price-sheet');
+  await page.getByRole('radio').nth(2).click();
+  await page.getByRole('checkbox', { name: t('catalogue.compare.title') }).click();
+  await cards.nth(0).click();
+  await cards.nth(1).click();
+  await capture('catalogue-compare-mode');
+
+  await page.getByRole('checkbox', { name: t('catalogue.compare.title') }).click();
+  await searchField.fill('zzz');
+  await capture('catalogue-no-results');
+
+  await searchField.fill('');
+  await phone.setOffline(true);
+  await capture('catalogue-offline-cached');
+});
+
+test('model detail and compare', async ({ phone, page, backend, t, capture }) => {
+  await phone.open(`/models/${await findModelId(backend, 'T10X V2 RWD')}`);
+  await expect(page.getByText(t('catalogue.detail.planTrip'))).toBeVisible();
+  await capture('model-detail');
+
+  await page.getByRole('button', { name: t('catalogue.compare.title') }).click();
+  await capture('model-picker');
+  await page.getByRole('searchbox').fill('seal excellence');
+  await page.getByRole('radio').first().click();
+  await capture('compare');
+
+  await chooseComparedTrip(page, t, { origin: 'Ankara', destination: 'Bodrum' });
+  await page.getByText(t('catalogue.trip.petrolTitle'), { exact: true }).scrollIntoViewIfNeeded();
+  await capture('compare-trip');
+  await page.getByLabel(t('catalogue.trip.petrolPrice')).fill('45');
+  await capture('compare-trip-petrol');
+});
+
+test('about', async ({ phone, page, t, capture }) => {
+  await phone.open('/about');
+  await expect(page.getByText(t('about.tagline'))).toBeVisible();
+  await capture('about');
+  await page.getByText(t('about.privacy.advertising.title')).scrollIntoViewIfNeeded();
+  await capture('about-privacy');
+});
+
+test.describe('with an empty database', () => {
+  test.use({ hasData: false });
+
+  test('catalogue states', async ({ phone, page, backend, t, capture }) => {
+    const modelsUrl = `${backend.url}/vehicle-models`;
+    await phone.setOffline(true);
+    await phone.open();
+    await expect(page.getByText(t('common.states.offlineTitle'))).toBeVisible();
+    await capture('catalogue-offline');
+
+    await phone.setOffline(false);
+    await page.route(modelsUrl, () => undefined);
+    await phone.open();
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await capture('catalogue-loading');
+
+    await page.route(modelsUrl, (route) => route.abort());
+    await phone.open();
+    await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
+    await capture('catalogue-error');
+
+    await page.unroute(modelsUrl);
+    await phone.open();
+    await expect(page.getByText(t('catalogue.emptyTitle'))).toBeVisible();
+    await capture('catalogue-empty');
+  });
+
+  test('long and missing values', async ({ phone, page, backend, t, capture }) => {
+    const editor = await createCatalogueEditor(backend);
+    const longModel = await createVehicleModel(editor, {
+      make: 'Mercedes-Benz',
+      model: 'EQS 580 4MATIC Inspiration Uzun Menzil',
+      priceTry: 12_345_678,
+      bodyType: 'sedan',
+    });
+    const sparseModel = await createVehicleModel(editor, {
+      make: 'Ford',
+      model: 'E-Tourneo Custom',
+      priceTry: 13_000_000,
+      bodyType: 'van',
+      wltpCityKm: null,
+      accel0to100S: null,
+      dcChargeMin: null,
+    });
+    await createVehicleModel(editor, { make: 'Fiat', model: '500e', bodyType: 'hatchback' });
+    await createVehicleModel(editor, { make: 'Kia', model: 'PV5', bodyType: null });
+
+    await phone.open();
+    await expect(page.getByText(sparseModel.model)).toBeVisible();
+    await capture('catalogue-body-types');
+    await page.getByText(sparseModel.model).click();
+    await capture('model-detail-missing-values');
+    await phone.open(`/compare/${longModel.id},${sparseModel.id}`);
+    await expect(page.getByText(longModel.model)).toBeVisible();
+    await capture('compare-long-values');
+    await phone.open('/models/unknown');
+    await expect(page.getByText(t('catalogue.detail.notFoundTitle'))).toBeVisible();
+    await capture('model-detail-not-found');
+  });
+});

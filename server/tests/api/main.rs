@@ -7,6 +7,7 @@ mod accounts;
 mod banners;
 mod csv_imports;
 mod editor_access;
+mod faults;
 mod health;
 mod openapi;
 mod places;

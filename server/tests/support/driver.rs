@@ -3,6 +3,7 @@ use axum_test::{TestRequest, TestResponse};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
+use super::catalogue::merge_json;
 use super::{TestApp, TestUser};
 
 pub const PHOTO: &[u8] = include_bytes!("../fixtures/photo-32x24.jpg");
@@ -20,10 +21,15 @@ pub struct Driver<'a> {
 
 impl<'a> Driver<'a> {
     pub async fn create(app: &'a TestApp) -> Self {
+        Self::create_for(app, app.create_driver().await).await
+    }
+
+    pub async fn create_for(app: &'a TestApp, user: TestUser) -> Self {
+        let model_id = app.create_vehicle_model(json!({ "model": user.id })).await;
         let driver = Self {
             app,
-            user: app.create_driver().await,
-            model_id: create_vehicle_model(app).await,
+            user,
+            model_id,
             vehicle_id: Uuid::new_v4(),
         };
         let vehicle = driver.build_input("/vehicles", json!({}));
@@ -96,7 +102,7 @@ impl<'a> Driver<'a> {
 
     /// A valid request body for `collection_path`, with the properties of `overrides` replaced.
     pub fn build_input(&self, collection_path: &str, overrides: Value) -> Value {
-        let mut input = match collection_path {
+        let input = match collection_path {
             "/vehicles" => {
                 json!({ "modelId": self.model_id, "nickname": "Şimşek", "isPrimary": false })
             }
@@ -120,23 +126,6 @@ impl<'a> Driver<'a> {
             }),
             _ => panic!("no input is defined for {collection_path}"),
         };
-        for (name, value) in overrides.as_object().unwrap() {
-            input[name] = value.clone();
-        }
-        input
+        merge_json(input, overrides)
     }
-}
-
-async fn create_vehicle_model(app: &TestApp) -> Uuid {
-    let id = Uuid::new_v4();
-    let model = json!({
-        "make": "Togg", "model": id, "wltpCombinedKm": 400, "batteryKwh": 60,
-        "priceTry": 1_500_000, "priceDate": "2027-01-01",
-    });
-    (app.server.put(&format!("/vehicle-models/{id}")))
-        .authorization_bearer(app.create_editor().await.token)
-        .json(&model)
-        .await
-        .assert_status_ok();
-    id
 }

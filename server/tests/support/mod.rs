@@ -10,6 +10,7 @@ mod driver;
 mod event_socket;
 mod polling;
 mod routing_data;
+mod server_process;
 mod smtp_sink;
 pub mod stations;
 
@@ -21,4 +22,5 @@ pub use driver::{Driver, PHOTO, RECORD_PATHS};
 pub use event_socket::EventSocket;
 pub use polling::wait_until;
 pub use routing_data::create_minimal_routing_data;
+pub use server_process::ServerProcess;
 pub use smtp_sink::{SmtpMode, SmtpSink};

@@ -101,10 +101,8 @@ async fn keeps_model_that_left_catalogue() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
 
-    (app.server
-        .delete(&format!("/vehicle-models/{}", driver.model_id)))
-    .authorization_bearer(app.create_editor().await.token)
-    .await;
+    app.delete_as_editor(&format!("/vehicle-models/{}", driver.model_id))
+        .await;
 
     let model = &driver.list_records("/vehicles").await[0]["model"];
     assert_eq!(model["make"], "Togg");

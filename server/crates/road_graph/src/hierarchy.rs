@@ -1,9 +1,18 @@
 //! The contraction hierarchy. No other module depends on `fast_paths`.
 
-use fast_paths::{FastGraph, InputGraph, PathCalculator, ShortestPath};
+use fast_paths::{FastGraph, InputGraph, Params, PathCalculator, ShortestPath};
 use serde::{Deserialize, Serialize};
 
 use crate::chains::Chain;
+
+/// The library's default.
+const HIERARCHY_DEPTH_FACTOR: f32 = 0.1;
+
+// Limits on the vertices that one witness search settles. They affect speed, never a path's cost.
+// The library's defaults (500, 100, 500) take longer to prepare and give no faster queries.
+const INITIAL_SEARCH_LIMIT: usize = 20;
+const UPDATE_SEARCH_LIMIT: usize = 10;
+const CONTRACTION_SEARCH_LIMIT: usize = 200;
 
 /// A vertex at which a search starts or ends, and the cost of the way to or from it.
 #[derive(Clone, Copy)]
@@ -31,7 +40,13 @@ impl Hierarchy {
             }
         }
         input.freeze();
-        Self(fast_paths::prepare(&input))
+        let parameters = Params::new(
+            HIERARCHY_DEPTH_FACTOR,
+            INITIAL_SEARCH_LIMIT,
+            UPDATE_SEARCH_LIMIT,
+            CONTRACTION_SEARCH_LIMIT,
+        );
+        Self(fast_paths::prepare_with_params(&input, &parameters))
     }
 
     pub fn vertex_count(&self) -> usize {

@@ -9,6 +9,8 @@ const STARTUP_TIMEOUT_MS = 120_000;
 export interface ServerInstallation {
   binaryPath: string;
   environment: Record<string, string>;
+  /** Hides the summaries that commands print. Errors are always shown. */
+  isQuiet?: boolean;
 }
 
 export interface RunningServer {
@@ -29,9 +31,10 @@ export async function findFreePort(): Promise<number> {
 
 /** Runs one command of the server's CLI, and throws if it fails. */
 export function runServerCommand(installation: ServerInstallation, ...args: string[]): void {
+  const { isQuiet } = installation;
   execFileSync(installation.binaryPath, args, {
     env: { ...process.env, ...installation.environment },
-    stdio: 'inherit',
+    stdio: ['ignore', isQuiet ? 'ignore' : 'inherit', 'inherit'],
   });
 }
 

@@ -24,6 +24,7 @@ export function getRunVariable(name: 'E2E_SERVER_BINARY' | 'E2E_PREVIEW_URL'): s
 export function createInstallation(databaseUrl: string, smtpUrl?: string): ServerInstallation {
   return {
     binaryPath: getRunVariable('E2E_SERVER_BINARY'),
+    isQuiet: true,
     environment: {
       DATABASE_URL: databaseUrl,
       ROUTING_DATA_PATH,

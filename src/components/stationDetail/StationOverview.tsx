@@ -28,7 +28,7 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatNumber } = useFormat();
+  const { formatMoney, formatNumber } = useFormat();
   const mapSummary = t('stations.detail.mapSummary', { name: station.name });
 
   function createPriceMetric(kind: ChargeKind): Metric {
@@ -41,8 +41,7 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
     if (priceTry !== null) {
       return {
         ...metric,
-        value: formatNumber(priceTry, 2, 2),
-        unit: t('stations.detail.pricePerKwhUnit'),
+        value: formatMoney(priceTry),
       };
     }
     const hasConnector = getStationPower(station, kind) !== null;

@@ -26,6 +26,12 @@ export interface RankingProps {
   onNavigate(station: StationSummary): void;
 }
 
+interface StationCardProps extends RankingProps {
+  station: StationSummary;
+  /** Leaves out the figures and actions, which a short screen has no room for beside a map. */
+  isCompact?: boolean;
+}
+
 /** One of `rankedStations`: identity, figures and actions. */
 export function StationCard({
   station,
@@ -33,7 +39,8 @@ export function StationCard({
   kind,
   nowMs,
   onNavigate,
-}: RankingProps & { station: StationSummary }): ReactElement {
+  isCompact = false,
+}: StationCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -81,25 +88,35 @@ export function StationCard({
           <Badge tone="warning" icon="lock-closed" label={t('stations.restrictedAccess')} />
         )}
       </Row>
-      <PricePanel station={station} scoredKind={kind} />
-      <Row>
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('stations.details')}
-          accessibilityLabel={t('stations.actionLabel', { action: t('stations.details'), name })}
-          onPress={openDetail}
-          style={styles.secondaryAction}
-        />
-        <Button
-          size="small"
-          icon="navigate"
-          label={t('stations.directions')}
-          accessibilityLabel={t('stations.actionLabel', { action: t('stations.directions'), name })}
-          onPress={() => onNavigate(station)}
-          style={styles.primaryAction}
-        />
-      </Row>
+      {!isCompact && (
+        <>
+          <PricePanel station={station} scoredKind={kind} />
+          <Row>
+            <Button
+              size="small"
+              variant="secondary"
+              label={t('stations.details')}
+              accessibilityLabel={t('stations.actionLabel', {
+                action: t('stations.details'),
+                name,
+              })}
+              onPress={openDetail}
+              style={styles.secondaryAction}
+            />
+            <Button
+              size="small"
+              icon="navigate"
+              label={t('stations.directions')}
+              accessibilityLabel={t('stations.actionLabel', {
+                action: t('stations.directions'),
+                name,
+              })}
+              onPress={() => onNavigate(station)}
+              style={styles.primaryAction}
+            />
+          </Row>
+        </>
+      )}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { calculatePinLevels } from '../../domain/pinLevels';
 import { getStationPrice } from '../../domain/stations';
@@ -14,6 +14,7 @@ import { LocationDot, MapPin } from '../map/MapPin';
 import { StationCard, type RankingProps } from './StationCard';
 
 const PIN_LEVEL_HEIGHT = 38;
+const FULL_CARD_MIN_WINDOW_HEIGHT = 700;
 
 interface StationMapProps extends RankingProps {
   origin: Coordinate;
@@ -33,6 +34,7 @@ export function StationMap({
   const { colors } = useTheme();
   const { formatMoney } = useFormat();
   const tabBarInset = useTabBarInset();
+  const { height, fontScale } = useWindowDimensions();
   const [selectedId, setSelectedId] = useState<string>();
   const [cardHeight, setCardHeight] = useState(0);
   const { rankedStations, kind } = ranking;
@@ -90,7 +92,11 @@ export function StationMap({
           style={[styles.card, { bottom: tabBarInset }]}
           onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
         >
-          <StationCard station={selectedStation} {...ranking} />
+          <StationCard
+            station={selectedStation}
+            isCompact={height / fontScale < FULL_CARD_MIN_WINDOW_HEIGHT}
+            {...ranking}
+          />
         </View>
       )}
     </View>

@@ -10,7 +10,7 @@ export const stations = {
     searchTitle: 'Nerede şarj edeceksiniz?',
     introTitle: 'Yakınınızdaki en iyi 3 istasyon',
     introMessage:
-      'Uzaklığı ve fiyatı birlikte tartmak için konumunuzu kullanırız. Konumunuz kaydedilmez.',
+      'Uzaklığı ve fiyatı birlikte değerlendirmek için konumunuzu kullanırız. Konumunuz kaydedilmez.',
     useCurrent: 'Konumumu kullan',
     useTyped: 'Konumu yazarak ara',
     typedPlaceholder: 'İl, ilçe veya adres',
@@ -51,8 +51,7 @@ export const stations = {
       'İstasyon bir sitenin içinde olabilir. Gitmeden önce girişin açık olduğundan emin olun.',
     mapSummary: '{{name}} istasyonunun konumu',
     maxPower: 'En yüksek güç',
-    price: '{{kind}} fiyatı',
-    pricePerKwhUnit: '₺/kWh',
+    price: '{{kind}}, kWh başına',
     powerUnit: 'kW',
     connectors: 'Soketler',
     socketCount_one: '{{count}} soket',

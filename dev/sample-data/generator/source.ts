@@ -32,7 +32,8 @@ export interface SampleSource {
 }
 
 export function readSampleSource(sourceDirectory: string): SampleSource {
-  const readText = (fileName: string) => readFileSync(path.join(sourceDirectory, fileName), 'utf8');
+  const readText = (fileName: string): string =>
+    readFileSync(path.join(sourceDirectory, fileName), 'utf8');
   const places = parsePlaces(readText('places.csv'));
   return { places, roads: parseRoads(readText('roads.txt'), places) };
 }

@@ -1,5 +1,22 @@
 import type { SamplePlace, SampleRoad, SampleSource } from './source';
 
+interface EpdkSocket {
+  soketTipi: string;
+  soketTuru: string;
+  soketGucu: string;
+}
+
+interface EpdkStation {
+  sarjIstasyonuNo: string;
+  sarjIstasyonuAdi: string;
+  marka: string;
+  adres: string;
+  enlem: number;
+  boylam: number;
+  hizmetSekli: 'HALKA_ACIK';
+  soketler: EpdkSocket[];
+}
+
 /** Operators in `server/data/tariffs.csv` with both an AC and a DC price. */
 const PRICED_OPERATORS = [
   'ZES',
@@ -43,7 +60,11 @@ function listAdjacentPlaces(place: SamplePlace, roads: SampleRoad[]): SamplePlac
 }
 
 /** The point `offsetKm` along the road from `origin` to `target`, at most at `target`. */
-function interpolateCoordinate(origin: SamplePlace, target: SamplePlace, offsetKm: number) {
+function interpolateCoordinate(
+  origin: SamplePlace,
+  target: SamplePlace,
+  offsetKm: number,
+): Pick<SamplePlace, 'lat' | 'lng'> {
   const latDelta = target.lat - origin.lat;
   const lngDelta = target.lng - origin.lng;
   const lngScale = Math.cos((origin.lat * Math.PI) / 180);
@@ -55,7 +76,7 @@ function interpolateCoordinate(origin: SamplePlace, target: SamplePlace, offsetK
   };
 }
 
-function createSockets(stationIndex: number, hasDc: boolean) {
+function createSockets(stationIndex: number, hasDc: boolean): EpdkSocket[] {
   const acPowerKw = getCyclicItem(AC_POWERS_KW, stationIndex);
   const dcPowerKw = getCyclicItem(DC_POWERS_KW, stationIndex);
   const acSocket = { soketTipi: 'AC', soketTuru: 'AC_TYPE2', soketGucu: String(acPowerKw) };
@@ -72,7 +93,7 @@ function formatAddress(place: SamplePlace): string {
  * Creates each place's stations on the roads that leave it, in the format of EPDK's register.
  * A place's fourth station is AC only, and its fifth has an operator without a tariff.
  */
-export function createStations({ places, roads }: SampleSource) {
+export function createStations({ places, roads }: SampleSource): EpdkStation[] {
   const sites = places.flatMap((place) =>
     Array.from({ length: place.stationCount }, (_, siteIndex) => ({ place, siteIndex })),
   );

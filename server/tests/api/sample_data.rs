@@ -8,6 +8,7 @@ use elektrota_server::imports::vehicle_models::import_vehicle_models;
 use elektrota_server::routing_data::RoutingData;
 use indicatif::ProgressBar;
 use place_index::{Place, PlaceKind};
+use sea_orm::EntityTrait;
 use serde_json::Value;
 
 use crate::support::TestApp;
@@ -100,4 +101,15 @@ async fn ranks_three_ac_and_dc_stations_at_each_seat() {
             assert_eq!(ranked_stations.len(), 3, "{} {kind}", seat.name);
         }
     }
+}
+
+#[tokio::test]
+async fn has_no_misplaced_station() {
+    let app = start_sample_app().await;
+    let imported_stations = entity::station::Entity::find().all(&app.state.database);
+    let imported_count = imported_stations.await.unwrap().len();
+
+    let snapshot = app.state.snapshots.get_current().await.unwrap();
+
+    assert_eq!(snapshot.stations.iter().len(), imported_count);
 }

@@ -13,7 +13,7 @@ use crate::trip::Trip;
 const MAX_CHEAPEST_DURATION_RATIO: f64 = 1.15;
 
 /// The exchange rates tried for the cheapest plan, from price almost alone towards time.
-const MINUTES_PER_TRY_STEPS: [f64; 5] = [2.0, 0.4, 0.2, 0.1, 0.04];
+const MINUTES_PER_TRY_STEPS: [f64; 5] = [1.0, 0.4, 0.2, 0.1, 0.04];
 
 /// The exchange rate at which each section's cheap charger is chosen.
 const SELECTION_MINUTES_PER_TRY: f64 = 0.25;

@@ -8,6 +8,9 @@ use crate::rules::{ChargeLimits, LegCost, MIN_ADDED_PCT, STOP_OVERHEAD_MIN};
 const ABOVE_TARGET_PENALTY: f64 = 1e8;
 const LAST_RESORT_PENALTY: f64 = 1e6;
 
+/// What a stop must save when price counts, so that no stop is made for a few lira.
+const STOP_OVERHEAD_TRY: f64 = 20.0;
+
 /// A charger at which the optimiser may stop.
 #[derive(Clone, Debug)]
 pub(crate) struct StopOption {
@@ -116,13 +119,14 @@ impl ChargingProblem<'_> {
             });
         }
 
+        let overhead = STOP_OVERHEAD_MIN + self.minutes_per_try * STOP_OVERHEAD_TRY;
         let mut best = UNREACHED;
         for (pct, departure) in departures.iter_mut().enumerate() {
             if departure.objective < best.objective {
                 best = *departure;
             }
             *departure = best;
-            departure.objective += get_value(pct as f64) + STOP_OVERHEAD_MIN;
+            departure.objective += get_value(pct as f64) + overhead;
             if option.is_last_resort {
                 departure.objective += LAST_RESORT_PENALTY;
             }

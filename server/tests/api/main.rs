@@ -12,6 +12,7 @@ mod health;
 mod openapi;
 mod places;
 mod records;
+mod route;
 mod routing_data;
 mod sample_data;
 mod station_imports;

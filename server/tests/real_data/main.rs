@@ -9,5 +9,6 @@ pub mod support;
 pub mod fixtures;
 
 mod places;
+mod plans;
 mod roads;
 mod stations;

@@ -7,6 +7,7 @@ import { CHARGE_KINDS } from '../../hooks/log/sessionFormSchema';
 import { type SessionFormOptions, useSessionForm } from '../../hooks/log/useSessionForm';
 import { useStationChoice } from '../../hooks/log/useStationChoice';
 import { useFormat } from '../../hooks/useFormat';
+import { getToday } from '../../utils/dates';
 import { FormChoiceField } from '../form/FormChoiceField';
 import { FormDateField } from '../form/FormDateField';
 import { FormNumberField } from '../form/FormNumberField';
@@ -41,7 +42,7 @@ export function SessionEditor({
       onSubmit={submit}
       onDelete={deleteSession}
     >
-      <FormDateField form={form} name="date" label={t('log.form.date')} />
+      <FormDateField form={form} name="date" label={t('log.form.date')} maximumDate={getToday()} />
       <StationField form={form} choice={stationChoice} />
       <FormChoiceField
         form={form}

@@ -134,13 +134,24 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
           console.warn(`an account participant failed to clear its data for ${reason}`, error);
         });
       }
-      // Data goes before the session: an interruption must not leave data without a sign-out button.
+      // Data goes first: after an interruption, the driver can still sign out to remove the rest.
       await account?.storage.destroy();
       await removeSession(secureStorage);
       activateSession(null, null);
     } finally {
       updateSyncActivity();
     }
+  }
+
+  function countUnsentEdits(): number {
+    const { pending, rejected, unreadableCount } = store.getState().queue;
+    const counts = [
+      pending.length,
+      unreadableCount,
+      ...rejected.map(({ dependants }) => 1 + dependants.length),
+      ...Array.from(participants, (participant) => participant.countUnsentEdits?.() ?? 0),
+    ];
+    return counts.reduce((total, count) => total + count);
   }
 
   const storedSession = getSession();
@@ -171,7 +182,10 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
     signIn: (session) =>
       runSerially(async () => {
         const userId = session.user.id;
-        // Another driver's queue stays on disk until that driver signs in again.
+        // Another driver's data stays on disk only if it has edits to send at their next sign-in.
+        if (account && account.userId !== userId && countUnsentEdits() === 0) {
+          await clearAccount('signOut');
+        }
         const nextAccount = account?.userId === userId ? account : await openUserAccount(userId);
         await writeSession(secureStorage, session);
         activateSession(session, nextAccount);
@@ -193,16 +207,7 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
       await runSerially(() => clearAccount('accountDeletion'));
     },
 
-    countUnsentEdits() {
-      const { pending, rejected, unreadableCount } = store.getState().queue;
-      const counts = [
-        pending.length,
-        unreadableCount,
-        ...rejected.map(({ dependants }) => 1 + dependants.length),
-        ...Array.from(participants, (participant) => participant.countUnsentEdits?.() ?? 0),
-      ];
-      return counts.reduce((total, count) => total + count);
-    },
+    countUnsentEdits,
 
     registerParticipant(participant) {
       participants.add(participant);

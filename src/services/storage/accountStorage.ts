@@ -3,7 +3,10 @@ import { createSerialExecutor } from './serialExecutor';
 
 /** The keys of one account. */
 export interface AccountStorage extends KeyValueStorage {
-  /** Removes every key. Later writes reject, so a late response cannot restore personal data. */
+  /**
+   * Removes every key. Later changes reject, so a late response can neither restore personal data
+   * nor remove an edit of the driver's next sign-in.
+   */
   destroy(): Promise<void>;
 }
 
@@ -19,17 +22,20 @@ export function createAccountStorage(storage: KeyValueStorage, userId: string): 
       .map((key) => key.slice(keyPrefix.length));
   }
 
+  function runWrite(key: string, write: () => Promise<void>): Promise<void> {
+    return runSerially(async () => {
+      if (isDestroyed) {
+        throw new Error(`cannot change key ${key}: the account's storage is destroyed`);
+      }
+      await write();
+    });
+  }
+
   return {
     getAllKeys,
     getItem: (key) => storage.getItem(keyPrefix + key),
-    removeItem: (key) => runSerially(() => storage.removeItem(keyPrefix + key)),
-    setItem: (key, value) =>
-      runSerially(async () => {
-        if (isDestroyed) {
-          throw new Error(`cannot write key ${key}: the account's storage is destroyed`);
-        }
-        await storage.setItem(keyPrefix + key, value);
-      }),
+    removeItem: (key) => runWrite(key, () => storage.removeItem(keyPrefix + key)),
+    setItem: (key, value) => runWrite(key, () => storage.setItem(keyPrefix + key, value)),
     destroy: () =>
       runSerially(async () => {
         for (const key of await getAllKeys()) {

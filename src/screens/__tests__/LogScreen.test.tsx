@@ -1,0 +1,109 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import type { FakeAccountOptions } from '../../../dev/fake-server/accounts';
+import { createProblem } from '../../../dev/fake-server/fakeServer';
+import { setUpApp, t } from '../../../dev/testing/appHarness';
+import { buildChargeSession, buildVehicle } from '../../../dev/testing/recordBuilders';
+import { addMonthsToDate, getToday } from '../../utils/dates';
+
+const lastMonthSession = buildChargeSession({
+  date: addMonthsToDate(getToday(), -1),
+  amountTry: 1200,
+  stationName: 'Trugo Bolu',
+});
+
+async function openLog(options: FakeAccountOptions) {
+  const app = await setUpApp();
+  await app.signIn({ vehicles: [buildVehicle()], ...options });
+  await app.open('/log');
+  return app;
+}
+
+const findTotals = async () => within(await screen.findByTestId('log-totals'));
+
+it('invites a guest to sign in', async () => {
+  await (await setUpApp()).open('/log');
+
+  expect(await screen.findByText(t('log.guestTitle'))).toBeOnTheScreen();
+});
+
+it('says that an empty log has no charges', async () => {
+  await openLog({});
+
+  expect(await screen.findByText('No charges logged')).toBeOnTheScreen();
+});
+
+it("shows the current month's spend, energy and average price", async () => {
+  await openLog({
+    chargeSessions: [
+      buildChargeSession({ kwh: 40, amountTry: 0 }),
+      buildChargeSession({ kwh: 10, amountTry: 150 }),
+      lastMonthSession,
+    ],
+  });
+
+  const totals = await findTotals();
+
+  expect(totals.getByText('₺150')).toBeOnTheScreen();
+  expect(totals.getByText('50 kWh')).toBeOnTheScreen();
+  expect(totals.getByText('3.00 ₺/kWh')).toBeOnTheScreen();
+});
+
+it('opens the month of a tapped bar', async () => {
+  const app = await openLog({ chargeSessions: [lastMonthSession] });
+
+  await app.user.press(await screen.findByRole('radio', { name: /: ₺1,200$/ }));
+
+  expect(await screen.findByRole('button', { name: /^Trugo Bolu/ })).toBeOnTheScreen();
+});
+
+it('steps back a month, and not past the current one', async () => {
+  const app = await openLog({ chargeSessions: [lastMonthSession] });
+  expect(await screen.findByRole('button', { name: t('log.nextMonth') })).toBeDisabled();
+
+  await app.user.press(screen.getByRole('button', { name: t('log.previousMonth') }));
+
+  expect((await findTotals()).getByText('₺1,200')).toBeOnTheScreen();
+});
+
+it('replaces the petrol price prompt with the savings', async () => {
+  const app = await openLog({ chargeSessions: [buildChargeSession({ kwh: 30, amountTry: 300 })] });
+
+  fireEvent.changeText(await screen.findByLabelText(t('log.savings.price')), '45');
+  await app.user.press(screen.getByRole('button', { name: t('log.savings.calculate') }));
+
+  expect(within(await screen.findByTestId('log-savings')).getByText('₺330')).toBeOnTheScreen();
+});
+
+it('exports the sessions of every month', async () => {
+  const app = await openLog({ chargeSessions: [buildChargeSession(), lastMonthSession] });
+
+  await app.user.press(await screen.findByRole('button', { name: t('log.export.action') }));
+
+  expect(app.platform.sharing.shareCsvFile).toHaveBeenCalledWith(
+    `elektrota-charging-log-${getToday()}.csv`,
+    expect.stringMatching(/ZES Kadıköy;DC;30;300;\r\n.*Trugo Bolu;DC;30;1200;/),
+  );
+});
+
+it('shows the stored log after a restart without a connection', async () => {
+  const app = await openLog({ chargeSessions: [buildChargeSession({ amountTry: 300 })] });
+  await findTotals();
+  await act(async () => app.platform.connectivity.setOnline(false));
+
+  await app.open('/log');
+
+  expect((await findTotals()).getByText('₺300')).toBeOnTheScreen();
+  expect(screen.getByText(t('sync.status.offline'))).toBeOnTheScreen();
+});
+
+it('names the cause of a failed first read, and never calls the log empty', async () => {
+  const app = await setUpApp();
+  await app.signIn();
+  app.server.handle('get', '/charge-sessions', () => createProblem(429, 'rate_limited'));
+
+  await app.open('/log');
+
+  expect(await screen.findByText(t('errors.codes.rate_limited'))).toBeOnTheScreen();
+  expect(screen.queryByText(t('log.emptyTitle'))).toBeNull();
+});

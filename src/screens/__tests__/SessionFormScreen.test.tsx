@@ -1,0 +1,197 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { type AppHarness, setUpApp, t } from '../../../dev/testing/appHarness';
+import { buildChargeSession, buildVehicle } from '../../../dev/testing/recordBuilders';
+import type { ChargeSession } from '../../services/api/types';
+import { addDaysToDate, addMonthsToDate, getToday } from '../../utils/dates';
+
+const station = {
+  id: 'ŞRJ/1000',
+  name: 'ZES Moda',
+  operator: 'ZES',
+  address: 'Kadıköy / İSTANBUL',
+  lat: 40.98,
+  lng: 29.02,
+  acTryPerKwh: 9.99,
+  dcTryPerKwh: 12.99,
+  maxAcPowerKw: 22,
+  maxDcPowerKw: 120,
+  isResidential: false,
+  status: 'unknown',
+  statusReportedAt: null,
+} as const;
+
+async function setUp(chargeSessions: ChargeSession[] = []) {
+  const app = await setUpApp();
+  const account = await app.signIn({ vehicles: [buildVehicle()], chargeSessions });
+  const expectServerSessions = (expected: Partial<ChargeSession>[]) =>
+    waitFor(() => expect(account.records.chargeSessions).toMatchObject(expected));
+  return { ...app, expectServerSessions };
+}
+
+async function fillField(name: 'kwh' | 'amount' | 'odometer', text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(t(`log.form.${name}`)), text);
+}
+
+async function pickDate({ user }: AppHarness, date: string): Promise<void> {
+  await user.press(await screen.findByRole('button', { name: /^Date: / }));
+  fireEvent.changeText(screen.getByTestId('date-picker-input'), date);
+}
+
+async function saveCharge({ user }: AppHarness, kwh = '30', amount = '300'): Promise<void> {
+  await fillField('kwh', kwh);
+  await fillField('amount', amount);
+  await user.press(screen.getByRole('button', { name: t('common.save') }));
+}
+
+it('saves numbers typed in Turkish notation', async () => {
+  const app = await setUp();
+  await app.open('/session-form');
+
+  await fillField('odometer', '12.500');
+  await saveCharge(app, '42,5', '1.234,56');
+
+  await app.expectServerSessions([
+    { date: getToday(), kwh: 42.5, amountTry: 1234.56, odometerKm: 12_500 },
+  ]);
+});
+
+it.each([
+  ['0', '300', 'Must be above 0.'],
+  ['200,5', '300', 'Must be at most 200.'],
+  ['30', '-1', 'Must be at least 0.'],
+  ['30', '1,2,3', t('common.validation.misplacedSeparator')],
+])('refuses %s kWh for %s TRY', async (kwh, amount, expectedMessage) => {
+  const app = await setUp();
+  await app.open('/session-form');
+
+  await saveCharge(app, kwh, amount);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('refuses a future date', async () => {
+  const app = await setUp();
+  await app.open('/session-form');
+
+  await pickDate(app, addDaysToDate(getToday(), 2));
+  await saveCharge(app);
+
+  expect(await screen.findByText(t('common.validation.futureDate'))).toBeOnTheScreen();
+});
+
+it("returns to the log at the saved session's month", async () => {
+  const app = await setUp();
+  await app.open('/session-form');
+
+  await pickDate(app, addMonthsToDate(getToday(), -2));
+  await saveCharge(app, '30', '412');
+
+  expect(await screen.findByRole('radio', { name: /: ₺412$/ })).toBeChecked();
+});
+
+it('warns about a lower odometer reading and still saves it', async () => {
+  const app = await setUp([buildChargeSession({ odometerKm: 10_000 })]);
+  await app.open('/session-form');
+
+  await fillField('odometer', '9500');
+  expect(await screen.findByText(/is 10,000 km\. Yours is lower/)).toBeOnTheScreen();
+  await saveCharge(app);
+
+  await app.expectServerSessions([{ odometerKm: 10_000 }, { odometerKm: 9500 }]);
+});
+
+it('suggests the kind and the amount of an earlier station', async () => {
+  const app = await setUp([
+    buildChargeSession({ stationName: 'Ev', kind: 'AC', kwh: 10, amountTry: 31 }),
+  ]);
+  await app.open('/session-form');
+
+  await app.user.press(await screen.findByRole('button', { name: 'Ev' }));
+  await fillField('kwh', '20');
+  await app.user.press(await screen.findByRole('button', { name: 'Fill in ₺62' }));
+
+  expect(screen.getByRole('radio', { name: 'AC' })).toBeChecked();
+  expect(screen.getByLabelText(t('log.form.amount'))).toHaveDisplayValue('62');
+});
+
+it("starts from a station's name and tariff", async () => {
+  const app = await setUp();
+  app.server.handle('get', '/stations/{id}', () => ({
+    ...station,
+    active: true,
+    cachedAt: '2027-01-01T00:00:00Z',
+    connectors: [],
+    reports: [],
+    tariff: null,
+  }));
+  await app.open(`/session-form?stationId=${encodeURIComponent(station.id)}`);
+
+  await fillField('kwh', '10');
+  await app.user.press(await screen.findByRole('button', { name: 'Fill in ₺129.90' }));
+  await app.user.press(screen.getByRole('button', { name: t('common.save') }));
+
+  await app.expectServerSessions([
+    { stationId: station.id, stationName: station.name, amountTry: 129.9 },
+  ]);
+});
+
+it('saves a station chosen from the nearby search', async () => {
+  const app = await setUp();
+  app.server.handle('get', '/stations/nearby', () => [{ ...station, distanceKm: 1, score: null }]);
+  await app.open('/session-form');
+
+  await app.user.press(await screen.findByRole('button', { name: t('log.station.nearby') }));
+  await app.user.press(await screen.findByRole('button', { name: station.name }));
+  await saveCharge(app);
+
+  await app.expectServerSessions([{ stationId: station.id, stationName: station.name }]);
+});
+
+it('unlinks the station when its name is retyped', async () => {
+  const session = buildChargeSession({ stationId: station.id });
+  const app = await setUp([session]);
+  await app.open(`/session-form?sessionId=${session.id}`);
+
+  fireEvent.changeText(await screen.findByLabelText(t('log.station.label')), 'Ev');
+  await saveCharge(app);
+
+  await app.expectServerSessions([{ id: session.id, stationId: null, stationName: 'Ev' }]);
+});
+
+it('deletes a session after a confirmation', async () => {
+  const session = buildChargeSession();
+  const app = await setUp([session]);
+  await app.open(`/session-form?sessionId=${session.id}`);
+
+  await app.user.press(await screen.findByRole('button', { name: t('common.delete') }));
+  await screen.findByText(t('log.form.deleteTitle'));
+  await app.user.press(screen.getAllByRole('button', { name: t('common.delete') }).at(-1)!);
+
+  await app.expectServerSessions([]);
+});
+
+it('stays open with the typed values when the phone cannot store the edit', async () => {
+  const app = await setUp();
+  await app.open('/session-form');
+  await screen.findByLabelText(t('log.form.kwh'));
+  const { setItem } = app.platform.storage;
+  app.platform.storage.setItem = (key, value) =>
+    key.includes('/queue/') ? Promise.reject(new Error('disk full')) : setItem(key, value);
+
+  await saveCharge(app, '42,5');
+
+  expect(await screen.findByText(t('errors.saveFailed'))).toBeOnTheScreen();
+  expect(screen.getByLabelText(t('log.form.kwh'))).toHaveDisplayValue('42,5');
+});
+
+it('leads a driver without a car to add one', async () => {
+  const app = await setUpApp([buildVehicle().model]);
+  await app.signIn();
+  await app.open('/session-form');
+
+  await app.user.press(await screen.findByRole('button', { name: t('log.form.chooseCar') }));
+  await app.user.press(await screen.findByRole('radio', { name: 'Togg T10X' }));
+
+  expect(await screen.findByLabelText(t('log.form.kwh'))).toBeOnTheScreen();
+});

@@ -1,25 +1,24 @@
 //! Display spelling of operator names, which registers list in arbitrary case.
 
 /// Words that the general rule would misspell: acronyms with a vowel, a conjunction, and words
-/// whose `I` is dotless although the name has no `İ` to show that it is Turkish.
-const FIXED_SPELLINGS: [&str; 11] = [
-    "A.Ş.", "EKA", "ENH", "ERC", "EV", "EVC", "KES", "ZES", "ve", "Hızzlan", "Yakıt",
+/// whose `I` belongs to another language than the rest of the name suggests.
+const FIXED_SPELLINGS: [&str; 12] = [
+    "A.Ş.", "EKA", "ENH", "ERC", "EV", "EVC", "KES", "ZES", "ve", "Fortis", "Hızzlan", "Yakıt",
 ];
 
 /// Capitalises each word of `name` that is entirely in upper or lower case.
 pub fn format_operator_name(name: &str) -> String {
-    let is_turkish = name.contains(['İ', 'ı']);
     let words = name.split_whitespace().map(|word| {
         let parts: Vec<_> = word
             .split('-')
-            .map(|part| format_word(part, is_turkish))
+            .map(|part| format_word(part, name))
             .collect();
         parts.join("-")
     });
     words.collect::<Vec<_>>().join(" ")
 }
 
-fn format_word(word: &str, is_turkish: bool) -> String {
+fn format_word(word: &str, name: &str) -> String {
     let folded = text_folding::fold_text(word);
     let mut fixed_spellings = FIXED_SPELLINGS.into_iter();
     if let Some(spelling) = fixed_spellings.find(|fixed| text_folding::fold_text(fixed) == folded) {
@@ -33,12 +32,12 @@ fn format_word(word: &str, is_turkish: bool) -> String {
     }
     let mut characters = word.chars();
     let initial = characters.next().map(|character| match character {
-        'i' if is_turkish || !word.is_ascii() => "İ".to_owned(),
+        'i' if !name.is_ascii() => "İ".to_owned(),
         _ => character.to_uppercase().to_string(),
     });
     let remainder = characters.map(|character| match character {
         'İ' => "i".to_owned(),
-        'I' if is_turkish => "ı".to_owned(),
+        'I' if name.contains(['İ', 'ı']) => "ı".to_owned(),
         _ => character.to_lowercase().to_string(),
     });
     initial.into_iter().chain(remainder).collect()
@@ -51,6 +50,7 @@ mod tests {
     #[test]
     fn capitalises_single_case_words() {
         assert_eq!(format_operator_name("eşarj"), "Eşarj");
+        assert_eq!(format_operator_name("i-şarj"), "İ-Şarj");
         assert_eq!(format_operator_name("AKSA  ŞARJ"), "Aksa Şarj");
     }
 

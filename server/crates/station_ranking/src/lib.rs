@@ -1,11 +1,11 @@
 //! Selects the best stations around a position by distance and price.
 
-use std::cmp::Ordering;
+use geodesy::Coordinate;
+use itertools::Itertools;
 
-use geodesy::{Coordinate, EARTH_RADIUS_KM};
-use rstar::primitives::GeomWithData;
-use rstar::{PointDistance, RTree};
+use crate::spatial::{CandidateTree, Origin};
 
+mod spatial;
 #[cfg(test)]
 mod tests;
 
@@ -28,6 +28,13 @@ pub struct Candidate {
     pub price_try_per_kwh: Option<f64>,
 }
 
+impl Candidate {
+    fn is_same_site(&self, other: &Self) -> bool {
+        self.operator_index == other.operator_index
+            && self.coordinate.measure_distance_km(other.coordinate) <= SITE_RADIUS_KM
+    }
+}
+
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct RankedStation {
     pub station_index: usize,
@@ -36,119 +43,103 @@ pub struct RankedStation {
     pub score: Option<f64>,
 }
 
-type Entry = GeomWithData<[f64; 3], Candidate>;
+impl RankedStation {
+    fn new(candidate: &Candidate, distance_km: f64, score: Option<f64>) -> Self {
+        Self {
+            station_index: candidate.station_index,
+            distance_km,
+            score,
+        }
+    }
+
+    fn get_sort_key(&self) -> (Option<f64>, f64, usize) {
+        (self.score, self.distance_km, self.station_index)
+    }
+}
 
 /// A spatial index of the candidates for one charging kind.
+///
+/// Among stations of one price, the nearer one scores lower. So merging one nearest-first search
+/// per price yields stations in rank order, without scoring every station in the radius.
 #[derive(Default)]
 pub struct RankingIndex {
-    priced: RTree<Entry>,
-    unpriced: RTree<Entry>,
+    /// By ascending price.
+    trees_by_price: Vec<(f64, CandidateTree)>,
+    priced: CandidateTree,
+    unpriced: CandidateTree,
 }
 
 impl RankingIndex {
     pub fn new(candidates: Vec<Candidate>) -> Self {
-        let (priced, unpriced) = candidates
-            .into_iter()
-            .map(|candidate| Entry::new(candidate.coordinate.to_cartesian_km(), candidate))
-            .partition(|entry| entry.data.price_try_per_kwh.is_some());
+        let get_price = |candidate: &Candidate| candidate.price_try_per_kwh.unwrap_or_default();
+        let (mut priced, unpriced): (Vec<_>, Vec<_>) =
+            (candidates.into_iter()).partition(|candidate| candidate.price_try_per_kwh.is_some());
+        priced.sort_by(|first, second| get_price(first).total_cmp(&get_price(second)));
+        let trees_by_price = priced
+            .chunk_by(|first, second| get_price(first) == get_price(second))
+            .map(|group| (get_price(&group[0]), CandidateTree::new(group)));
         Self {
-            priced: RTree::bulk_load(priced),
-            unpriced: RTree::bulk_load(unpriced),
+            trees_by_price: trees_by_price.collect(),
+            priced: CandidateTree::new(&priced),
+            unpriced: CandidateTree::new(&unpriced),
         }
     }
 
     /// Returns the three lowest-scoring sites within [`SEARCH_RADIUS_KM`] of `origin`.
     pub fn rank_priced_stations(&self, origin: Coordinate) -> Vec<RankedStation> {
-        let mut matches = find_matches(&self.priced, origin);
-        let max_distance_km = matches.iter().map(|m| m.distance_km).fold(0.0, f64::max);
-        let max_price = matches
-            .iter()
-            .filter_map(Match::get_price)
-            .fold(0.0, f64::max);
-        for station in &mut matches {
-            station.score = station.get_price().map(|price| {
-                DISTANCE_WEIGHT * normalize_term(station.distance_km, max_distance_km)
-                    + PRICE_WEIGHT * normalize_term(price, max_price)
-            });
-        }
-        select_sites(&matches, RANKED_COUNT)
+        let origin = Origin::from(origin);
+        let max_distance_km = self.priced.measure_max_distance_km(origin);
+        let max_price = (self.trees_by_price.iter())
+            .rfind(|(_, tree)| tree.list_nearest(origin).next().is_some())
+            .map_or(0.0, |(price, _)| *price);
+        let searches = self.trees_by_price.iter().map(|(price, tree)| {
+            let search = tree
+                .list_nearest(origin)
+                .map(move |(candidate, distance_km)| {
+                    let score = DISTANCE_WEIGHT * normalize_term(distance_km, max_distance_km)
+                        + PRICE_WEIGHT * normalize_term(*price, max_price);
+                    (
+                        candidate,
+                        RankedStation::new(candidate, distance_km, Some(score)),
+                    )
+                });
+            // The merge moves searches within its heap, and an unboxed search is large.
+            Box::new(search)
+        });
+        let stations =
+            searches.kmerge_by(|first, second| first.1.get_sort_key() < second.1.get_sort_key());
+        select_sites(stations, RANKED_COUNT)
     }
 
     /// Returns the ten nearest sites without a price within [`SEARCH_RADIUS_KM`] of `origin`.
     pub fn list_unpriced_stations(&self, origin: Coordinate) -> Vec<RankedStation> {
-        select_sites(&find_matches(&self.unpriced, origin), UNPRICED_COUNT)
+        let stations =
+            (self.unpriced.list_nearest(origin.into())).map(|(candidate, distance_km)| {
+                (candidate, RankedStation::new(candidate, distance_km, None))
+            });
+        select_sites(stations, UNPRICED_COUNT)
     }
-}
-
-/// A candidate within the search radius.
-struct Match<'a> {
-    entry: &'a Entry,
-    distance_km: f64,
-    score: Option<f64>,
-}
-
-impl Match<'_> {
-    fn get_price(&self) -> Option<f64> {
-        self.entry.data.price_try_per_kwh
-    }
-
-    fn is_ranked_before(&self, other: &Self) -> bool {
-        let get_key = |m: &Self| (m.score, m.distance_km, m.entry.data.station_index);
-        get_key(self).partial_cmp(&get_key(other)) == Some(Ordering::Less)
-    }
-
-    fn is_same_site(&self, other: &Self) -> bool {
-        let (first, second) = (&self.entry.data, &other.entry.data);
-        first.operator_index == second.operator_index
-            && first.coordinate.measure_distance_km(second.coordinate) <= SITE_RADIUS_KM
-    }
-}
-
-fn find_matches(tree: &RTree<Entry>, origin: Coordinate) -> Vec<Match<'_>> {
-    let position = origin.to_cartesian_km();
-    // A chord is shorter than its arc, so the tree returns a superset of the matches.
-    tree.locate_within_distance(position, SEARCH_RADIUS_KM.powi(2))
-        .map(|entry| Match {
-            entry,
-            distance_km: convert_chord_to_arc_km(entry.distance_2(&position).sqrt()),
-            score: None,
-        })
-        .filter(|station| station.distance_km <= SEARCH_RADIUS_KM)
-        .collect()
-}
-
-/// Equals the haversine distance, with one trigonometric call instead of five.
-fn convert_chord_to_arc_km(chord_km: f64) -> f64 {
-    let diameter_km = 2.0 * EARTH_RADIUS_KM;
-    diameter_km * (chord_km / diameter_km).asin()
 }
 
 fn normalize_term(value: f64, maximum: f64) -> f64 {
     if maximum > 0.0 { value / maximum } else { 0.0 }
 }
 
-/// Selects the first `count` matches in rank order, one per site. `count` linear scans are faster
-/// than sorting thousands of matches.
-fn select_sites(matches: &[Match], count: usize) -> Vec<RankedStation> {
-    let mut selected: Vec<&Match> = Vec::with_capacity(count);
-    while selected.len() < count {
-        let mut best: Option<&Match> = None;
-        for station in matches {
-            if best.is_none_or(|best| station.is_ranked_before(best))
-                && !selected.iter().any(|listed| listed.is_same_site(station))
-            {
-                best = Some(station);
-            }
+/// Takes the first `count` stations that are not at the site of one already taken.
+fn select_sites<'a>(
+    stations: impl Iterator<Item = (&'a Candidate, RankedStation)>,
+    count: usize,
+) -> Vec<RankedStation> {
+    let mut sites: Vec<&Candidate> = Vec::new();
+    let mut selected = Vec::new();
+    for (candidate, station) in stations {
+        if !sites.iter().any(|site| site.is_same_site(candidate)) {
+            sites.push(candidate);
+            selected.push(station);
         }
-        let Some(best) = best else { break };
-        selected.push(best);
+        if selected.len() == count {
+            break;
+        }
     }
     selected
-        .into_iter()
-        .map(|station| RankedStation {
-            station_index: station.entry.data.station_index,
-            distance_km: station.distance_km,
-            score: station.score,
-        })
-        .collect()
 }

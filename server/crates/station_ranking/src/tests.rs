@@ -1,4 +1,5 @@
 use geodesy::KM_PER_DEGREE;
+use proptest::prelude::*;
 
 use super::*;
 
@@ -102,4 +103,24 @@ fn lists_one_unpriced_station_per_site() {
     let unpriced = RankingIndex::new(candidates.into()).list_unpriced_stations(ORIGIN);
 
     assert_eq!(get_indexes(&unpriced), [0, 2]);
+}
+
+proptest! {
+    #[test]
+    fn max_distance_equals_linear_scan(offsets in prop::collection::vec((-0.4..0.4, -0.4..0.4), 0..300)) {
+        let candidates: Vec<_> = (offsets.into_iter())
+            .map(|(lat_offset, lng_offset)| Candidate {
+                coordinate: Coordinate::new(ORIGIN.lat + lat_offset, ORIGIN.lng + lng_offset),
+                ..build_candidate(0, 0.0, None)
+            })
+            .collect();
+        let expected_km = (candidates.iter())
+            .map(|candidate| ORIGIN.measure_distance_km(candidate.coordinate))
+            .filter(|distance_km| *distance_km <= SEARCH_RADIUS_KM)
+            .fold(0.0, f64::max);
+
+        let max_distance_km = CandidateTree::new(&candidates).measure_max_distance_km(ORIGIN.into());
+
+        prop_assert!((max_distance_km - expected_km).abs() < 1e-6);
+    }
 }

@@ -33,6 +33,8 @@ pub async fn run(Args { config }: Args) -> anyhow::Result<()> {
     require_current_schema(&config.database.connect().await?).await?;
     let routing_data = load_routing_data(&config.routing_data_path)?;
     let state = AppContext::create(config, Arc::new(SystemClock), routing_data).await?;
+    // Loaded before listening, so that the first requests do not wait for it.
+    state.snapshots.get_current().await?;
     let mut interrupt_signal = signal(SignalKind::interrupt())?;
     let mut terminate_signal = signal(SignalKind::terminate())?;
     let listener = TcpListener::bind(bind_address)

@@ -1,12 +1,10 @@
-use std::time::Duration;
-
 use sea_orm::{ConnectionTrait, DbBackend, Statement, TransactionTrait};
 use serde_json::{Value, json};
 
-use crate::support::TestApp;
 use crate::support::catalogue::{merge_json, pluck_property};
 use crate::support::cli::{CommandResult, assert_contains, write_temporary_file};
 use crate::support::stations::get_station_path;
+use crate::support::{Driver, TestApp, wait_until};
 
 const EPDK_COMMAND: [&str; 2] = ["import-stations", "--format=epdk"];
 const OCPI_COMMAND: [&str; 3] = ["import-stations", "--format=ocpi", "--source=Voltaj"];
@@ -64,21 +62,15 @@ async fn list_station_ids(app: &TestApp) -> Vec<Value> {
 async fn wait_until_session_is_blocked(app: &TestApp) {
     let sql = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
     let statement = Statement::from_string(DbBackend::Postgres, sql);
-    let poll = async {
-        while app
-            .state
-            .database
+    let database = &app.state.database;
+    wait_until(async || {
+        database
             .query_one_raw(statement.clone())
             .await
             .unwrap()
-            .is_none()
-        {
-            tokio::time::sleep(Duration::from_millis(20)).await;
-        }
-    };
-    tokio::time::timeout(Duration::from_secs(60), poll)
-        .await
-        .unwrap();
+            .is_some()
+    })
+    .await;
 }
 
 #[tokio::test]
@@ -147,6 +139,21 @@ async fn deactivates_omitted_station_without_restart() {
 
     assert_eq!(list_station_ids(&app).await, ["A", "B"]);
     assert_eq!(app.get_json("/stations/C").await["active"], false);
+}
+
+#[tokio::test]
+async fn logged_session_retains_name_of_deactivated_station() {
+    let app = start_with_three_stations().await;
+    let driver = Driver::create(&app).await;
+    let session = json!({ "stationId": "C", "stationName": "Moda Otoparkı" });
+    driver.create_record("/charge-sessions", session).await;
+
+    import_epdk(&app, build_epdk_stations(&["A", "B"]))
+        .await
+        .unwrap();
+
+    let sessions = driver.list_records("/charge-sessions").await;
+    assert_eq!(sessions[0]["stationName"], "Moda Otoparkı");
 }
 
 #[tokio::test]

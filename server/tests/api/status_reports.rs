@@ -2,12 +2,16 @@ use std::sync::Arc;
 
 use chrono::TimeDelta;
 use entity::station;
+use futures_util::StreamExt;
 use serde_json::{Value, json};
 use tokio::task::JoinSet;
+use tokio::time::timeout;
 
 use crate::support::catalogue::pluck_property;
 use crate::support::stations::build_station;
-use crate::support::{ProblemAssertions, TestApp, TestUser};
+use crate::support::{
+    EventSocket, ProblemAssertions, ServerProcess, TestApp, TestUser, WAIT_TIMEOUT,
+};
 
 /// Starts the server with stations `0` to `19`, and returns it with a driver.
 async fn start_app() -> (TestApp, TestUser) {
@@ -210,4 +214,43 @@ async fn rejects_unknown_as_reported_status() {
     let response = app.report_status(&driver, "0", "unknown").await;
 
     response.assert_field_error("status", "invalid_format");
+}
+
+#[tokio::test]
+async fn publishes_report_without_reporter() {
+    let (app, driver) = start_app().await;
+    let mut socket = EventSocket::connect(&app).await;
+
+    app.report_status(&driver, "0", "faulty").await;
+
+    let expected_event = json!({
+        "type": "stationStatus", "stationId": "0", "status": "faulty",
+        "reportedAt": "2027-01-15T09:00:00Z",
+    });
+    assert_eq!(socket.receive_event().await, expected_event);
+}
+
+#[tokio::test]
+async fn two_server_processes_deliver_each_others_reports() {
+    let (app, _) = start_app().await;
+    // The processes verify tokens by the system clock.
+    app.clock.set_time(&chrono::Utc::now().to_rfc3339());
+    let driver = app.create_driver().await;
+    let first = ServerProcess::start(&mut app.create_serve_command()).await;
+    let second = ServerProcess::start(&mut app.create_serve_command()).await;
+
+    for (sender, receiver, status) in [(&first, &second, "busy"), (&second, &first, "faulty")] {
+        let url = format!("ws://{}/events", receiver.address);
+        let (socket, _) = tokio_tungstenite::connect_async(url).await.unwrap();
+        let body = json!({ "status": status });
+        sender
+            .send_request("POST /stations/0/reports", &driver.token, body)
+            .await;
+
+        let mut events = socket
+            .map(|message| serde_json::from_slice::<Value>(&message.unwrap().into_data()).unwrap());
+        let receive_report = async { while events.next().await.unwrap()["status"] != status {} };
+        let result = timeout(WAIT_TIMEOUT, receive_report).await;
+        assert!(result.is_ok(), "{status} did not reach the other process");
+    }
 }

@@ -20,7 +20,7 @@ pub use clock::TestClock;
 pub use database::TestDatabase;
 pub use driver::{Driver, PHOTO, RECORD_PATHS};
 pub use event_socket::EventSocket;
-pub use polling::wait_until;
+pub use polling::{WAIT_TIMEOUT, wait_until};
 pub use routing_data::create_minimal_routing_data;
 pub use server_process::ServerProcess;
 pub use smtp_sink::{SmtpMode, SmtpSink};

@@ -1,8 +1,8 @@
 //! Password sign-in, and Argon2 hashing.
 
-use argon2::Argon2;
 use argon2::password_hash::phc::PasswordHash;
 use argon2::password_hash::{PasswordHasher, PasswordVerifier};
+use argon2::{Argon2, Params};
 use axum::extract::State;
 use entity::settings::Language;
 use entity::user;
@@ -17,6 +17,12 @@ use super::token::SignInMethod;
 use crate::extract::Json;
 use crate::problem::{ApiResult, ErrorCode, Problem};
 use crate::state::AppState;
+
+/// OWASP's Argon2id configuration with one pass. glibc returns a block above 32 MiB to the system
+/// when it is freed, whereas the default 19 MiB fragments the heap by hundreds of MB in a burst.
+const ARGON2_MEMORY_KIB: u32 = 46 * 1024;
+const ARGON2_PASS_COUNT: u32 = 1;
+const ARGON2_LANE_COUNT: u32 = 1;
 
 #[derive(Deserialize, ToSchema)]
 pub struct PasswordSignInInput {
@@ -70,7 +76,14 @@ async fn register_user(
 }
 
 pub async fn hash_password(state: &AppState, password: String) -> ApiResult<String> {
-    let compute_hash = move || Argon2::default().hash_password(password.as_bytes());
+    let params = Params::new(
+        ARGON2_MEMORY_KIB,
+        ARGON2_PASS_COUNT,
+        ARGON2_LANE_COUNT,
+        None,
+    );
+    let hasher = Argon2::from(params.map_err(Problem::internal)?);
+    let compute_hash = move || hasher.hash_password(password.as_bytes());
     let hash = state.password_pool.run(compute_hash).await?;
     Ok(hash.map_err(Problem::internal)?.to_string())
 }

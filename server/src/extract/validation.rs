@@ -18,6 +18,7 @@ const YEAR_RANGE: RangeInclusive<i32> = 1900..=2200;
 
 /// An error code, and the requirement that the value fails ("must be at least 1").
 type Violation = (Code, String);
+type Comparison = fn(&f64, &f64) -> bool;
 
 /// Checks `value` against the schema of `T`, and reports every invalid field.
 pub fn validate_against_schema<T: ToSchema + 'static>(
@@ -189,7 +190,7 @@ fn check_type(value: &Value, schema: &Value) -> Result<(), Violation> {
 }
 
 fn check_number(number: f64, schema: &Value) -> Result<(), Violation> {
-    let bounds: [(_, fn(&f64, &f64) -> bool, _, _); 4] = [
+    let bounds: [(_, Comparison, _, _); 4] = [
         ("minimum", f64::ge, Code::TooSmall, "at least"),
         ("exclusiveMinimum", f64::gt, Code::TooSmall, "above"),
         ("maximum", f64::le, Code::TooLarge, "at most"),

@@ -10,7 +10,7 @@ import { useToast } from './useToast';
 
 type BannerTarget = NonNullable<Schemas['Banner']['target']>;
 
-const TARGET_TABS: Record<BannerTarget, keyof TabParamList> = {
+export const BANNER_TARGET_TABS: Record<BannerTarget, keyof TabParamList> = {
   catalogue: 'Catalogue',
   route: 'Route',
   stations: 'Stations',
@@ -38,8 +38,8 @@ export function useHouseBanner(): HouseBanner | null {
   }
 
   function createOpenAction({ target, linkUrl }: Schemas['Banner']): HouseBanner['openTarget'] {
-    if (target && TARGET_TABS[target] !== route.name) {
-      return () => navigation.navigate('Tabs', { screen: TARGET_TABS[target] });
+    if (target && BANNER_TARGET_TABS[target] !== route.name) {
+      return () => navigation.navigate('Tabs', { screen: BANNER_TARGET_TABS[target] });
     }
     if (linkUrl) {
       return () =>

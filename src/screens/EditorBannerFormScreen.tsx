@@ -1,9 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
+import { EditorRecordLoader } from '../components/editor/EditorRecordLoader';
+import { BannerForm } from '../components/editor/BannerForm';
+import { useBanners } from '../hooks/data/useBanners';
+import type { StackScreenProps } from '../navigation/types';
 
-export function EditorBannerFormScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+export function EditorBannerFormScreen({
+  route,
+}: StackScreenProps<'EditorBannerForm'>): ReactElement {
+  return (
+    <EditorRecordLoader
+      query={useBanners()}
+      recordId={route.params?.bannerId}
+      renderForm={(banner) => <BannerForm banner={banner} />}
+    />
+  );
 }

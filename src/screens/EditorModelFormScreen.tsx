@@ -1,9 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
+import { EditorRecordLoader } from '../components/editor/EditorRecordLoader';
+import { ModelForm } from '../components/editor/ModelForm';
+import { useVehicleModels } from '../hooks/data/useVehicleModels';
+import type { StackScreenProps } from '../navigation/types';
 
-export function EditorModelFormScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+export function EditorModelFormScreen({
+  route,
+}: StackScreenProps<'EditorModelForm'>): ReactElement {
+  return (
+    <EditorRecordLoader
+      query={useVehicleModels()}
+      recordId={route.params?.modelId}
+      renderForm={(model) => <ModelForm model={model} />}
+    />
+  );
 }

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
+import { EditorAccessGate } from '../components/editor/EditorAccessGate';
+import { EditorLists } from '../components/editor/EditorLists';
 
 export function EditorScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+  return (
+    <EditorAccessGate>
+      <EditorLists />
+    </EditorAccessGate>
+  );
 }

@@ -1,9 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
+import { EditorRecordLoader } from '../components/editor/EditorRecordLoader';
+import { TariffForm } from '../components/editor/TariffForm';
+import { useTariffs } from '../hooks/data/useTariffs';
+import type { StackScreenProps } from '../navigation/types';
 
-export function EditorTariffFormScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+export function EditorTariffFormScreen({
+  route,
+}: StackScreenProps<'EditorTariffForm'>): ReactElement {
+  return (
+    <EditorRecordLoader
+      query={useTariffs()}
+      recordId={route.params?.tariffId}
+      renderForm={(tariff) => <TariffForm tariff={tariff} operator={route.params?.operator} />}
+    />
+  );
 }

@@ -2,18 +2,16 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../hooks/data/useErrorMessage';
-import { ConnectionError, hasErrorCode } from '../../services/api/errors';
+import { hasErrorCode } from '../../services/api/errors';
 import { spacing } from '../../theme/tokens';
+import { QueryFallback } from '../QueryFallback';
 import { Skeleton, SkeletonGroup } from '../Skeleton';
-import { EmptyState, ErrorState, OfflineState } from '../StateViews';
+import { EmptyState } from '../StateViews';
 import { STATION_MAP_HEIGHT } from './StationOverview';
 
 /** Station Detail while its query has no data. */
 export function StationPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const retry = (): void => void query.refetch();
 
   if (hasErrorCode(query.error, 'not_found')) {
     return (
@@ -24,18 +22,17 @@ export function StationPlaceholder({ query }: { query: UseQueryResult }): ReactE
       />
     );
   }
-  if (query.isPaused || query.error instanceof ConnectionError) {
-    return <OfflineState onRetry={retry} />;
-  }
-  if (query.error) {
-    return <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />;
-  }
   return (
-    <SkeletonGroup>
-      <Skeleton height={STATION_MAP_HEIGHT} />
-      <Skeleton width="70%" height={spacing.xl} />
-      <Skeleton width="90%" />
-      <Skeleton height={STATION_MAP_HEIGHT} />
-    </SkeletonGroup>
+    <QueryFallback
+      query={query}
+      skeleton={
+        <SkeletonGroup>
+          <Skeleton height={STATION_MAP_HEIGHT} />
+          <Skeleton width="70%" height={spacing.xl} />
+          <Skeleton width="90%" />
+          <Skeleton height={STATION_MAP_HEIGHT} />
+        </SkeletonGroup>
+      }
+    />
   );
 }

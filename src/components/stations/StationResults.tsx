@@ -1,30 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../hooks/data/useErrorMessage';
 import type { StationsScreenState } from '../../hooks/stations/useStationsScreen';
-import { ConnectionError } from '../../services/api/errors';
 import { Notice } from '../Notice';
-import { SkeletonCards } from '../Skeleton';
-import { EmptyState, ErrorState, OfflineState } from '../StateViews';
+import { QueryFallback } from '../QueryFallback';
+import { EmptyState } from '../StateViews';
 import { StationList } from './StationList';
 
 /** The list in each state of its query. A failed refresh keeps the stations already shown. */
 export function StationResults({ state }: { state: StationsScreenState }): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { query, kind, isOnline } = state;
-  const retry = (): void => void query.refetch();
 
   if (!query.data) {
-    if (!isOnline || query.error instanceof ConnectionError) {
-      return <OfflineState onRetry={retry} />;
-    }
-    return query.error ? (
-      <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />
-    ) : (
-      <SkeletonCards />
-    );
+    return <QueryFallback query={query} />;
   }
   if (query.data.rankedStations.length + query.data.unpricedStations.length === 0) {
     return (

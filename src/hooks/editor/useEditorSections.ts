@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { sortModels } from '../../domain/catalogue';
+import { buildTariffWorklist, type TariffWorkItem } from '../../domain/tariffWorklist';
+import { readData } from '../../services/api/client';
+import { useLanguage } from '../../stores/preferencesStore';
+import type { Tone } from '../../theme/colors';
+import { formatModelName } from '../../utils/vehicleModel';
+import { useApi } from '../data/useApi';
+import { useBanners } from '../data/useBanners';
+import { useTariffs } from '../data/useTariffs';
+import { useVehicleModels } from '../data/useVehicleModels';
+import { useFormat } from '../useFormat';
+
+export const EDITOR_SECTION_NAMES = ['models', 'tariffs', 'banners'] as const;
+
+export type EditorSectionName = (typeof EDITOR_SECTION_NAMES)[number];
+
+export interface EditorRow {
+  key: string;
+  title: string;
+  subtitle: string;
+  badge?: { label: string; tone: Tone };
+  openForm(): void;
+}
+
+export interface EditorSection {
+  query: UseQueryResult;
+  /** Undefined until the section has loaded. */
+  rows: EditorRow[] | undefined;
+  openNewForm(): void;
+}
+
+function useModelSection(): EditorSection {
+  const navigation = useNavigation();
+  const { formatDate, formatMoney } = useFormat();
+  const query = useVehicleModels();
+  return {
+    query,
+    rows:
+      query.data &&
+      sortModels(query.data, 'name').map((model) => ({
+        key: model.id,
+        title: formatModelName(model),
+        subtitle: `${formatMoney(model.priceTry)} · ${formatDate(model.priceDate)}`,
+        openForm: () => navigation.navigate('EditorModelForm', { modelId: model.id }),
+      })),
+    openNewForm: () => navigation.navigate('EditorModelForm'),
+  };
+}
+
+function useTariffSection(): EditorSection {
+  const { t } = useTranslation();
+  const api = useApi();
+  const navigation = useNavigation();
+  const { formatDate, formatMoney } = useFormat();
+  const tariffs = useTariffs();
+  const operators = useQuery({
+    queryKey: ['operators'],
+    queryFn: ({ signal }) => readData(api.GET('/operators', { signal })),
+  });
+
+  function createRow({ operator, stationCount, tariff }: TariffWorkItem): EditorRow {
+    const stationCountText = t('editor.tariffs.stationCount', { count: stationCount });
+    if (!tariff) {
+      return {
+        key: operator,
+        title: operator,
+        subtitle: stationCountText,
+        badge: { label: t('editor.tariffs.missing'), tone: 'warning' },
+        openForm: () => navigation.navigate('EditorTariffForm', { operator }),
+      };
+    }
+    const prices = [
+      tariff.acTryPerKwh !== null && `AC ${formatMoney(tariff.acTryPerKwh)}`,
+      tariff.dcTryPerKwh !== null && `DC ${formatMoney(tariff.dcTryPerKwh)}`,
+    ];
+    return {
+      key: tariff.id,
+      title: operator,
+      subtitle: `${prices.filter(Boolean).join(' · ')}\n${formatDate(tariff.updatedAt)} · ${stationCountText}`,
+      openForm: () => navigation.navigate('EditorTariffForm', { tariffId: tariff.id }),
+    };
+  }
+
+  return {
+    query: operators.data ? tariffs : operators,
+    rows:
+      tariffs.data &&
+      operators.data &&
+      buildTariffWorklist(tariffs.data, operators.data).map(createRow),
+    openNewForm: () => navigation.navigate('EditorTariffForm'),
+  };
+}
+
+function useBannerSection(): EditorSection {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTurkish = useLanguage() === 'tr';
+  const query = useBanners();
+  return {
+    query,
+    rows: query.data?.map((banner) => ({
+      key: banner.id,
+      title: isTurkish ? banner.titleTr : banner.titleEn,
+      subtitle: isTurkish ? banner.bodyTr : banner.bodyEn,
+      badge: banner.active
+        ? { label: t('editor.banners.active'), tone: 'success' }
+        : { label: t('editor.banners.inactive'), tone: 'neutral' },
+      openForm: () => navigation.navigate('EditorBannerForm', { bannerId: banner.id }),
+    })),
+    openNewForm: () => navigation.navigate('EditorBannerForm'),
+  };
+}
+
+export function useEditorSections(): Record<EditorSectionName, EditorSection> {
+  return { models: useModelSection(), tariffs: useTariffSection(), banners: useBannerSection() };
+}

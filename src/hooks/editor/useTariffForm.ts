@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { schemaLimits } from '../../services/api/limits';
+import type { Schemas } from '../../services/api/types';
+import { useApi } from '../data/useApi';
+import { useFieldSchemas } from '../useFieldSchemas';
+import { useFormat } from '../useFormat';
+import { useEditorForm, type EditorFormState } from './useEditorForm';
+
+type TariffInput = Required<Schemas['TariffInput']>;
+type TariffValues = Record<keyof TariffInput, string>;
+
+const LIMITS = schemaLimits.TariffInput;
+
+/** Rules that span several fields are the server's; its field errors appear beside the fields. */
+export function useTariffForm(
+  tariff: Schemas['Tariff'] | undefined,
+  newOperator = '',
+): EditorFormState<TariffValues, TariffInput> {
+  const api = useApi();
+  const fields = useFieldSchemas();
+  const { formatNumberInput } = useFormat();
+  return useEditorForm<TariffValues, TariffInput>({
+    section: 'tariffs',
+    record: tariff && { id: tariff.id, name: tariff.operator },
+    schema: z.object({
+      operator: fields.text(LIMITS.operator),
+      acTryPerKwh: fields.optionalDecimal(LIMITS.acTryPerKwh),
+      dcTryPerKwh: fields.optionalDecimal(LIMITS.dcTryPerKwh),
+      highPowerThresholdKw: fields.optionalWholeNumber(LIMITS.highPowerThresholdKw),
+      highPowerDcTryPerKwh: fields.optionalDecimal(LIMITS.highPowerDcTryPerKwh),
+    }),
+    defaultValues: {
+      operator: tariff?.operator ?? newOperator,
+      acTryPerKwh: formatNumberInput(tariff?.acTryPerKwh),
+      dcTryPerKwh: formatNumberInput(tariff?.dcTryPerKwh),
+      highPowerThresholdKw: formatNumberInput(tariff?.highPowerThresholdKw),
+      highPowerDcTryPerKwh: formatNumberInput(tariff?.highPowerDcTryPerKwh),
+    },
+    saveRecord: (params, body) => api.PUT('/tariffs/{id}', { params, body }),
+    deleteRecord: (params) => api.DELETE('/tariffs/{id}', { params }),
+  });
+}

@@ -1,5 +1,6 @@
 import type { VehicleModel } from '../../src/services/api/types';
 import { type FakeAccounts, registerAccountHandlers } from './accounts';
+import { registerBannerHandlers } from './banners';
 import type { FakeServer } from './fakeServer';
 import { registerPlaceHandlers } from './places';
 import { registerRecordHandlers } from './records';
@@ -15,7 +16,7 @@ export function registerDefaultHandlers(
     vehicleModels.find(({ id }) => id === modelId),
   );
   server.handle('get', '/vehicle-models', () => vehicleModels);
-  server.handle('get', '/banners', () => []);
+  registerBannerHandlers(server, []);
   registerPlaceHandlers(server);
   registerRouteHandlers(server);
   return accounts;

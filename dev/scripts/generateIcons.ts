@@ -11,7 +11,6 @@ import { PROJECT_DIRECTORY } from './paths';
 
 const ASSET_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets');
 const IMAGE_SIZE_PX = 1024;
-const ICON_MARK_SCALE = 0.86;
 /** Android may mask everything outside a centred circle of 66/108 of the image. */
 const ADAPTIVE_MARK_SCALE = 0.58;
 /** Android 12 and later mask the splash image with a circle. */
@@ -38,11 +37,12 @@ function wrapInSvg(content: string): string {
 
 const lightMark = drawMark(logo.foreground);
 const darkMark = drawMark(darkColors.onHighlightAccent);
-const lightLogo = drawTile(logo.gradient, logo.cornerRadius) + lightMark;
+const lightLogo =
+  drawTile(logo.gradient, logo.cornerRadius) + scaleAboutCenter(lightMark, logo.markScale);
 
 const IMAGES: Record<string, string> = {
-  'icon.png': drawTile(logo.gradient, 0) + scaleAboutCenter(lightMark, ICON_MARK_SCALE),
-  'icon-dark.png': drawTile(DARK_GRADIENT, 0) + scaleAboutCenter(darkMark, ICON_MARK_SCALE),
+  'icon.png': drawTile(logo.gradient, 0) + scaleAboutCenter(lightMark, logo.markScale),
+  'icon-dark.png': drawTile(DARK_GRADIENT, 0) + scaleAboutCenter(darkMark, logo.markScale),
   'adaptive-icon.png': scaleAboutCenter(lightMark, ADAPTIVE_MARK_SCALE),
   'adaptive-icon-monochrome.png': scaleAboutCenter(drawMark('black'), ADAPTIVE_MARK_SCALE),
   'splash.png': scaleAboutCenter(lightLogo, SPLASH_TILE_SCALE),

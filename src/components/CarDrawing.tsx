@@ -7,6 +7,8 @@ import { CAR_SHAPES, type BodyType } from './illustrations/carShapes';
 const WIDTH = 240;
 const HEIGHT = 100;
 const GROUND_Y = 90;
+const HASH_MULTIPLIER = 27;
+const HASH_MODULUS = 1009;
 const ARCH_GAP = 3;
 const RIM_RADIUS_RATIO = 0.7;
 /** Five dark openings in a rim of radius 10. */
@@ -22,7 +24,10 @@ interface CarDrawingProps {
 }
 
 function selectPaint(make: string): readonly [string, string] {
-  const checksum = [...make].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = [...make].reduce(
+    (hash, character) => (hash * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
   return carColors.paints[checksum % carColors.paints.length] ?? carColors.paints[0];
 }
 

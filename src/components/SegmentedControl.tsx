@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     flexDirection: 'row',
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.control,
-    backgroundColor: colors.divider,
+    backgroundColor: colors.track,
   },
   target: {
     flexGrow: 1,
@@ -82,6 +82,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,
   },
-  selected: { backgroundColor: colors.card, boxShadow: shadows.card },
+  selected: { backgroundColor: colors.thumb, boxShadow: shadows.card },
   label: { flexShrink: 1 },
 }));

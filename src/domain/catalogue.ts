@@ -16,12 +16,13 @@ export const PRICE_BANDS: readonly PriceBand[] = [
   { minimumTry: 4_000_000, maximumTry: Infinity },
 ];
 
+/** The first is the default. */
 export const SORT_ORDERS = [
-  'name',
   'priceAscending',
   'priceDescending',
   'range',
   'pricePerKm',
+  'name',
 ] as const;
 
 export type SortOrder = (typeof SORT_ORDERS)[number];

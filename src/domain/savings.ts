@@ -1,5 +1,6 @@
 import type { ChargeSession, Settings, Vehicle } from '../services/api/types';
 import { calculateTotals, roundToKurus } from './chargeTotals';
+import { calculatePetrolCost } from './tripCosts';
 
 export interface Savings {
   /** The distance that the charged energy covers at each car's WLTP consumption. */
@@ -27,7 +28,7 @@ export function calculateSavings(
     distanceKm += (totals.energyKwh / model.batteryKwh) * model.wltpCombinedKm;
     chargingCostTry += totals.amountTry;
   }
-  const petrolCostTry = roundToKurus(((distanceKm * petrolLPer100Km) / 100) * petrolPriceTryPerL);
+  const petrolCostTry = calculatePetrolCost(distanceKm, petrolLPer100Km, petrolPriceTryPerL);
   const savingsTry = roundToKurus(petrolCostTry - chargingCostTry);
   return { distanceKm, petrolCostTry, savingsTry, petrolPriceTryPerL, petrolLPer100Km };
 }

@@ -3,6 +3,8 @@ export const logo = {
   gradient: ['#14B981', '#066A4A'],
   foreground: '#FFFFFF',
   cornerRadius: 28,
+  /** The mark's scale about the centre of its tile. */
+  markScale: 0.86,
   /** Filled with the even-odd rule, so that the bolt is a hole. */
   pinPath:
     'M58 14c-13.8 0-24.5 10.5-24.5 23.8 0 14.2 13.6 26.6 21.7 33.4a4.4 4.4 0 0 0 5.6 0c8.1-6.8 21.7-19.2 21.7-33.4C82.5 24.5 71.8 14 58 14Z' +
@@ -24,7 +26,7 @@ export const carColors = {
   ],
   glass: ['#44586A', '#111B24'],
   trim: '#1A2126',
-  tyre: '#272E33',
+  tyre: '#323A40',
   rim: '#CFD7DB',
   reflection: '#FFFFFF',
   shadow: '#000000',

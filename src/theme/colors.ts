@@ -5,6 +5,9 @@ export const lightColors = {
   card: '#FFFFFF',
   inset: '#EDF2F0',
   header: '#EAF7F1',
+  /** The background of a segmented control, and its selected segment. */
+  track: '#E1E9E5',
+  thumb: '#FFFFFF',
   heading: '#111816',
   body: '#34403B',
   muted: '#5E6D68',
@@ -48,8 +51,10 @@ export type ColorName = {
 export const darkColors: Colors = {
   page: '#0B0F0E',
   card: '#121917',
-  inset: '#17201D',
+  inset: '#1B2522',
   header: '#0D1C17',
+  track: '#1B2522',
+  thumb: '#2E3D38',
   heading: '#F4F7F6',
   body: '#C4CECA',
   muted: '#8E9A96',

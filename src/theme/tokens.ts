@@ -16,8 +16,6 @@ export const sizes = {
   bar: 6,
   tabBar: 68,
   contentMaxWidth: 560,
-  /** Below this window width, rows of several columns use their compact layout. */
-  compactWidth: 360,
 } as const;
 
 export const opacities = { disabled: 0.5, pressed: 0.85 } as const;
@@ -29,6 +27,9 @@ export const motion = {
   growDurationMs: 500,
   pulseDurationMs: 900,
 } as const;
+
+/** From this font scale, rows that cannot hold large text become columns. */
+export const LARGE_FONT_SCALE = 1.3;
 
 /** Limits for text in fixed chrome; all other text follows the phone's text size without limit. */
 export const maxFontScales = { tabLabel: 1.15, chrome: 1.4 } as const;

@@ -25,15 +25,18 @@ export function CompareBar({ selectedModels, onLayout }: CompareBarProps): React
   const bottom = useTabBarInset();
   const [first, second] = selectedModels;
   const prompt = t(first ? 'catalogue.compare.selectSecond' : 'catalogue.compare.selectFirst');
+  const lines = second ? selectedModels.map(formatModelName) : [prompt];
   return (
     <HighlightCard onLayout={onLayout} style={[styles.bar, { bottom }]}>
       <Column isFlexible aria-live="polite">
         <AppText variant="headline" color="onHighlightAccent">
           {t('catalogue.compare.selectionCount', { selectedCount: selectedModels.length })}
         </AppText>
-        <AppText variant="caption" color="onHighlight" numberOfLines={2}>
-          {second ? selectedModels.map(formatModelName).join(' · ') : prompt}
-        </AppText>
+        {lines.map((line) => (
+          <AppText key={line} variant="caption" color="onHighlight" numberOfLines={1}>
+            {line}
+          </AppText>
+        ))}
       </Column>
       {first && second && (
         <Button

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { calculatePricePerKm } from '../../domain/catalogue';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { VehicleModel } from '../../services/api/types';
 import { createThemedStyles } from '../../theme/useTheme';
 import { formatModelName } from '../../utils/vehicleModel';
@@ -38,6 +39,7 @@ export function ModelCard({
     useWindowDimensions().width * DRAWING_WIDTH_RATIO,
     MAX_DRAWING_WIDTH,
   );
+  const isLargeText = useIsLargeText();
   const isSelectable = isSelected !== undefined;
   const range = formatDistance(model.wltpCombinedKm);
   const price = formatMoney(model.priceTry);
@@ -65,7 +67,9 @@ export function ModelCard({
           </AppText>
           <AppText variant="headline">{model.model}</AppText>
         </Column>
-        <CarDrawing bodyType={model.bodyType} make={model.make} width={drawingWidth} />
+        {!isLargeText && (
+          <CarDrawing bodyType={model.bodyType} make={model.make} width={drawingWidth} />
+        )}
       </Row>
       <InsetPanel style={styles.figures}>
         <Column gap="xs" style={styles.range}>
@@ -107,6 +111,6 @@ const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
     paddingVertical: spacing.sm,
   },
   // Fixed shares give every card's bar the same track.
-  range: { flexGrow: 1, flexBasis: '48%' },
-  price: { flexGrow: 1, minWidth: '48%', alignItems: 'flex-end' },
+  range: { flexGrow: 1, flexBasis: '44%' },
+  price: { flexGrow: 1, minWidth: '52%', alignItems: 'flex-end' },
 }));

@@ -10,7 +10,7 @@ import { CarDrawing } from '../CarDrawing';
 import { HeaderLandscape } from '../illustrations/HeaderLandscape';
 import { Column, Row } from '../Stack';
 
-const DRAWING_WIDTH_RATIO = 0.74;
+const DRAWING_WIDTH_RATIO = 0.8;
 const MAX_DRAWING_WIDTH = 360;
 
 /** The name, drawing and dated price of a model. */
@@ -49,7 +49,7 @@ export function ModelHero({ model }: { model: VehicleModel }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   panel: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.sheet,
     backgroundColor: colors.accentTint,

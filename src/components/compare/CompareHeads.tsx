@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Pair } from '../../domain/comparison';
 import type { VehicleModel } from '../../services/api/types';
@@ -13,7 +14,8 @@ import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { Touchable } from '../Touchable';
 
-const DRAWING_WIDTH = 116;
+/** Of the window's height, since the heads are fixed and must leave room for the figures. */
+const DRAWING_WIDTH_RATIO = 0.15;
 
 interface ModelHeadProps {
   model: VehicleModel;
@@ -24,6 +26,7 @@ interface ModelHeadProps {
 function ModelHead({ model, otherModelId, onChange }: ModelHeadProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const drawingWidth = useWindowDimensions().height * DRAWING_WIDTH_RATIO;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -32,7 +35,7 @@ function ModelHead({ model, otherModelId, onChange }: ModelHeadProps): ReactElem
         onPress={() => setIsPickerOpen(true)}
         style={styles.head}
       >
-        <CarDrawing bodyType={model.bodyType} make={model.make} width={DRAWING_WIDTH} />
+        <CarDrawing bodyType={model.bodyType} make={model.make} width={drawingWidth} />
         <Row gap="xxs">
           <AppText
             variant="captionStrong"

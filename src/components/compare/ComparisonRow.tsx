@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Comparison, Pair } from '../../domain/comparison';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -31,6 +32,7 @@ export function ComparisonRow({
 }: ComparisonRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
   const largestValue = Math.max(...values.map((value) => value ?? 0));
 
   function renderCell(index: 0 | 1): ReactElement {
@@ -51,9 +53,10 @@ export function ComparisonRow({
         accessible
         role="group"
         aria-label={description.filter(Boolean).join(', ')}
-        style={[styles.cell, isBetter && styles.betterCell]}
+        style={[styles.cell, !isStacked && styles.column, isBetter && styles.betterCell]}
       >
-        <Row gap="xxs" justify="space-between">
+        {isStacked && <AppText variant="caption">{modelNames[index]}</AppText>}
+        <Row gap="xxs" justify="space-between" canWrap>
           <AppText
             variant={value === null ? 'body' : 'headline'}
             color={value === null ? 'muted' : valueColor}
@@ -93,14 +96,17 @@ export function ComparisonRow({
           <Badge tone="warning" label={t('catalogue.compare.differentWindows')} />
         )}
       </Row>
-      <Row align="stretch">{COLUMN_INDICES.map(renderCell)}</Row>
+      <Column gap="sm" style={!isStacked && styles.columns}>
+        {COLUMN_INDICES.map(renderCell)}
+      </Column>
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
   cell: {
-    flex: 1,
     justifyContent: 'center',
     gap: spacing.xs,
     padding: spacing.sm,

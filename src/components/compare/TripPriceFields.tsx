@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { PriceInput, TripPrices } from '../../hooks/catalogue/useTripPrices';
 import { spacing } from '../../theme/tokens';
@@ -8,6 +9,8 @@ import { Card } from '../Card';
 import { Column, Row } from '../Stack';
 import { TextField } from '../TextField';
 
+const MIN_FIELD_WIDTH = 120;
+
 interface PriceFieldProps {
   label: string;
   unit: string;
@@ -15,8 +18,9 @@ interface PriceFieldProps {
 }
 
 function PriceField({ label, unit, input }: PriceFieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Column isFlexible>
+    <Column isFlexible style={{ minWidth: MIN_FIELD_WIDTH * fontScale }}>
       <TextField
         label={label}
         unit={unit}
@@ -34,7 +38,7 @@ export function TripPriceFields({ prices }: { prices: TripPrices }): ReactElemen
   const { t } = useTranslation();
   return (
     <Card style={{ padding: spacing.md }}>
-      <Row align="flex-start">
+      <Row align="flex-start" canWrap>
         <PriceField label={t('catalogue.trip.petrolPrice')} unit="₺/L" input={prices.petrol} />
         <PriceField label={t('catalogue.trip.energyPrice')} unit="₺/kWh" input={prices.energy} />
       </Row>

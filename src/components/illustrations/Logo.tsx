@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { logo } from '../../theme/artwork';
 
@@ -14,14 +14,16 @@ export function Logo({ size }: { size: number }): ReactElement {
         </LinearGradient>
       </Defs>
       <Rect width={100} height={100} rx={logo.cornerRadius} fill={`url(#${gradientId})`} />
-      <Path d={logo.pinPath} fill={logo.foreground} fillRule="evenodd" />
-      <Path
-        d={logo.routePath}
-        fill="none"
-        stroke={logo.foreground}
-        strokeWidth={logo.routeWidth}
-        strokeLinecap="round"
-      />
+      <G transform={`translate(50 50) scale(${logo.markScale}) translate(-50 -50)`}>
+        <Path d={logo.pinPath} fill={logo.foreground} fillRule="evenodd" />
+        <Path
+          d={logo.routePath}
+          fill="none"
+          stroke={logo.foreground}
+          strokeWidth={logo.routeWidth}
+          strokeLinecap="round"
+        />
+      </G>
     </Svg>
   );
 }

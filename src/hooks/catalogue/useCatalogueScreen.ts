@@ -5,6 +5,7 @@ import {
   EMPTY_FILTER,
   filterModels,
   listMakes,
+  SORT_ORDERS,
   sortModels,
   type CatalogueFilter,
   type SortOrder,
@@ -35,7 +36,7 @@ export function useCatalogueScreen(): CatalogueScreenState {
   const modelsQuery = useVehicleModels();
   const isOnline = useIsOnline();
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [sortOrder, setSortOrder] = useState<SortOrder>('name');
+  const [sortOrder, setSortOrder] = useState<SortOrder>(SORT_ORDERS[0]);
   const allModels = modelsQuery.data ?? NO_MODELS;
   const sortedModels = useMemo(() => sortModels(allModels, sortOrder), [allModels, sortOrder]);
   const visibleModels = useMemo(() => filterModels(sortedModels, filter), [sortedModels, filter]);

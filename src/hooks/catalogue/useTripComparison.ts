@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { Pair } from '../../domain/comparison';
 import type { SelectedPlace } from '../../domain/places';
 import type { RoutePlan } from '../../domain/routePlan';
+import { buildRouteQuery } from '../../domain/routeQuery';
 import { DEFAULT_TRIP_INPUTS } from '../../domain/tripInputs';
 import { readData } from '../../services/api/client';
 import { hasErrorCode } from '../../services/api/errors';
@@ -24,24 +25,18 @@ export function useTripComparison(
 ): TripComparisonState {
   const api = useApi();
   const isOnline = useIsOnline();
-  const { rangeFactor, arrivalReservePct, chargeToPct } = useSettings();
-  const trip = {
-    from: `${origin.lat},${origin.lng}`,
-    to: `${destination.lat},${destination.lng}`,
-    mode: 'fastest',
-    startPct: DEFAULT_TRIP_INPUTS.startPct,
-    rangeFactor,
-    arrivalReservePct,
-    chargeToPct,
-  } as const;
+  const settings = useSettings();
+  const trip = { from: origin, to: destination, startPct: DEFAULT_TRIP_INPUTS.startPct };
+
+  function fetchPlan(modelId: string, signal: AbortSignal): Promise<RoutePlan> {
+    const query = { ...buildRouteQuery({ ...trip, modelId }, settings), mode: 'fastest' as const };
+    return readData(api.GET('/route', { params: { query }, signal }));
+  }
 
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['tripComparison', trip, firstModel, secondModel],
-    queryFn: ({ signal }) => {
-      const fetchPlan = (modelId: string): Promise<RoutePlan> =>
-        readData(api.GET('/route', { params: { query: { ...trip, modelId } }, signal }));
-      return Promise.all([fetchPlan(firstModel.id), fetchPlan(secondModel.id)]);
-    },
+    queryKey: ['tripComparison', trip, settings, firstModel, secondModel],
+    queryFn: ({ signal }) =>
+      Promise.all([fetchPlan(firstModel.id, signal), fetchPlan(secondModel.id, signal)]),
   });
 
   if (data) {

@@ -36,7 +36,8 @@ describe.each([
     ),
     ...combineColors(['onAccent'], ['accent']),
     ...combineColors(['onDestructive'], ['destructive']),
-    ...combineColors(['body'], ['divider']),
+    ...combineColors(['body'], ['track']),
+    ...combineColors(['accent'], ['thumb']),
   ])('text in %s on %s reaches 4.5:1', (foreground, background) => {
     expect(calculateContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
       MIN_TEXT_CONTRAST,

@@ -3,8 +3,8 @@ export const catalogue = {
   modelCount_one: '{{count}} model',
   modelCount_other: '{{count}} model',
   cardLabel: '{{name}}, {{range}} menzil, {{price}}',
-  range: 'WLTP menzil',
-  pricePerKm: 'km başına {{price}}',
+  range: 'WLTP',
+  pricePerKm: '{{price}} / km menzil',
   emptyTitle: 'Henüz model yok',
   emptyMessage: 'Modeller eklendikçe burada listelenecek.',
   noResultsTitle: 'Sonuç bulunamadı',
@@ -28,7 +28,7 @@ export const catalogue = {
     priceAscending: 'En düşük fiyat',
     priceDescending: 'En yüksek fiyat',
     range: 'En uzun menzil',
-    pricePerKm: 'Km başına en düşük fiyat',
+    pricePerKm: 'Menziline göre en uygun fiyat',
   },
   bodyTypes: { hatchback: 'Hatchback', sedan: 'Sedan', suv: 'SUV', van: 'Van' },
   figures: {
@@ -38,7 +38,7 @@ export const catalogue = {
     batteryKwh: 'Batarya',
     accel0to100S: '0–100 km/sa',
     dcChargeMin: 'DC şarj süresi',
-    dcMaxKw: 'En yüksek DC gücü',
+    dcMaxKw: 'Azami DC gücü',
   },
   chargeWindow: '%{{fromPct}}–80',
   detail: {

@@ -19,6 +19,8 @@ const createProject = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.ts'],
+  // Metro resolves the source too. The CommonJS build's worklets capture all of react-native.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 });
 

@@ -9,7 +9,7 @@ import { expect, test } from './support/fixtures';
 test.describe('from an empty database', () => {
   test.use({ hasData: false });
 
-  test('acceptance check 2: Compare shows a 50 km difference and highlights the 500 km model', async ({
+  test('acceptance 2: Compare shows a 50 km difference and highlights the 500 km model', async ({
     phone,
     page,
     backend,

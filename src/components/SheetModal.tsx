@@ -5,7 +5,6 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
-  memo,
   useContext,
   useEffect,
   useEffectEvent,
@@ -59,14 +58,6 @@ export function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-/** Keeps the last open content while the sheet slides away, although its owner has cleared it. */
-const RetainedContent = memo(
-  function RetainedContent({ children }: { isOpen: boolean; children: ReactNode }) {
-    return children;
-  },
-  (_previousProps, nextProps) => !nextProps.isOpen,
-);
-
 /** A draggable modal sheet without a header. `children` hold a bottom-sheet scrollable. */
 export function SheetModal({
   isOpen,
@@ -74,7 +65,6 @@ export function SheetModal({
   isFullHeight = false,
   children,
 }: SheetModalProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const registerOpenSheet = useContext(SheetRegistryContext);
   const modalRef = useRef<BottomSheetModal>(null);
@@ -131,13 +121,7 @@ export function SheetModal({
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <View
-        accessibilityElementsHidden={!isOpen}
-        importantForAccessibility={isOpen ? 'auto' : 'no-hide-descendants'}
-        style={styles.content}
-      >
-        <RetainedContent isOpen={isOpen}>{children}</RetainedContent>
-      </View>
+      {children}
     </BottomSheetModal>
   );
 }
@@ -159,5 +143,4 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.divider,
   },
-  content: { flex: 1 },
 }));

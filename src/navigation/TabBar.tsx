@@ -18,7 +18,7 @@ const CENTER_TAB: TabName = 'Stations';
 const ICON_BOX = { width: 48, height: 30 };
 const CENTER_CIRCLE_SIZE = 38;
 const TAB_ICONS: Record<TabName, { active: IconName; inactive: IconName }> = {
-  Catalogue: { active: 'albums', inactive: 'albums-outline' },
+  Catalogue: { active: 'grid', inactive: 'grid-outline' },
   Route: { active: 'navigate', inactive: 'navigate-outline' },
   Stations: { active: 'flash', inactive: 'flash-outline' },
   Log: { active: 'receipt', inactive: 'receipt-outline' },

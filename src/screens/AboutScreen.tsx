@@ -18,7 +18,7 @@ const CREDITS = [
   { key: 'stations', icon: 'flash-outline' },
   { key: 'terrain', icon: 'trending-up-outline' },
   { key: 'map', icon: 'map-outline' },
-  { key: 'catalogue', icon: 'albums-outline' },
+  { key: 'catalogue', icon: 'grid-outline' },
   { key: 'tariffs', icon: 'pricetag-outline' },
 ] as const;
 

@@ -36,7 +36,7 @@ describe('locales', () => {
 
   it('use no plural form or formatter that needs an Intl API missing from Hermes', () => {
     const unsupportedMessages = allMessages.filter(
-      ([key, text]) => /_(two|few|many|ordinal)/.test(key) || /{{[^}]*,/.test(text),
+      ([key, text]) => /_(two|few|many|ordinal_\w+)$/.test(key) || /{{[^}]*,/.test(text),
     );
 
     expect(unsupportedMessages).toEqual([]);

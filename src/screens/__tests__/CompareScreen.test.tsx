@@ -6,6 +6,7 @@ import { buildRoutePlan, buildUnreachablePlan } from '../../../dev/fake-server/r
 import { setUpApp, t, type AppHarness } from '../../../dev/testing/appHarness';
 import { buildVehicleModel } from '../../../dev/testing/recordBuilders';
 import type { RoutePlan } from '../../domain/routePlan';
+import { DEFAULT_SETTINGS } from '../../services/records/driverRecords';
 
 const MODELS = [
   buildVehicleModel({ id: 'togg', wltpCombinedKm: 450, dcChargeFromPct: 20, wltpCityKm: null }),
@@ -126,7 +127,9 @@ describe('the same trip in both cars', () => {
 
   it("takes the petrol cost from the driver's settings", async () => {
     const app = await setUpCompare();
-    await app.signIn({ settings: { petrolPriceTryPerL: 50, petrolLPer100Km: 8 } });
+    await app.signIn({
+      settings: { ...DEFAULT_SETTINGS, petrolPriceTryPerL: 50, petrolLPer100Km: 8 },
+    });
 
     await compareTrip(app);
 

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 const DEFAULT_SERVER_URL: &str = "postgres://postgres@127.0.0.1:5432/postgres";
 
-/// A database of its own for one test, on the server at `TEST_DATABASE_URL`. Dropped with the value.
+/// A database of its own for one test, on the server at `DATABASE_URL`. Dropped with the value.
 pub struct TestDatabase {
     pub url: String,
     name: String,
@@ -45,13 +45,13 @@ impl Drop for TestDatabase {
 }
 
 fn get_server_url() -> String {
-    std::env::var("TEST_DATABASE_URL").unwrap_or_else(|_| DEFAULT_SERVER_URL.to_owned())
+    std::env::var("DATABASE_URL").unwrap_or_else(|_| DEFAULT_SERVER_URL.to_owned())
 }
 
 async fn execute_on_server(sql: &str) {
     let connection = Database::connect(get_server_url())
         .await
-        .expect("PostgreSQL must be reachable at TEST_DATABASE_URL");
+        .expect("PostgreSQL must be reachable at DATABASE_URL");
     connection.execute_unprepared(sql).await.unwrap();
     connection.close().await.unwrap();
 }

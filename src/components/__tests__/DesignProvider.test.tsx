@@ -1,29 +1,12 @@
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
+import { screen } from '@testing-library/react-native';
 import { useTranslation } from 'react-i18next';
 
-import { createFakePlatform } from '../../../dev/testing/fakePlatform';
+import { pressButton, renderWithDesign } from '../../../dev/testing/designHarness';
 import { useConfirm } from '../../hooks/useConfirm';
-import { PlatformContext } from '../../platform/PlatformContext';
 import { usePreferences } from '../../stores/preferencesStore';
 import { darkColors } from '../../theme/colors';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { DesignProvider } from '../DesignProvider';
-
-async function renderInProvider(element: ReactElement, languageCode = 'en') {
-  const platform = createFakePlatform();
-  platform.system.getLanguageCode = () => languageCode;
-  await renderAsync(
-    <PlatformContext value={platform}>
-      <DesignProvider>{element}</DesignProvider>
-    </PlatformContext>,
-  );
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function PreferenceControls() {
   const { t } = useTranslation();
@@ -47,13 +30,13 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('DesignProvider', () => {
   it('uses Turkish on a phone in an unsupported language', async () => {
-    await renderInProvider(<PreferenceControls />, 'de');
+    await renderWithDesign(<PreferenceControls />, 'de');
 
     expect(await screen.findByText('Kaydet')).toBeOnTheScreen();
   });
 
   it('applies a chosen language at once', async () => {
-    await renderInProvider(<PreferenceControls />);
+    await renderWithDesign(<PreferenceControls />);
 
     await pressButton('Use Turkish');
 
@@ -61,7 +44,7 @@ describe('DesignProvider', () => {
   });
 
   it('applies a chosen theme at once', async () => {
-    await renderInProvider(<PreferenceControls />);
+    await renderWithDesign(<PreferenceControls />);
 
     await pressButton('Use dark');
 
@@ -73,7 +56,7 @@ describe('DesignProvider', () => {
     ['Cancel', false],
   ])('resolves a dialog closed with %s to %s', async (buttonName, expectedResult) => {
     const onResult = jest.fn();
-    await renderInProvider(<ConfirmingButton onResult={onResult} />);
+    await renderWithDesign(<ConfirmingButton onResult={onResult} />);
     await pressButton('Open');
 
     await pressButton(buttonName);
@@ -90,7 +73,7 @@ describe('DesignProvider', () => {
       }
       return <AppText>Recovered</AppText>;
     }
-    await renderInProvider(<FaultyScreen />);
+    await renderWithDesign(<FaultyScreen />);
     await screen.findByText('This screen could not open');
     shouldThrow = false;
 

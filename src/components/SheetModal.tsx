@@ -20,6 +20,8 @@ import { createThemedStyles } from '../theme/useTheme';
 import { SheetRegistryContext } from './SheetProvider';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+/** Leaves horizontal drags to a slider inside the sheet. */
+const PAN_ACTIVATION_OFFSETS: [number, number] = [-10, 10];
 const HANDLE_WIDTH = 40;
 
 export interface SheetModalProps {
@@ -112,6 +114,7 @@ export function SheetModal({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      activeOffsetY={PAN_ACTIVATION_OFFSETS}
       stackBehavior="push"
       topInset={insets.top + spacing.xl}
       enableDynamicSizing={!isFullHeight}

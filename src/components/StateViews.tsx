@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -8,6 +8,8 @@ import { Button, type ButtonProps } from './Button';
 import { StateDrawing, type DrawingName } from './illustrations/StateDrawing';
 
 const MESSAGE_MAX_WIDTH = 300;
+/** In a lower window, the full-size drawing would push the action under the tab bar. */
+const FULL_DRAWING_MIN_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   drawing: DrawingName;
@@ -25,9 +27,10 @@ export function EmptyState({
   action,
   isCompact = false,
 }: EmptyStateProps): ReactElement {
+  const isWindowLow = useWindowDimensions().height < FULL_DRAWING_MIN_WINDOW_HEIGHT;
   return (
     <View aria-live="polite" style={[styles.container, !isCompact && styles.expanded]}>
-      <StateDrawing name={drawing} isCompact={isCompact} />
+      <StateDrawing name={drawing} isCompact={isCompact || isWindowLow} />
       <AppText role="heading" variant={isCompact ? 'headline' : 'section'} align="center">
         {title}
       </AppText>

@@ -2,11 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../hooks/data/useErrorMessage';
-import { useIsOnline } from '../../hooks/data/useIsOnline';
 import type { VehicleModel } from '../../services/api/types';
-import { SkeletonCards } from '../Skeleton';
-import { EmptyState, ErrorState, OfflineState } from '../StateViews';
+import { QueryFallback } from '../QueryFallback';
+import { EmptyState } from '../StateViews';
 
 interface CatalogueFallbackProps {
   query: UseQueryResult<VehicleModel[]>;
@@ -17,27 +15,24 @@ interface CatalogueFallbackProps {
 /** The loading, offline, error and empty states of the catalogue. */
 export function CatalogueFallback({ query, children }: CatalogueFallbackProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const isOnline = useIsOnline();
-  const { data: models, error, isFetching, refetch } = query;
-
-  if (models?.length === 0) {
-    return (
-      <EmptyState
-        drawing="car"
-        title={t('catalogue.emptyTitle')}
-        message={t('catalogue.emptyMessage')}
-      />
-    );
+  if (!query.data) {
+    return <QueryFallback query={query} />;
   }
-  if (models) {
+  if (query.data.length > 0) {
     return children;
   }
-  if (!isOnline) {
-    return <OfflineState />;
-  }
-  if (error && !isFetching) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
-  }
-  return <SkeletonCards count={4} />;
+  return (
+    <EmptyState
+      drawing="car"
+      title={t('catalogue.emptyTitle')}
+      message={t('catalogue.emptyMessage')}
+      action={{
+        label: t('catalogue.refresh'),
+        icon: 'refresh',
+        variant: 'tinted',
+        isLoading: query.isFetching,
+        onPress: () => void query.refetch(),
+      }}
+    />
+  );
 }

@@ -56,21 +56,24 @@ export function ComparisonRow({
         style={[styles.cell, !isStacked && styles.column, isBetter && styles.betterCell]}
       >
         {isStacked && <AppText variant="caption">{modelNames[index]}</AppText>}
-        <Row gap="xxs" justify="space-between" canWrap>
-          <AppText
-            variant={value === null ? 'body' : 'headline'}
-            color={value === null ? 'muted' : valueColor}
-            style={styles.value}
-          >
-            {valueText}
-          </AppText>
-          {isBetter && <Icon name="checkmark-circle" size="sm" color="accent" />}
-        </Row>
+        <AppText
+          variant={value === null ? 'body' : 'headline'}
+          color={value === null ? 'muted' : valueColor}
+        >
+          {valueText}
+        </AppText>
         {value !== null && (
-          <ProgressBar
-            fraction={largestValue > 0 ? value / largestValue : 0}
-            color={isBetter ? 'accentGraphic' : 'outline'}
-          />
+          <Row gap="xs">
+            <Column isFlexible>
+              <ProgressBar
+                fraction={largestValue > 0 ? value / largestValue : 0}
+                color={isBetter ? 'accentGraphic' : 'outline'}
+              />
+            </Column>
+            <View style={styles.mark}>
+              {isBetter && <Icon name="checkmark-circle" size="sm" color="accent" />}
+            </View>
+          </Row>
         )}
         {note ? (
           <AppText variant="caption" color="muted">
@@ -103,16 +106,16 @@ export function ComparisonRow({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii, iconSizes }) => ({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   cell: {
     justifyContent: 'center',
-    gap: spacing.xs,
     padding: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.inset,
   },
   betterCell: { backgroundColor: colors.accentTint },
-  value: { flexShrink: 1 },
+  // Both cells reserve the mark's space, so that their bars have the same scale.
+  mark: { width: iconSizes.sm, height: iconSizes.sm, justifyContent: 'center' },
 }));

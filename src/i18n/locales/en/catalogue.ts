@@ -9,6 +9,7 @@ export const catalogue: typeof turkish = {
   pricePerKm: '{{price}} / km of range',
   emptyTitle: 'No models yet',
   emptyMessage: 'Models will be listed here as they are added.',
+  refresh: 'Refresh',
   noResultsTitle: 'No results',
   noResultsMessage: 'Try another word, or clear the filters.',
   clearFilters: 'Clear filters',

@@ -7,6 +7,7 @@ export const catalogue = {
   pricePerKm: '{{price}} / km menzil',
   emptyTitle: 'Henüz model yok',
   emptyMessage: 'Modeller eklendikçe burada listelenecek.',
+  refresh: 'Yenile',
   noResultsTitle: 'Sonuç bulunamadı',
   noResultsMessage: 'Başka bir kelime deneyin ya da filtreleri temizleyin.',
   clearFilters: 'Filtreleri temizle',

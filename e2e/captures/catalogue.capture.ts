@@ -69,7 +69,9 @@ test.describe('with an empty database', () => {
     await expect(page.getByRole('progressbar')).toBeVisible();
     await capture('catalogue-loading');
 
-    await page.route(modelsUrl, (route) => route.abort());
+    await page.route(modelsUrl, (route) =>
+      route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+    );
     await phone.open();
     await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
     await capture('catalogue-error');

@@ -16,6 +16,8 @@ export const sizes = {
   bar: 6,
   tabBar: 68,
   contentMaxWidth: 560,
+  /** Below this window width, rows of several columns use their compact layout. */
+  compactWidth: 360,
 } as const;
 
 export const opacities = { disabled: 0.5, pressed: 0.85 } as const;

@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { fillChargeForm, logCharge, pickChargeDate } from './support/logActions';
 import { createChargeSession, createVehicle, signInNewDriver } from './support/signIn';
 
-test('acceptance check 9: sessions of 300 and 450 TRY total 750 TRY', async ({
+test('acceptance 9: sessions of 300 and 450 TRY total 750 TRY', async ({
   phone,
   page,
   backend,
@@ -20,7 +20,7 @@ test('acceptance check 9: sessions of 300 and 450 TRY total 750 TRY', async ({
   await expect(page.getByTestId('log-totals').getByText('₺750', { exact: true })).toBeVisible();
 });
 
-test('acceptance check 10: savings appear once the petrol price is entered', async ({
+test('acceptance 10: savings appear once the petrol price is entered', async ({
   phone,
   page,
   backend,
@@ -43,7 +43,7 @@ test('acceptance check 10: savings appear once the petrol price is entered', asy
     .toBe(45);
 });
 
-test('acceptance check 12: a future date is blocked with an error', async ({
+test('acceptance 12: a future date is blocked with an error', async ({
   phone,
   page,
   backend,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { CODE_LENGTH } from '../../hooks/account/credentialSchemas';
 import { maxFontScales } from '../../theme/tokens';
@@ -47,7 +47,7 @@ export function CodeInput({ label, value, error, onChangeText }: CodeInputProps)
           caretHidden
           aria-label={label}
           accessibilityHint={error}
-          autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+          autoComplete="one-time-code"
           inputMode="numeric"
           value={value}
           onChangeText={onChangeText}

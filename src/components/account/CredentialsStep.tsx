@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PASSWORD_LIMITS } from '../../hooks/account/credentialSchemas';
-import { useIsSessionExpired } from '../../hooks/account/useCurrentUser';
+import { useCurrentUser, useIsSessionExpired } from '../../hooks/account/useCurrentUser';
 import type { SignInState } from '../../hooks/account/useSignIn';
 import { sizes } from '../../theme/tokens';
 import { Button } from '../Button';
@@ -16,6 +16,7 @@ import { SignInHeading } from './SignInHeading';
 
 export function CredentialsStep({ state }: { state: SignInState }): ReactElement {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const isSessionExpired = useIsSessionExpired();
   const { form, method, errorMessage, submit, selectMethod } = state;
   const usesPassword = method === 'password';
@@ -81,13 +82,15 @@ export function CredentialsStep({ state }: { state: SignInState }): ReactElement
           onSubmitEditing={submit}
         />
       )}
-      <Notice tone="success" icon="person-add-outline" message={t('account.signIn.firstUse')} />
       {usesPassword && (
         <Button
           variant="text"
           label={t('account.signIn.forgotPassword')}
           onPress={() => selectMethod('code')}
         />
+      )}
+      {!user && (
+        <Notice tone="success" icon="person-add-outline" message={t('account.signIn.firstUse')} />
       )}
     </Screen>
   );

@@ -27,6 +27,7 @@ export function SessionWatcher(): null {
     queryKey: ['currentUser', session?.user.id],
     enabled: !!session?.token,
     gcTime: 0,
+    notifyOnChangeProps: [],
     async queryFn({ signal }) {
       await accounts.updateUser(await readData(accounts.api.GET('/me', { signal })));
       return null;

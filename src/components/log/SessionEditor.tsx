@@ -7,6 +7,7 @@ import { CHARGE_KINDS } from '../../hooks/log/sessionFormSchema';
 import { type SessionFormOptions, useSessionForm } from '../../hooks/log/useSessionForm';
 import { useStationChoice } from '../../hooks/log/useStationChoice';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getToday } from '../../utils/dates';
 import { FormChoiceField } from '../form/FormChoiceField';
 import { FormDateField } from '../form/FormDateField';
@@ -33,6 +34,8 @@ export function SessionEditor({
   const { form, sessionId, errorMessage, submit, deleteSession } = useSessionForm(options);
   const stationChoice = useStationChoice(form, initialStationId);
   const suggestion = stationChoice.amountSuggestion;
+  const isLargeText = useIsLargeText();
+  const FieldGroup = isLargeText ? Column : Row;
 
   return (
     <FormScreen
@@ -50,8 +53,8 @@ export function SessionEditor({
         label={t('log.form.kind')}
         options={CHARGE_KINDS.map((kind) => ({ value: kind, label: kind }))}
       />
-      <Row align="flex-start" gap="md">
-        <Column isFlexible>
+      <FieldGroup align={isLargeText ? 'stretch' : 'flex-start'} gap="md">
+        <Column isFlexible={!isLargeText}>
           <FormNumberField
             form={form}
             name="kwh"
@@ -60,7 +63,7 @@ export function SessionEditor({
             unit="kWh"
           />
         </Column>
-        <Column isFlexible>
+        <Column isFlexible={!isLargeText}>
           <FormNumberField
             form={form}
             name="amountTry"
@@ -69,7 +72,7 @@ export function SessionEditor({
             unit={t('log.form.amountUnit')}
           />
         </Column>
-      </Row>
+      </FieldGroup>
       {suggestion && (
         <Notice
           tone="success"
@@ -87,7 +90,7 @@ export function SessionEditor({
           }}
         />
       )}
-      {vehicles.length > 1 && (
+      {(vehicles.length > 1 || options.rejection) && (
         <FormChoiceField
           form={form}
           name="vehicleId"

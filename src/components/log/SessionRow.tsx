@@ -8,6 +8,7 @@ import { useAccountState } from '../../hooks/data/useAccountState';
 import { useVehicles } from '../../hooks/data/useRecords';
 import { useIsSyncDelayed } from '../../hooks/sync/useIsSyncDelayed';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ChargeSession } from '../../services/api/types';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -24,6 +25,7 @@ export const SessionRow = memo(function SessionRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatEnergy, formatMoney } = useFormat();
+  const isLargeText = useIsLargeText();
   const vehicles = useVehicles();
   const isSyncDelayed = useIsSyncDelayed();
   const isQueued = useAccountState(({ queue }) =>
@@ -41,6 +43,14 @@ export const SessionRow = memo(function SessionRow({
   const amount = session.amountTry === 0 ? t('log.free') : formatMoney(session.amountTry);
   const energy = formatEnergy(session.kwh, 2);
   const label = [title, ...details, energy, amount, isUnsent && t('log.unsent')].filter(Boolean);
+  const figures = (
+    <Column align="flex-end" gap="xxs">
+      <AppText variant="headline">{amount}</AppText>
+      <AppText variant="caption" color="muted">
+        {energy}
+      </AppText>
+    </Column>
+  );
 
   return (
     <PressableCard
@@ -67,18 +77,13 @@ export const SessionRow = memo(function SessionRow({
             </Row>
           )}
         </Column>
-        <Column align="flex-end" gap="xxs" style={styles.figures}>
-          <AppText variant="headline">{amount}</AppText>
-          <AppText variant="caption" color="muted">
-            {energy}
-          </AppText>
-        </Column>
+        {!isLargeText && figures}
       </Row>
+      {isLargeText && figures}
     </PressableCard>
   );
 });
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, marginTop: spacing.sm },
-  figures: { maxWidth: '45%' },
 });

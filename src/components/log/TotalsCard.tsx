@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { ChargeTotals } from '../../domain/chargeTotals';
 import { useFormat } from '../../hooks/useFormat';
 import type { Tone } from '../../theme/colors';
+import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
-import { Card, InsetPanel } from '../Card';
+import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Column, Row } from '../Stack';
@@ -19,6 +19,7 @@ interface FigureProps {
 }
 
 function Figure({ icon, tone, label, value }: FigureProps): ReactElement {
+  const styles = useStyles();
   return (
     <Row accessible style={styles.figure}>
       <IconTile icon={icon} tone={tone} size="sm" />
@@ -35,6 +36,7 @@ function Figure({ icon, tone, label, value }: FigureProps): ReactElement {
 export function TotalsCard({ totals }: { totals: ChargeTotals }): ReactElement {
   const { t } = useTranslation();
   const { formatEnergy, formatMoney, formatPricePerKwh } = useFormat();
+  const styles = useStyles();
   const { amountTry, energyKwh, averageTryPerKwh } = totals;
   return (
     <Card testID="log-totals">
@@ -47,28 +49,29 @@ export function TotalsCard({ totals }: { totals: ChargeTotals }): ReactElement {
         </Column>
         <IconTile icon="wallet-outline" size="lg" />
       </Row>
-      <InsetPanel>
-        <Row canWrap>
-          <Figure
-            icon="flash"
-            tone="info"
-            label={t('log.totals.energy')}
-            value={formatEnergy(energyKwh)}
-          />
-          <Figure
-            icon="pricetag"
-            tone="warning"
-            label={t('log.totals.average')}
-            value={
-              averageTryPerKwh === null
-                ? t('common.notAvailable')
-                : formatPricePerKwh(averageTryPerKwh)
-            }
-          />
-        </Row>
-      </InsetPanel>
+      <Row canWrap style={styles.figures}>
+        <Figure
+          icon="flash"
+          tone="info"
+          label={t('log.totals.energy')}
+          value={formatEnergy(energyKwh)}
+        />
+        <Figure
+          icon="pricetag"
+          tone="warning"
+          label={t('log.totals.average')}
+          value={
+            averageTryPerKwh === null
+              ? t('common.notAvailable')
+              : formatPricePerKwh(averageTryPerKwh)
+          }
+        />
+      </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  figures: { paddingTop: spacing.md, borderTopWidth: sizes.border, borderTopColor: colors.divider },
+  figure: { flexGrow: 1 },
+}));

@@ -22,11 +22,16 @@ export function RejectedEditCard({ entry }: { entry: RejectedEntry }): ReactElem
   const fieldMessages = new Map(
     rejection.fieldErrors.map(({ field, code }) => [field, translateFieldErrorCode(t, code)]),
   );
-  // An error whose field has no row, such as a deleted car, becomes the reason.
+  const isVehicleDeleted = rejection.fieldErrors.some(
+    ({ field, code }) => field === 'vehicleId' && code === 'not_found',
+  );
+  // An error whose field has no row becomes the reason.
   const unlistedError = [...fieldMessages].find(
     ([name]) => !values.some(({ field }) => field === name),
   );
-  const reason = unlistedError?.[1] ?? translateErrorCode(t, rejection.code);
+  const reason = isVehicleDeleted
+    ? t('sync.vehicleDeleted')
+    : (unlistedError?.[1] ?? translateErrorCode(t, rejection.code));
 
   return (
     <Card>

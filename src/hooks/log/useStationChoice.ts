@@ -17,7 +17,7 @@ import type { SessionForm } from './sessionFormSchema';
 const MAX_EARLIER_STATION_COUNT = 8;
 
 export interface StationChoiceState {
-  /** The driver's earlier stations that match the typed name. */
+  /** The driver's earlier stations that match the typed name, until one is chosen. */
   earlierStations: StationChoice[];
   amountSuggestion: AmountSuggestion | null;
   chooseStation(station: StationChoice): void;
@@ -59,13 +59,14 @@ export function useStationChoice(
     chosenStation ??
     (initialChoice?.stationId === stationId ? initialChoice : undefined) ??
     allEarlierStations.find(({ name }) => foldText(name) === typedName);
+  const matchingStations = allEarlierStations.filter(({ name }) =>
+    foldText(name).includes(typedName),
+  );
   const kwh = parseDecimalInput(kwhText);
   const canSuggest = station && kwh.isValid && kwh.value > 0 && amountText.trim() === '';
 
   return {
-    earlierStations: allEarlierStations
-      .filter(({ name }) => name !== stationName && foldText(name).includes(typedName))
-      .slice(0, MAX_EARLIER_STATION_COUNT),
+    earlierStations: chosenStation ? [] : matchingStations.slice(0, MAX_EARLIER_STATION_COUNT),
     amountSuggestion: canSuggest ? suggestAmount(station, kind, kwh.value) : null,
     chooseStation(choice) {
       setChosenStation(choice);

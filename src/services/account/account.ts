@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { KeyValueStorage } from '../../platform/storage';
 import type { ApiClient } from '../api/client';
+import { isPermanentError } from '../api/errors';
 import { type DriverRecords, EMPTY_RECORDS } from '../records/driverRecords';
 import { applyMutation, type Mutation } from '../records/mutations';
 import { sendMutation } from '../records/recordsApi';
@@ -49,7 +50,14 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
       // A failed read says nothing about `mutation`, so its status must not reject the edit.
       throw new Error('failed to read the records before sending a mutation', { cause });
     });
-    const confirmedMutation = await sendMutation(api, mutation);
+    const confirmedMutation = await sendMutation(api, mutation).catch(async (error: unknown) => {
+      // A rejection often means that another phone changed the records, such as deleting the
+      // vehicle. The driver needs the current ones to correct the edit.
+      if (isPermanentError(error)) {
+        await cache.refetchRecords();
+      }
+      throw error;
+    });
     await cache.updateRecords((records) => applyMutation(records, confirmedMutation));
   }
 

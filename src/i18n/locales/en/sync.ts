@@ -27,6 +27,7 @@ export const sync: typeof turkish = {
   deletion: 'Deletion',
   dependants_one: '{{count}} record of this car is waiting with it.',
   dependants_other: '{{count}} records of this car are waiting with it.',
+  vehicleDeleted: 'Its car was deleted. Correct it to move it to another car.',
   correct: 'Correct',
   discard: {
     action: 'Discard',

@@ -26,6 +26,7 @@ export const sync = {
   deletion: 'Silme',
   dependants_one: 'Bu araca ait {{count}} kayıt da onunla birlikte bekliyor.',
   dependants_other: 'Bu araca ait {{count}} kayıt da onunla birlikte bekliyor.',
+  vehicleDeleted: 'Bu kaydın aracı silinmiş. Düzelterek başka bir araca taşıyabilirsiniz.',
   correct: 'Düzelt',
   discard: {
     action: 'Sil',

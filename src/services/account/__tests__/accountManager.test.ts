@@ -190,3 +190,13 @@ it('keeps a setting that another phone changed', async () => {
 
   expect(driver.records.settings).toMatchObject({ rangeFactor: 0.7, petrolPriceTryPerL: 45 });
 });
+
+it("reads the records again when an edit is rejected for another phone's change", async () => {
+  const app = await setUp();
+  app.driver.records = { ...app.driver.records, vehicles: [] };
+
+  await app.saveSessions(buildChargeSession());
+  await app.waitUntil(() => app.getState().queue.rejected.length === 1);
+
+  expect(app.getState().records.vehicles).toEqual([]);
+});

@@ -71,7 +71,7 @@ test('sends a car and charges entered offline exactly once, after a restart', as
   // One start online stores the catalogue and the driver's records.
   await phone.open('/');
   await expect(page.getByText(/₺[\d,]{7,}/).first()).toBeVisible();
-  await page.getByRole('tab', { name: t('common.tabs.Log') }).click();
+  await page.getByRole('tab', { name: t('common.tabs.Log'), exact: true }).click();
   await expect(page.getByText(t('log.emptyTitle'))).toBeVisible();
 
   await phone.setOffline(true);

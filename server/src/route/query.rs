@@ -10,10 +10,7 @@ use uuid::Uuid;
 
 use crate::clock::Clock;
 use crate::problem::{ApiResult, FieldErrorCode, Problem};
-
-const DEFAULT_RANGE_FACTOR: f64 = 0.85;
-const DEFAULT_ARRIVAL_RESERVE_PCT: u8 = 10;
-const DEFAULT_CHARGE_TO_PCT: u8 = 80;
+use crate::settings::Settings;
 
 /// `standard` stops at the furthest reachable station and charges to `chargeToPct`. `fastest`
 /// minimises total time. `cheapest` seeks the lowest cost within 15 % of the fastest time.
@@ -51,13 +48,13 @@ pub struct RouteQuery {
     pub start_pct: f64,
     #[param(inline)]
     pub mode: Option<RouteMode>,
-    #[param(minimum = 0.5, maximum = 1.0, default = 0.85)]
+    #[param(minimum = 0.5, maximum = 1.0, default = json!(Settings::default().range_factor))]
     pub range_factor: Option<f64>,
-    #[param(minimum = 0, maximum = 99, default = 10)]
-    pub arrival_reserve_pct: Option<u8>,
+    #[param(minimum = 0, maximum = 99, default = json!(Settings::default().arrival_reserve_pct))]
+    pub arrival_reserve_pct: Option<i32>,
     /// Must be above `arrivalReservePct`.
-    #[param(minimum = 1, maximum = 100, default = 80)]
-    pub charge_to_pct: Option<u8>,
+    #[param(minimum = 1, maximum = 100, default = json!(Settings::default().charge_to_pct))]
+    pub charge_to_pct: Option<i32>,
     /// A higher charge to arrive with. The plan comes as close as the stations allow.
     #[param(minimum = 0, maximum = 100)]
     pub destination_pct: Option<f64>,
@@ -88,10 +85,11 @@ impl RouteQuery {
         model: &vehicle_model::Model,
         clock: &dyn Clock,
     ) -> ApiResult<PlanRequest> {
+        let defaults = Settings::default();
         let reserve_pct = self
             .arrival_reserve_pct
-            .unwrap_or(DEFAULT_ARRIVAL_RESERVE_PCT);
-        let target_pct = self.charge_to_pct.unwrap_or(DEFAULT_CHARGE_TO_PCT);
+            .unwrap_or(defaults.arrival_reserve_pct);
+        let target_pct = self.charge_to_pct.unwrap_or(defaults.charge_to_pct);
         if target_pct <= reserve_pct {
             let message = format!(
                 "chargeToPct is {target_pct}, expected above arrivalReservePct ({reserve_pct})"
@@ -109,9 +107,9 @@ impl RouteQuery {
             vehicle: convert_to_vehicle(model),
             mode: self.mode.unwrap_or_default().into(),
             start_pct: self.start_pct,
-            range_factor: self.range_factor.unwrap_or(DEFAULT_RANGE_FACTOR),
+            range_factor: self.range_factor.unwrap_or(defaults.range_factor.as_f64()),
             reserve_pct: reserve_pct.into(),
-            target_pct,
+            target_pct: target_pct as u8,
             destination_pct: self.destination_pct,
             conditions: Conditions::from_optional(self.speed_kmh, self.temperature_c),
             climate: Climate::for_month(month)
@@ -126,7 +124,7 @@ impl RouteQuery {
 #[into_params(parameter_in = Query)]
 pub struct RangeQuery {
     pub model_id: Uuid,
-    #[param(minimum = 0.5, maximum = 1.0, default = 0.85)]
+    #[param(minimum = 0.5, maximum = 1.0, default = json!(Settings::default().range_factor))]
     pub range_factor: Option<f64>,
     #[param(minimum = 70, maximum = 160)]
     pub speed_kmh: Option<f64>,
@@ -136,7 +134,9 @@ pub struct RangeQuery {
 
 impl RangeQuery {
     pub fn estimate_range_km(&self, model: &vehicle_model::Model) -> f64 {
-        let range_factor = self.range_factor.unwrap_or(DEFAULT_RANGE_FACTOR);
+        let range_factor = self
+            .range_factor
+            .unwrap_or(Settings::default().range_factor.as_f64());
         let conditions = Conditions::from_optional(self.speed_kmh, self.temperature_c);
         ConsumptionModel::new(&convert_to_vehicle(model), range_factor, conditions)
             .estimate_range_km()

@@ -73,6 +73,17 @@ impl<'a> CandidateSelector<'a> {
         selector
     }
 
+    /// Keeps a charger as a candidate, if it lies beside the line.
+    pub fn include_charger(&mut self, charger_index: usize) {
+        if let Some(position) = self
+            .corridor
+            .iter()
+            .position(|charger| charger.index == charger_index)
+        {
+            self.measure_candidate(position);
+        }
+    }
+
     /// Adds each section's best charger at `minutes_per_try`, and returns all candidates so far.
     pub fn select_candidates(&mut self, minutes_per_try: f64) -> Vec<Candidate> {
         let section_km = (self.line.get_length_km() / SECTION_COUNT as f64)

@@ -37,6 +37,11 @@ pub(crate) fn derive_expected_conditions(trip: &Trip, itinerary: &Itinerary) -> 
         .conditions
         .map_or(expected, |requested| Conditions {
             speed_kmh: requested.speed_kmh.max(expected.speed_kmh),
-            temperature_c: requested.temperature_c.min(expected.temperature_c),
+            // No temperature uses less energy than the reference, so a warmer request stands.
+            temperature_c: if expected.temperature_c < REFERENCE_TEMPERATURE_C {
+                requested.temperature_c.min(expected.temperature_c)
+            } else {
+                requested.temperature_c
+            },
         })
 }

@@ -11,8 +11,11 @@ use crate::trip::Trip;
 
 const FULL_PCT: f64 = 100.0;
 
+/// Bounds the work for a target just above the reserve. The rest of the trip is then one leg.
+const MAX_STOP_COUNT: usize = 50;
+
 /// Always returns an itinerary; legs that no charger makes reachable stay in it. Outside the
-/// standard mode, a stop charges above the target where that closes such a gap.
+/// standard mode, the stop before such a gap charges above the target, to close or narrow it.
 pub(crate) fn plan_greedily(trip: &Trip, direct_leg: Rc<Leg>) -> Itinerary {
     let mut walk = Walk {
         trip,
@@ -34,11 +37,12 @@ struct Walk<'a> {
 }
 
 impl Walk<'_> {
-    /// Terminates because each stop raises the charge projected at the destination.
     fn add_stops_for_reserve(&mut self) {
         let limits = self.trip.limits;
         let target_pct = f64::from(limits.target_pct);
-        while self.get_departure_pct() < limits.get_departure_pct(&self.line.cost) {
+        while self.get_departure_pct() < limits.get_departure_pct(&self.line.cost)
+            && self.completed.stops.len() < MAX_STOP_COUNT
+        {
             let search = self.start_search();
             let diversion = search
                 .find_furthest_reachable(target_pct)
@@ -46,7 +50,7 @@ impl Walk<'_> {
 
             let next_leg = diversion.as_ref().map_or(&self.line, |next| &next.approach);
             let required_pct = limits.get_departure_pct(&next_leg.cost);
-            if self.trip.request.mode != Mode::Standard && required_pct <= FULL_PCT {
+            if self.trip.request.mode != Mode::Standard {
                 self.raise_last_stop(required_pct);
             }
             match diversion {

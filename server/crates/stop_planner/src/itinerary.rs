@@ -42,8 +42,17 @@ impl Itinerary {
             >= trip.limits.get_departure_pct(&self.legs[leg_index].cost)
     }
 
-    pub fn is_reachable(&self, trip: &Trip) -> bool {
-        (0..self.legs.len()).all(|leg_index| self.is_leg_reachable(trip, leg_index))
+    /// The indexes of the unreachable legs.
+    pub fn list_gaps(&self, trip: &Trip) -> Vec<usize> {
+        (0..self.legs.len())
+            .filter(|&leg_index| !self.is_leg_reachable(trip, leg_index))
+            .collect()
+    }
+
+    /// The chargers at the start and end of a leg; `None` for the origin and the destination.
+    pub fn get_leg_chargers(&self, leg_index: usize) -> [Option<usize>; 2] {
+        [leg_index.checked_sub(1), Some(leg_index)]
+            .map(|stop_index| Some(self.stops.get(stop_index?)?.charger_index))
     }
 
     pub fn summarize(&self, trip: &Trip) -> Totals {
@@ -55,6 +64,7 @@ impl Itinerary {
 /// The figures by which two itineraries are compared.
 #[derive(Clone, Copy, Debug, Default)]
 pub(crate) struct Totals {
+    pub unreachable_count: usize,
     pub above_target_count: usize,
     pub duration_min: f64,
     /// Counts an unknown price as the highest known one.
@@ -62,11 +72,18 @@ pub(crate) struct Totals {
 }
 
 impl Totals {
+    /// The departures from the rules, worst kind first. They outrank time and price.
+    pub fn count_violations(&self) -> (usize, usize) {
+        (self.unreachable_count, self.above_target_count)
+    }
+
     pub fn sum(trip: &Trip, leg_costs: impl Iterator<Item = LegCost>, stops: &[Stop]) -> Self {
         let mut totals = Self::default();
         let mut charge_pct = trip.limits.start_pct;
         for (leg_index, cost) in leg_costs.enumerate() {
             totals.duration_min += cost.duration_min;
+            totals.unreachable_count +=
+                usize::from(charge_pct < trip.limits.get_departure_pct(&cost));
             let Some(stop) = stops.get(leg_index) else {
                 break;
             };

@@ -18,28 +18,32 @@ const MINUTES_PER_TRY_STEPS: [f64; 5] = [1.0, 0.4, 0.2, 0.1, 0.04];
 /// The exchange rate at which each section's cheap charger is chosen.
 const SELECTION_MINUTES_PER_TRY: f64 = 0.25;
 
-/// Improves on `baseline`, the greedy itinerary, and never returns a worse one. A baseline with an
-/// unreachable leg is replaced only by an itinerary without one.
+/// Improves on `baseline`, the greedy itinerary, and never returns a worse one.
 pub(crate) fn optimize_itinerary(trip: &Trip, direct_leg: &Leg, baseline: Itinerary) -> Itinerary {
-    let is_baseline_reachable = baseline.is_reachable(trip);
-    if is_baseline_reachable && baseline.stops.is_empty() {
+    let gaps = baseline.list_gaps(trip);
+    if gaps.is_empty() && baseline.stops.is_empty() {
         return baseline;
     }
     let limits = find_attainable_limits(trip, &baseline);
     let line = LineUsage::new(&trip.consumption, direct_leg);
     let mut selector = CandidateSelector::new(trip, direct_leg, &line);
+    for leg_index in gaps {
+        for charger_index in baseline.get_leg_chargers(leg_index).into_iter().flatten() {
+            selector.include_charger(charger_index);
+        }
+    }
     let mut create_network = |minutes_per_try| {
         let candidates = selector.select_candidates(minutes_per_try);
-        StopNetwork::from_candidates(trip, limits, &line, &candidates)
+        let mut network = StopNetwork::from_candidates(trip, limits, &line, &candidates);
+        network.admit_gaps(&baseline);
+        network
     };
 
     let alternatives = [
         create_network(0.0).optimize(0.0),
         StopNetwork::from_itinerary(trip, limits, &baseline).optimize(0.0),
     ];
-    let Some(fastest) = select_fastest(trip, alternatives) else {
-        return baseline;
-    };
+    let fastest = select_fastest(trip, alternatives).unwrap_or_else(|| baseline.clone());
     if trip.request.mode != Mode::Cheapest {
         return fastest;
     }
@@ -68,11 +72,11 @@ fn find_attainable_limits(trip: &Trip, baseline: &Itinerary) -> ChargeLimits {
     limits
 }
 
-/// The itinerary with the fewest stops above the charge target, and then the shortest duration.
+/// The itinerary with the fewest violations, and then the shortest duration.
 fn select_fastest(trip: &Trip, itineraries: [Option<Itinerary>; 2]) -> Option<Itinerary> {
     itineraries.into_iter().flatten().min_by(|a, b| {
         let (a, b) = (a.summarize(trip), b.summarize(trip));
-        (a.above_target_count.cmp(&b.above_target_count))
+        (a.count_violations().cmp(&b.count_violations()))
             .then(a.duration_min.total_cmp(&b.duration_min))
     })
 }
@@ -98,5 +102,5 @@ fn find_cheap_itinerary(
 fn is_cheaper(trip: &Trip, itinerary: &Itinerary, other: &Itinerary) -> bool {
     let (totals, other_totals) = (itinerary.summarize(trip), other.summarize(trip));
     totals.assumed_cost_try < other_totals.assumed_cost_try
-        && totals.above_target_count <= other_totals.above_target_count
+        && totals.count_violations() <= other_totals.count_violations()
 }

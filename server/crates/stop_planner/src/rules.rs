@@ -59,7 +59,17 @@ impl ChargeLimits {
         self.reserve_pct + leg.peak_used_pct + ROUNDING_MARGIN_PCT
     }
 
-    /// The same for a leg that ends at the destination.
+    /// `leg` as if `departure_pct` just covered it, so that the optimiser can plan past a gap.
+    pub fn waive_reserve(&self, leg: LegCost, departure_pct: f64) -> LegCost {
+        let used_pct = departure_pct - self.reserve_pct - 2.0 * ROUNDING_MARGIN_PCT;
+        LegCost {
+            used_pct,
+            peak_used_pct: used_pct,
+            ..leg
+        }
+    }
+
+    /// The lowest departure charge for a leg that ends at the destination.
     pub fn get_final_departure_pct(&self, leg: &LegCost) -> f64 {
         self.get_departure_pct(leg)
             .max(self.destination_pct + leg.used_pct + ROUNDING_MARGIN_PCT)

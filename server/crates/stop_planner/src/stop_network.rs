@@ -76,14 +76,36 @@ impl<'a> StopNetwork<'a> {
         for (from, leg) in itinerary.legs.iter().enumerate() {
             network.record_leg(from, from + 1, leg.clone());
         }
+        network.admit_gaps(itinerary);
         network
+    }
+
+    /// Allows the unreachable legs of `itinerary` if there is no schedule without them.
+    pub fn admit_gaps(&mut self, itinerary: &Itinerary) {
+        let gaps = itinerary.list_gaps(self.trip);
+        if gaps.is_empty() || self.solve(0.0).is_some() {
+            return;
+        }
+        for leg_index in gaps {
+            let [start, end] = itinerary.get_leg_chargers(leg_index);
+            let from = start.map_or(Some(0), |charger_index| self.find_node(charger_index));
+            let to = end.map_or(Some(self.options.len() + 1), |charger_index| {
+                self.find_node(charger_index)
+            });
+            if let (Some(from), Some(to)) = (from, to)
+                && from < to
+            {
+                let leg = &itinerary.legs[leg_index];
+                let departure_pct = itinerary.get_departure_pct(self.trip, leg_index);
+                self.record_leg(from, to, leg.clone());
+                self.costs[to][from] = Some(self.limits.waive_reserve(leg.cost, departure_pct));
+            }
+        }
     }
 
     /// The totals of the best schedule on the current estimates, without any path query.
     pub fn estimate_totals(&self, minutes_per_try: f64) -> Option<Totals> {
-        let schedule = self
-            .create_problem(minutes_per_try)
-            .solve(|from, to| self.costs[to][from])?;
+        let schedule = self.solve(minutes_per_try)?;
         let costs = self
             .list_legs(&schedule)
             .into_iter()
@@ -94,9 +116,7 @@ impl<'a> StopNetwork<'a> {
     /// The best itinerary whose legs are all verified by road.
     pub fn optimize(&mut self, minutes_per_try: f64) -> Option<Itinerary> {
         for _ in 0..MAX_VERIFICATION_ROUNDS {
-            let schedule = self
-                .create_problem(minutes_per_try)
-                .solve(|from, to| self.costs[to][from])?;
+            let schedule = self.solve(minutes_per_try)?;
             let mut legs = self.list_legs(&schedule);
             legs.retain(|leg| !self.verified_legs.contains_key(leg));
             if legs.is_empty() {
@@ -109,9 +129,9 @@ impl<'a> StopNetwork<'a> {
                 self.record_leg(from, to, leg);
             }
         }
-        let schedule = self
-            .create_problem(minutes_per_try)
-            .solve(|from, to| self.verified_legs.get(&(from, to)).map(|leg| leg.cost))?;
+        let schedule = self.create_problem(minutes_per_try).solve(|from, to| {
+            self.costs[to][from].filter(|_| self.verified_legs.contains_key(&(from, to)))
+        })?;
         Some(self.create_itinerary(&schedule))
     }
 
@@ -140,6 +160,19 @@ impl<'a> StopNetwork<'a> {
             options,
             verified_legs: HashMap::new(),
         }
+    }
+
+    fn solve(&self, minutes_per_try: f64) -> Option<Vec<ScheduledStop>> {
+        self.create_problem(minutes_per_try)
+            .solve(|from, to| self.costs[to][from])
+    }
+
+    fn find_node(&self, charger_index: usize) -> Option<usize> {
+        let position = self
+            .charger_indexes
+            .iter()
+            .position(|&index| index == charger_index)?;
+        Some(position + 1)
     }
 
     fn create_problem(&self, minutes_per_try: f64) -> ChargingProblem<'_> {

@@ -69,11 +69,15 @@ impl StopSearch<'_> {
         let range_km = self.find_range_km();
         let mut nearest: Option<Diversion> = None;
         let mut beyond_range_count = 0;
-        for candidate in self.list_candidates(0.0, f64::INFINITY) {
+        let estimate_distance_km =
+            |candidate: &CorridorCharger| candidate.at_km + candidate.offset_km;
+        let mut candidates = self.list_candidates((range_km - WINDOW_KM).max(0.0), f64::INFINITY);
+        candidates.sort_by(|a, b| estimate_distance_km(a).total_cmp(&estimate_distance_km(b)));
+        for candidate in candidates {
             let best = nearest
                 .as_ref()
                 .map_or(self.line.cost, |best| best.approach.cost);
-            if candidate.at_km - CORRIDOR_KM > best.distance_km
+            if estimate_distance_km(&candidate) - CORRIDOR_KM > best.distance_km
                 || beyond_range_count == MAX_GAP_CANDIDATE_COUNT
             {
                 break;

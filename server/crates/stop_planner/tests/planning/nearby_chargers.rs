@@ -49,6 +49,16 @@ fn names_nearest_charger_when_starting_at_reserve() {
 }
 
 #[test]
+fn first_stop_below_reserve_is_nearest_of_many_behind_origin() {
+    let stations_km: Vec<f64> = (0..20).map(|index| 45.2 + 0.2 * f64::from(index)).collect();
+    let mut scenario = Scenario::on_motorway(200).with_stations(&stations_km);
+    scenario.request.origin = locate(50.0, 0.0);
+    scenario.request.start_pct = 5.0;
+
+    assert_close(scenario.plan(Mode::Standard).stops[0].at_km, 1.0);
+}
+
+#[test]
 fn destination_charger_is_nearest_by_road() {
     let mut roads = start_motorway(150);
     roads.add_road(&[locate(50.0, 0.0), locate(100.0, 3.0)], MOTORWAY);

@@ -50,6 +50,34 @@ fn marks_gap_that_a_full_battery_cannot_close() {
 }
 
 #[test]
+fn charges_to_full_before_unreachable_leg() {
+    let plan = Scenario::on_motorway(570)
+        .with_stations(&[250.0])
+        .plan(Mode::Fastest);
+
+    assert_eq!(list_charge_targets(&plan), [100]);
+    assert_eq!(list_reachability(&plan), [true, false]);
+}
+
+#[test]
+fn optimizes_rest_of_trip_that_starts_below_reserve() {
+    let mut scenario = Scenario::on_motorway(400).with_stations(&[5.0, 200.0, 400.0]);
+    scenario.add_station(240.0).charger.power_kw = 30.0;
+    scenario.request.start_pct = 6.0;
+
+    assert_eq!(scenario.plan_stops_km(Mode::Standard), [5, 240]);
+    assert_eq!(scenario.plan_stops_km(Mode::Fastest), [5, 200]);
+}
+
+#[test]
+fn cheapest_makes_no_extra_stop_for_a_few_lira() {
+    let mut scenario = Scenario::on_motorway(400).with_stations(&[250.0, 400.0]);
+    scenario.add_station(350.0).price_try_per_kwh = Some(9.0);
+
+    assert_eq!(scenario.plan_stops_km(Mode::Cheapest), [250]);
+}
+
+#[test]
 fn cheapest_prefers_lower_price_within_time_limit() {
     let mut scenario = Scenario::on_motorway(400).with_stations(&[260.0, 400.0]);
     let cheap = scenario.add_station(250.0);

@@ -20,7 +20,7 @@ export function useModelForm(
 ): EditorFormState<ModelValues, ModelInput> {
   const api = useApi();
   const fields = useFieldSchemas();
-  const { formatNumberInput } = useFormat();
+  const { formatNumber, formatNumberInput } = useFormat();
   return useEditorForm<ModelValues, ModelInput>({
     section: 'models',
     record: model && { id: model.id, name: formatModelName(model) },
@@ -43,7 +43,7 @@ export function useModelForm(
       make: model?.make ?? '',
       model: model?.model ?? '',
       bodyType: model?.bodyType ?? null,
-      priceTry: formatNumberInput(model?.priceTry),
+      priceTry: model ? formatNumber(model.priceTry) : '',
       priceDate: model?.priceDate ?? getToday(),
       wltpCombinedKm: formatNumberInput(model?.wltpCombinedKm),
       batteryKwh: formatNumberInput(model?.batteryKwh),

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../hooks/useConfirm';
+import { useToast } from '../hooks/useToast';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
@@ -34,6 +35,7 @@ export function FormScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const showToast = useToast();
   const [runningAction, setRunningAction] = useState<'submit' | 'delete' | null>(null);
   // An action may navigate before the state above has rendered.
   const isActionRunningRef = useRef(false);
@@ -49,6 +51,9 @@ export function FormScreen({
     setRunningAction(name);
     try {
       await action();
+    } catch (error) {
+      console.error(`form action ${name} failed`, error);
+      showToast(t('errors.unknown'), 'error');
     } finally {
       isActionRunningRef.current = false;
       setRunningAction(null);

@@ -32,7 +32,7 @@ export function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.box, style, isFocused && styles.focused, hasError && styles.invalid]}>
-      {icon && <Icon name={icon} color={isFocused ? 'accent' : 'muted'} />}
+      {icon && <Icon name={icon} color={isFocused && !hasError ? 'accent' : 'muted'} />}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.muted}

@@ -24,7 +24,6 @@ export function ScreenScrollView({
   }
   return (
     <ScrollView
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}

@@ -102,7 +102,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             onPress={() => {
               // Lists scroll to their top on this event.
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(route.name, route.params);
+              if (index !== state.index) {
+                navigation.navigate(route.name, route.params);
+              }
             }}
           />
         ))}

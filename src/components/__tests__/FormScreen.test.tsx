@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { pressButton, renderWithDesign } from '../../../dev/testing/designHarness';
 import { useFieldSchemas } from '../../hooks/useFieldSchemas';
+import { translators } from '../../i18n/translators';
 import { AppText } from '../AppText';
 import { FormNumberField } from '../form/FormNumberField';
 import { FormScreen } from '../FormScreen';
@@ -80,6 +81,19 @@ describe('FormScreen', () => {
 
     expect(await screen.findByText('List')).toBeOnTheScreen();
     expect(onSave).toHaveBeenCalledWith(42.5);
+  });
+
+  it('reports a failed save and keeps the typed text', async () => {
+    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+    const onSave = await openForm('42,5');
+    onSave.mockImplementation(() => {
+      throw new Error('storage is full');
+    });
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(translators.en.t('errors.unknown'))).toBeOnTheScreen();
+    expect(screen.getByLabelText('Energy')).toHaveDisplayValue('42,5');
   });
 
   it('shows the error of an invalid value and saves nothing', async () => {

@@ -7,7 +7,7 @@ export type TabParamList = {
   Route: { modelId?: string } | undefined;
   Stations: undefined;
   Log: { month?: string } | undefined;
-  MyCar: undefined;
+  MyCar: { vehicleId?: string } | undefined;
 };
 
 /** A form with `rejectedId` opens with the values of that rejected edit. */

@@ -1,9 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../components/Screen';
+import { VehicleEditor } from '../components/car/VehicleEditor';
+import { RecordFormGate } from '../components/sync/RecordFormGate';
+import type { StackScreenProps } from '../navigation/types';
 
-export function VehicleFormScreen(): ReactElement {
+export function VehicleFormScreen({ route }: StackScreenProps<'VehicleForm'>): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('common.appName')}>{null}</Screen>;
+  return (
+    <RecordFormGate
+      resource="vehicles"
+      recordId={route.params?.vehicleId}
+      rejectedId={route.params?.rejectedId}
+      addTitle={t('car.form.addTitle')}
+      editTitle={t('car.form.editTitle')}
+      renderForm={(options, title) => <VehicleEditor {...options} title={title} />}
+    />
+  );
 }

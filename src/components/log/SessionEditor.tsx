@@ -2,23 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getVehicleName } from '../../domain/vehicleName';
+import type { RecordFormOptions } from '../../hooks/data/useRecordForm';
 import { useVehicles } from '../../hooks/data/useRecords';
 import { CHARGE_KINDS } from '../../hooks/log/sessionFormSchema';
-import { type SessionFormOptions, useSessionForm } from '../../hooks/log/useSessionForm';
+import { useSessionForm } from '../../hooks/log/useSessionForm';
 import { useStationChoice } from '../../hooks/log/useStationChoice';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getToday } from '../../utils/dates';
+import type { ChargeSession } from '../../services/api/types';
 import { FormChoiceField } from '../form/FormChoiceField';
 import { FormDateField } from '../form/FormDateField';
 import { FormNumberField } from '../form/FormNumberField';
+import { FormOdometerField } from '../form/FormOdometerField';
 import { FormScreen } from '../FormScreen';
 import { Notice } from '../Notice';
 import { Column, Row } from '../Stack';
-import { OdometerField } from './OdometerField';
 import { StationField } from './StationField';
 
-interface SessionEditorProps extends SessionFormOptions {
+interface SessionEditorProps extends RecordFormOptions<ChargeSession> {
   title: string;
   initialStationId?: string;
 }
@@ -31,7 +33,7 @@ export function SessionEditor({
   const { t } = useTranslation();
   const { formatMoney, formatNumberInput, formatPricePerKwh } = useFormat();
   const vehicles = useVehicles();
-  const { form, sessionId, errorMessage, submit, deleteSession } = useSessionForm(options);
+  const { form, recordId, errorMessage, submit, remove } = useSessionForm(options);
   const stationChoice = useStationChoice(form, initialStationId);
   const suggestion = stationChoice.amountSuggestion;
   const isLargeText = useIsLargeText();
@@ -43,7 +45,7 @@ export function SessionEditor({
       isDirty={form.formState.isDirty}
       errorMessage={errorMessage}
       onSubmit={submit}
-      onDelete={deleteSession}
+      onDelete={remove}
     >
       <FormDateField form={form} name="date" label={t('log.form.date')} maximumDate={getToday()} />
       <StationField form={form} choice={stationChoice} />
@@ -102,7 +104,7 @@ export function SessionEditor({
           }))}
         />
       )}
-      <OdometerField form={form} sessionId={sessionId} />
+      <FormOdometerField isOptional form={form} recordId={recordId} />
     </FormScreen>
   );
 }

@@ -1,52 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '../../navigation/types';
-import { usePlatform } from '../../platform/PlatformContext';
 import type { ChargeSession } from '../../services/api/types';
-import type { Rejection } from '../../services/sync/queueStorage';
 import { getMonthOf, getToday } from '../../utils/dates';
-import { showFieldErrors } from '../data/showFieldErrors';
+import { useVehicleOrPrimary } from '../car/useVehicleOrPrimary';
+import { type RecordFormOptions, type RecordFormState, useRecordForm } from '../data/useRecordForm';
 import { useRecordMutations } from '../data/useRecordMutations';
-import { usePrimaryVehicle, useVehicles } from '../data/useRecords';
-import { useConfirm } from '../useConfirm';
 import { useFieldSchemas } from '../useFieldSchemas';
 import { useFormat } from '../useFormat';
 import { useToast } from '../useToast';
 import { createSessionFormSchema, type SessionForm, type SessionValues } from './sessionFormSchema';
 
-export interface SessionFormOptions {
-  /** The session to edit or correct. Absent for a new one. */
-  session?: ChargeSession;
-  rejection?: Rejection;
-}
-
-export interface SessionFormState {
-  form: SessionForm;
-  sessionId: string;
-  errorMessage: string | null;
-  submit(): Promise<void>;
-  /** Absent unless the form edits a saved session. */
-  deleteSession?(): Promise<void>;
-}
-
-export function useSessionForm({ session, rejection }: SessionFormOptions): SessionFormState {
+export function useSessionForm(
+  options: RecordFormOptions<ChargeSession>,
+): RecordFormState<SessionForm> {
+  const { record: session, rejection } = options;
   const { t } = useTranslation();
-  const { system } = usePlatform();
   const navigation = useNavigation<StackScreenProps<'SessionForm'>['navigation']>();
   const { formatNumberInput } = useFormat();
   const { saveRecord, deleteRecord } = useRecordMutations();
-  const confirm = useConfirm();
   const showToast = useToast();
-  const primaryVehicle = usePrimaryVehicle();
-  // A rejected session's car may have been deleted on another phone.
-  const vehicle = useVehicles().find(({ id }) => id === session?.vehicleId) ?? primaryVehicle;
-  // One id for the life of the form, so that a repeated save cannot create a second session.
-  const [sessionId] = useState(() => session?.id ?? system.generateUuid());
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const vehicle = useVehicleOrPrimary(session?.vehicleId);
 
   const form: SessionForm = useForm({
     resolver: zodResolver(createSessionFormSchema(useFieldSchemas())),
@@ -61,17 +38,14 @@ export function useSessionForm({ session, rejection }: SessionFormOptions): Sess
       odometerKm: formatNumberInput(session?.odometerKm),
     },
   });
+  const { recordId, errorMessage, storeEdit, confirmDeletion } = useRecordForm(form, options);
 
-  useEffect(() => {
-    const fieldErrors = rejection?.fieldErrors.filter(({ field }) => field !== 'vehicleId');
-    showFieldErrors(form, fieldErrors ?? [], t);
-  }, [form, rejection, t]);
-
-  async function storeEdit(edit: Promise<void>, confirmation: string, date: string): Promise<void> {
-    try {
-      await edit;
-    } catch {
-      setErrorMessage(t('errors.saveFailed'));
+  async function finishEdit(
+    edit: Promise<void>,
+    confirmation: string,
+    date: string,
+  ): Promise<void> {
+    if (!(await storeEdit(edit))) {
       return;
     }
     showToast(confirmation);
@@ -84,28 +58,25 @@ export function useSessionForm({ session, rejection }: SessionFormOptions): Sess
   }
 
   function saveSession(values: SessionValues): Promise<void> {
-    const edit = saveRecord('chargeSessions', { ...values, id: sessionId });
-    return storeEdit(edit, t('log.form.saved'), values.date);
+    const edit = saveRecord('chargeSessions', { ...values, id: recordId });
+    return finishEdit(edit, t('log.form.saved'), values.date);
   }
 
-  async function confirmDeletion(record: ChargeSession): Promise<void> {
-    const isConfirmed = await confirm({
+  async function deleteSession(record: ChargeSession): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('log.form.deleteTitle'),
       message: t('log.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      icon: 'trash-outline',
-      isDestructive: true,
     });
     if (isConfirmed) {
-      await storeEdit(deleteRecord('chargeSessions', record), t('log.form.deleted'), record.date);
+      await finishEdit(deleteRecord('chargeSessions', record), t('log.form.deleted'), record.date);
     }
   }
 
   return {
     form,
-    sessionId,
+    recordId,
     errorMessage,
     submit: form.handleSubmit(saveSession),
-    deleteSession: session && !rejection ? () => confirmDeletion(session) : undefined,
+    remove: session && !rejection ? () => deleteSession(session) : undefined,
   };
 }

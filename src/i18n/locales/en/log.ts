@@ -67,8 +67,6 @@ export const log: typeof turkish = {
     deleted: 'Charge deleted',
     deleteTitle: 'Delete this charge?',
     deleteMessage: 'It is removed from your log and from the monthly total.',
-    missingTitle: 'This charge no longer exists',
-    missingMessage: 'It may have been deleted on another phone.',
     noCarTitle: 'Add your car first',
     noCarMessage: 'Each charge belongs to a car, and your savings follow its consumption.',
     chooseCar: 'Choose my car',

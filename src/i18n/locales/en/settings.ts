@@ -1,3 +1,32 @@
 import type { settings as turkish } from '../tr/settings';
 
-export const settings: typeof turkish = {};
+export const settings: typeof turkish = {
+  title: 'Settings',
+  drivingTitle: 'Driving settings',
+  guestTitle: 'Sign in to see your settings',
+  saved: 'Settings saved',
+  language: 'Language',
+  theme: 'Appearance',
+  themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  about: 'About Elektrota',
+  trip: {
+    title: 'Route planning',
+    hint: 'Charging stops are planned with these values.',
+    summary: 'Factor {{factor}} · reserve {{reserve}} · target {{target}}',
+    rangeFactor: 'Range factor',
+    rangeFactorHint: 'The share of the WLTP range that plans rely on.',
+    vehicleRangeHint: '{{usable}} for {{name}} (WLTP: {{wltp}}).',
+    reserve: 'Arrival reserve',
+    reserveHint: 'You reach each stop and the destination with at least this charge.',
+    target: 'Charge target',
+    targetHint: 'The level to charge to at a stop. Charging slows as the battery fills.',
+    targetBelowReserve: 'The charge target must be above the arrival reserve.',
+  },
+  petrol: {
+    title: 'Petrol comparison',
+    hint: 'Your savings are measured against this petrol car.',
+    noPrice: 'No price yet',
+    price: 'Petrol price',
+    consumption: 'Petrol use',
+  },
+};

@@ -16,6 +16,8 @@ export const sync: typeof turkish = {
     review: 'Review',
   },
   guestTitle: 'Sign in to see your records',
+  missingTitle: 'This record no longer exists',
+  missingMessage: 'It may have been deleted on another phone.',
   emptyTitle: 'Everything is sent',
   emptyMessage: 'All of your edits are saved in your account.',
   rejectedTitle: 'Not accepted',

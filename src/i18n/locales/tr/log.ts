@@ -61,8 +61,6 @@ export const log = {
     deleted: 'Şarj silindi',
     deleteTitle: 'Bu şarj silinsin mi?',
     deleteMessage: 'Kayıt silinir ve aylık toplamdan düşülür.',
-    missingTitle: 'Bu kayıt artık yok',
-    missingMessage: 'Başka bir telefonda silinmiş olabilir.',
     noCarTitle: 'Önce aracınızı ekleyin',
     noCarMessage: 'Her şarj bir araca kaydedilir; tasarrufunuz da onun tüketimine göre hesaplanır.',
     chooseCar: 'Aracımı seç',

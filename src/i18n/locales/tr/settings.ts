@@ -1,1 +1,30 @@
-export const settings = {};
+export const settings = {
+  title: 'Ayarlar',
+  drivingTitle: 'Sürüş ayarları',
+  guestTitle: 'Ayarlarınız için giriş yapın',
+  saved: 'Ayarlar kaydedildi',
+  language: 'Dil',
+  theme: 'Görünüm',
+  themes: { system: 'Telefonla aynı', light: 'Açık', dark: 'Koyu' },
+  about: 'Elektrota hakkında',
+  trip: {
+    title: 'Rota planlama',
+    hint: 'Şarj molaları bu değerlere göre planlanır.',
+    summary: 'Katsayı {{factor}} · rezerv {{reserve}} · hedef {{target}}',
+    rangeFactor: 'Menzil katsayısı',
+    rangeFactorHint: 'WLTP menzilinin ne kadarına güvenileceği.',
+    vehicleRangeHint: '{{name}} için {{usable}} (WLTP: {{wltp}}).',
+    reserve: 'Varış rezervi',
+    reserveHint: 'Her molaya ve varış noktasına en az bu şarjla ulaşırsınız.',
+    target: 'Şarj hedefi',
+    targetHint: 'Molalarda çıkılacak seviye. Batarya doldukça şarj yavaşlar.',
+    targetBelowReserve: 'Şarj hedefi, varış rezervinden yüksek olmalı.',
+  },
+  petrol: {
+    title: 'Benzinle karşılaştırma',
+    hint: 'Tasarrufunuz bu benzinli araca göre hesaplanır.',
+    noPrice: 'Fiyat girilmedi',
+    price: 'Benzin fiyatı',
+    consumption: 'Benzin tüketimi',
+  },
+};

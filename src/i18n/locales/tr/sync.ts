@@ -15,6 +15,8 @@ export const sync = {
     review: 'İncele',
   },
   guestTitle: 'Kayıtlarınız için giriş yapın',
+  missingTitle: 'Bu kayıt artık yok',
+  missingMessage: 'Başka bir telefonda silinmiş olabilir.',
   emptyTitle: 'Her şey gönderildi',
   emptyMessage: 'Tüm değişiklikleriniz hesabınıza kaydedildi.',
   rejectedTitle: 'Kabul edilmeyenler',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type FieldPath, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -8,29 +8,37 @@ import {
   type OdometerReading,
 } from '../../domain/odometer';
 import { useBatteryHealthEntries, useChargeSessions } from '../../hooks/data/useRecords';
-import type { SessionForm } from '../../hooks/log/sessionFormSchema';
 import { useFormat } from '../../hooks/useFormat';
 import { parseWholeNumberInput } from '../../utils/numberInput';
-import { FormNumberField } from '../form/FormNumberField';
 import { Notice } from '../Notice';
 import { Column } from '../Stack';
+import { FormNumberField } from './FormNumberField';
+import type { FormTextFieldProps } from './FormTextField';
 
-interface OdometerFieldProps {
-  form: SessionForm;
-  sessionId: string;
+type OdometerInput = Record<'vehicleId' | 'date' | 'odometerKm', string>;
+
+interface FormOdometerFieldProps<Input extends OdometerInput, Output> extends Pick<
+  FormTextFieldProps<Input, Output>,
+  'form' | 'isOptional'
+> {
+  /** The id of the session or health entry that the form saves. */
+  recordId: string;
 }
 
 /** A reading below the previous one gets a warning, and can still be saved. */
-export function OdometerField({ form, sessionId }: OdometerFieldProps): ReactElement {
+export function FormOdometerField<Input extends OdometerInput, Output>({
+  recordId,
+  ...fieldProps
+}: FormOdometerFieldProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDistance } = useFormat();
   const records = [...useChargeSessions(), ...useBatteryHealthEntries()];
-  const [vehicleId, date, text] = useWatch({
-    control: form.control,
-    name: ['vehicleId', 'date', 'odometerKm'],
+  const { vehicleId, date, odometerKm } = useWatch({
+    control: fieldProps.form.control,
+    compute: (values: Input): OdometerInput => ({ ...values }),
   });
-  const input = parseWholeNumberInput(text);
-  const entry = { id: sessionId, vehicleId, date, odometerKm: input.isValid ? input.value : null };
+  const input = parseWholeNumberInput(odometerKm);
+  const entry = { id: recordId, vehicleId, date, odometerKm: input.isValid ? input.value : null };
   const previous = findPreviousReading(records, entry);
   const conflict = findConflictingReading(records, entry);
   const formatReading = (reading: OdometerReading): { date: string; distance: string } => ({
@@ -41,10 +49,9 @@ export function OdometerField({ form, sessionId }: OdometerFieldProps): ReactEle
   return (
     <Column gap="sm">
       <FormNumberField
-        isOptional
+        {...fieldProps}
         isWholeNumber
-        form={form}
-        name="odometerKm"
+        name={'odometerKm' as FieldPath<Input>}
         label={t('log.form.odometer')}
         icon="speedometer-outline"
         unit="km"

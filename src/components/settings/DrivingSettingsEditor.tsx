@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getVehicleName } from '../../domain/vehicleName';
+import { usePrimaryVehicle } from '../../hooks/data/useRecords';
+import { useDrivingSettingsForm } from '../../hooks/settings/useDrivingSettingsForm';
+import { useFormat } from '../../hooks/useFormat';
+import { Card } from '../Card';
+import { FormNumberField } from '../form/FormNumberField';
+import { FormScreen } from '../FormScreen';
+import { SectionHeader } from '../SectionHeader';
+import { Column, Row } from '../Stack';
+import { TripSettingSlider } from './TripSettingSlider';
+
+export function DrivingSettingsEditor(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance, formatNumber, formatPercent } = useFormat();
+  const { form, errorMessage, submit } = useDrivingSettingsForm();
+  const vehicle = usePrimaryVehicle();
+  const rangeFactor = useWatch({ control: form.control, name: 'rangeFactor' });
+  const rangeHint = vehicle
+    ? t('settings.trip.vehicleRangeHint', {
+        name: getVehicleName(vehicle),
+        wltp: formatDistance(vehicle.model.wltpCombinedKm),
+        usable: formatDistance(vehicle.model.wltpCombinedKm * rangeFactor),
+      })
+    : t('settings.trip.rangeFactorHint');
+
+  return (
+    <FormScreen
+      title={t('settings.drivingTitle')}
+      isDirty={form.formState.isDirty}
+      errorMessage={errorMessage}
+      onSubmit={submit}
+    >
+      <SectionHeader title={t('settings.petrol.title')} subtitle={t('settings.petrol.hint')} />
+      <Row align="flex-start" gap="md">
+        <Column isFlexible>
+          <FormNumberField
+            form={form}
+            name="petrolPriceTryPerL"
+            nextField="petrolLPer100Km"
+            label={t('settings.petrol.price')}
+            unit="₺/L"
+          />
+        </Column>
+        <Column isFlexible>
+          <FormNumberField
+            form={form}
+            name="petrolLPer100Km"
+            label={t('settings.petrol.consumption')}
+            unit="L/100 km"
+          />
+        </Column>
+      </Row>
+      <SectionHeader title={t('settings.trip.title')} subtitle={t('settings.trip.hint')} />
+      <Card>
+        <Column gap="xl">
+          <TripSettingSlider
+            form={form}
+            name="rangeFactor"
+            label={t('settings.trip.rangeFactor')}
+            hint={rangeHint}
+            stepsPerUnit={100}
+            formatValue={(factor) => formatNumber(factor, 2, 2)}
+          />
+          <TripSettingSlider
+            form={form}
+            name="arrivalReservePct"
+            label={t('settings.trip.reserve')}
+            hint={t('settings.trip.reserveHint')}
+            formatValue={formatPercent}
+          />
+          <TripSettingSlider
+            form={form}
+            name="chargeToPct"
+            label={t('settings.trip.target')}
+            hint={t('settings.trip.targetHint')}
+            formatValue={formatPercent}
+          />
+        </Column>
+      </Card>
+    </FormScreen>
+  );
+}

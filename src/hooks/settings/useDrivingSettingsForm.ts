@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { schemaLimits } from '../../services/api/limits';
+import type { Settings } from '../../services/api/types';
+import type { SettingsMutation } from '../../services/records/mutations';
+import type { RejectedEntry } from '../../services/sync/classifyEntries';
+import { useAccountState } from '../data/useAccountState';
+import { type RecordFormState, useRecordForm } from '../data/useRecordForm';
+import { useRecordMutations } from '../data/useRecordMutations';
+import { useSettings } from '../data/useRecords';
+import { useFieldSchemas } from '../useFieldSchemas';
+import { useFormat } from '../useFormat';
+import { useToast } from '../useToast';
+
+export type TripSetting = 'rangeFactor' | 'arrivalReservePct' | 'chargeToPct';
+type PetrolSetting = 'petrolPriceTryPerL' | 'petrolLPer100Km';
+type SettingsValues = Pick<Settings, TripSetting | PetrolSetting>;
+
+export type DrivingSettingsForm = UseFormReturn<
+  Record<TripSetting, number> & Record<PetrolSetting, string>,
+  unknown,
+  SettingsValues
+>;
+
+function isSettingsEntry(
+  entry: RejectedEntry,
+): entry is RejectedEntry & { mutation: SettingsMutation } {
+  return entry.mutation.resource === 'settings';
+}
+
+/** Opens with the values of a rejected settings edit, if there is one. Saving replaces that edit. */
+export function useDrivingSettingsForm(): Omit<RecordFormState<DrivingSettingsForm>, 'recordId'> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatNumberInput } = useFormat();
+  const { updateSettings } = useRecordMutations();
+  const showToast = useToast();
+  const fields = useFieldSchemas();
+  const rejected = useAccountState(({ queue }) => queue.rejected).findLast(isSettingsEntry);
+  const settings = { ...useSettings(), ...rejected?.mutation.changes };
+
+  const schema = z
+    .object({
+      rangeFactor: z.number(),
+      arrivalReservePct: z.number(),
+      chargeToPct: z.number(),
+      petrolPriceTryPerL: fields.optionalDecimal(schemaLimits.Settings.petrolPriceTryPerL),
+      petrolLPer100Km: fields.decimal(schemaLimits.Settings.petrolLPer100Km),
+    })
+    .refine(({ arrivalReservePct, chargeToPct }) => chargeToPct > arrivalReservePct, {
+      path: ['chargeToPct'],
+      error: t('settings.trip.targetBelowReserve'),
+    });
+  const form: DrivingSettingsForm = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      rangeFactor: settings.rangeFactor,
+      arrivalReservePct: settings.arrivalReservePct,
+      chargeToPct: settings.chargeToPct,
+      petrolPriceTryPerL: formatNumberInput(settings.petrolPriceTryPerL),
+      petrolLPer100Km: formatNumberInput(settings.petrolLPer100Km),
+    },
+  });
+  const { errorMessage, storeEdit } = useRecordForm(form, {
+    rejection: rejected?.rejection,
+  });
+
+  async function saveSettings(values: SettingsValues): Promise<void> {
+    if (await storeEdit(updateSettings({ ...rejected?.mutation.changes, ...values }))) {
+      showToast(t('settings.saved'));
+      navigation.goBack();
+    }
+  }
+
+  return { form, errorMessage, submit: form.handleSubmit(saveSettings) };
+}

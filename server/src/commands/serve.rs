@@ -30,8 +30,8 @@ pub struct Args {
 
 pub async fn run(Args { config }: Args) -> anyhow::Result<()> {
     let bind_address = config.bind_address;
-    require_current_schema(&config.database.connect().await?).await?;
     let routing_data = load_routing_data(&config.routing_data_path)?;
+    require_current_schema(&config.database.connect().await?).await?;
     let state = AppContext::create(config, Arc::new(SystemClock), routing_data).await?;
     // Loaded before listening, so that the first requests do not wait for it.
     state.snapshots.get_current().await?;

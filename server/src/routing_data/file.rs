@@ -3,15 +3,17 @@
 //! little-endian.
 
 use std::fs::File;
-use std::io::{self, Read, Write};
+use std::io::{self, Read, Seek, SeekFrom, Write};
 use std::path::{Path, PathBuf};
 
+use crc32fast::Hasher;
 use place_index::PlaceIndex;
 use road_graph::RoadGraph;
 
 use super::RoutingData;
 
 const SIGNATURE: [u8; 8] = *b"ELKROUTE";
+const SECTION_HEADER_SIZE: i64 = (size_of::<u64>() + size_of::<u32>()) as i64;
 
 /// Increment this whenever a serialized type of `road_graph` or `place_index` changes.
 pub const FORMAT_VERSION: u32 = 3;
@@ -64,8 +66,12 @@ impl RoutingData {
 
         file.write_all(&SIGNATURE)?;
         file.write_all(&FORMAT_VERSION.to_le_bytes())?;
-        write_section(&mut file, &self.road_graph.to_bytes()?)?;
-        write_section(&mut file, &self.place_index.to_bytes()?)?;
+        write_section(file.as_file_mut(), |writer| {
+            self.road_graph.write_to(writer)
+        })?;
+        write_section(file.as_file_mut(), |writer| {
+            writer.write_all(&self.place_index.to_bytes()?)
+        })?;
         file.as_file().sync_all()?;
         file.persist(path)?;
         Ok(())
@@ -85,10 +91,41 @@ fn get_parent_directory(path: &Path) -> &Path {
         .unwrap_or(Path::new("."))
 }
 
-fn write_section(writer: &mut impl Write, bytes: &[u8]) -> io::Result<()> {
-    writer.write_all(&(bytes.len() as u64).to_le_bytes())?;
-    writer.write_all(&crc32fast::hash(bytes).to_le_bytes())?;
-    writer.write_all(bytes)
+fn write_section(
+    file: &mut File,
+    write_content: impl FnOnce(&mut dyn Write) -> io::Result<()>,
+) -> io::Result<()> {
+    let header_offset = file.stream_position()?;
+    let content_offset = file.seek(SeekFrom::Current(SECTION_HEADER_SIZE))?;
+    let mut writer = ChecksumWriter {
+        file,
+        hasher: Hasher::new(),
+    };
+    write_content(&mut writer)?;
+    let checksum = writer.hasher.finalize();
+    let end_offset = file.stream_position()?;
+
+    file.seek(SeekFrom::Start(header_offset))?;
+    file.write_all(&(end_offset - content_offset).to_le_bytes())?;
+    file.write_all(&checksum.to_le_bytes())?;
+    file.seek(SeekFrom::Start(end_offset)).map(drop)
+}
+
+struct ChecksumWriter<'a> {
+    file: &'a mut File,
+    hasher: Hasher,
+}
+
+impl Write for ChecksumWriter<'_> {
+    fn write(&mut self, bytes: &[u8]) -> io::Result<usize> {
+        let written_count = self.file.write(bytes)?;
+        self.hasher.update(&bytes[..written_count]);
+        Ok(written_count)
+    }
+
+    fn flush(&mut self) -> io::Result<()> {
+        self.file.flush()
+    }
 }
 
 fn read_file(path: &Path) -> Result<RoutingData, Reason> {

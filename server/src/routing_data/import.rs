@@ -25,6 +25,11 @@ impl RoutingData {
         };
         let file = PbfFile::open(pbf_path, &on_progress).with_context(describe_failure)?;
 
+        // Places come first: the finished index is much smaller than the finished graph, so this
+        // order has the lower peak memory.
+        progress.set_message("Indexing places");
+        let place_index = import_places(&file).with_context(describe_failure)?;
+
         progress.set_message("Reading roads");
         let network = RoadNetwork::read_pbf(&file).with_context(describe_failure)?;
 
@@ -32,8 +37,6 @@ impl RoutingData {
         let terrain = elevation_grid.as_ref().map(|grid| grid as &dyn Terrain);
         let road_graph = RoadGraph::build(network, terrain).with_context(describe_failure)?;
 
-        progress.set_message("Indexing places");
-        let place_index = import_places(&file).with_context(describe_failure)?;
         Ok(Self {
             road_graph,
             place_index,

@@ -46,23 +46,6 @@ impl RoadGraph {
         ))
     }
 
-    pub fn to_bytes(&self) -> std::io::Result<Vec<u8>> {
-        postcard::to_vec(&(
-            &self.topology,
-            &self.chains,
-            &self.hierarchy,
-            self.has_elevation,
-        ))
-        .map_err(std::io::Error::other)
-    }
-
-    /// The caller verifies the integrity of `bytes`: indexes in them are not range-checked.
-    pub fn from_bytes(bytes: &[u8]) -> std::io::Result<Self> {
-        let (topology, chains, hierarchy, has_elevation) =
-            postcard::from_bytes_exact(bytes).map_err(std::io::Error::other)?;
-        Ok(Self::assemble(topology, chains, hierarchy, has_elevation))
-    }
-
     /// When false, every elevation is 0.
     pub fn has_elevation(&self) -> bool {
         self.has_elevation
@@ -80,7 +63,7 @@ impl RoadGraph {
         &self.chains[self.first_chains[vertex] as usize..self.first_chains[vertex + 1] as usize]
     }
 
-    fn assemble(
+    pub(crate) fn assemble(
         topology: Topology,
         chains: Vec<Chain>,
         hierarchy: Hierarchy,

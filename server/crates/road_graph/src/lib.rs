@@ -30,6 +30,7 @@ mod network;
 mod osm;
 mod path;
 mod router;
+mod serialization;
 mod smoothing;
 mod snapping;
 mod topology;

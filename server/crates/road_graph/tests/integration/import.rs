@@ -52,5 +52,5 @@ fn keeps_the_part_of_a_way_that_is_inside_the_extract() {
 fn reads_both_node_encodings_alike() {
     let [dense, sparse] = ["roads.osm.pbf", "roads-sparse.osm.pbf"].map(import_fixture);
 
-    assert_eq!(dense.to_bytes().unwrap(), sparse.to_bytes().unwrap());
+    assert_eq!(serialize_graph(&dense), serialize_graph(&sparse));
 }

@@ -37,6 +37,12 @@ pub fn find_path(graph: &RoadGraph, from: (f64, f64), to: (f64, f64)) -> Path {
     )
 }
 
+pub fn serialize_graph(graph: &RoadGraph) -> Vec<u8> {
+    let mut bytes = Vec::new();
+    graph.write_to(&mut bytes).unwrap();
+    bytes
+}
+
 #[track_caller]
 pub fn assert_close(actual: f64, expected: f64, tolerance: f64) {
     assert!(

@@ -55,7 +55,7 @@ test('about', async ({ phone, page, t, capture }) => {
   await phone.open('/about');
   await expect(page.getByText(t('about.tagline'))).toBeVisible();
   await capture('about');
-  await page.getByText(t('about.privacy.advertising.title')).scrollIntoViewIfNeeded();
+  await page.getByText(t('about.privacy.deletion.text')).scrollIntoViewIfNeeded();
   await capture('about-privacy');
 });
 

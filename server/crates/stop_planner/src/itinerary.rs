@@ -65,6 +65,7 @@ impl Itinerary {
 #[derive(Clone, Copy, Debug, Default)]
 pub(crate) struct Totals {
     pub unreachable_count: usize,
+    pub misses_destination_pct: bool,
     pub above_target_count: usize,
     pub duration_min: f64,
     /// Counts an unknown price as the highest known one.
@@ -73,8 +74,12 @@ pub(crate) struct Totals {
 
 impl Totals {
     /// The departures from the rules, worst kind first. They outrank time and price.
-    pub fn count_violations(&self) -> (usize, usize) {
-        (self.unreachable_count, self.above_target_count)
+    pub fn count_violations(&self) -> (usize, bool, usize) {
+        (
+            self.unreachable_count,
+            self.misses_destination_pct,
+            self.above_target_count,
+        )
     }
 
     pub fn sum(trip: &Trip, leg_costs: impl Iterator<Item = LegCost>, stops: &[Stop]) -> Self {
@@ -85,6 +90,8 @@ impl Totals {
             totals.unreachable_count +=
                 usize::from(charge_pct < trip.limits.get_departure_pct(&cost));
             let Some(stop) = stops.get(leg_index) else {
+                totals.misses_destination_pct =
+                    charge_pct < trip.limits.get_final_departure_pct(&cost);
                 break;
             };
             let arrival_pct = (charge_pct - cost.used_pct).max(0.0);

@@ -5,7 +5,6 @@ use crate::itinerary::Itinerary;
 use crate::leg::Leg;
 use crate::line_usage::LineUsage;
 use crate::request::Mode;
-use crate::rules::ChargeLimits;
 use crate::stop_network::StopNetwork;
 use crate::trip::Trip;
 
@@ -24,7 +23,6 @@ pub(crate) fn optimize_itinerary(trip: &Trip, direct_leg: &Leg, baseline: Itiner
     if gaps.is_empty() && baseline.stops.is_empty() {
         return baseline;
     }
-    let limits = find_attainable_limits(trip, &baseline);
     let line = LineUsage::new(&trip.consumption, direct_leg);
     let mut selector = CandidateSelector::new(trip, direct_leg, &line);
     for leg_index in gaps {
@@ -34,14 +32,14 @@ pub(crate) fn optimize_itinerary(trip: &Trip, direct_leg: &Leg, baseline: Itiner
     }
     let mut create_network = |minutes_per_try| {
         let candidates = selector.select_candidates(minutes_per_try);
-        let mut network = StopNetwork::from_candidates(trip, limits, &line, &candidates);
-        network.admit_gaps(&baseline);
+        let mut network = StopNetwork::from_candidates(trip, &line, &candidates);
+        network.relax_limits(&baseline);
         network
     };
 
     let alternatives = [
         create_network(0.0).optimize(0.0),
-        StopNetwork::from_itinerary(trip, limits, &baseline).optimize(0.0),
+        StopNetwork::from_itinerary(trip, &baseline).optimize(0.0),
     ];
     let fastest = select_fastest(trip, alternatives).unwrap_or_else(|| baseline.clone());
     if trip.request.mode != Mode::Cheapest {
@@ -58,18 +56,6 @@ pub(crate) fn optimize_itinerary(trip: &Trip, direct_leg: &Leg, baseline: Itiner
         Some(cheaper) if is_cheaper(trip, &cheaper, &fastest) => cheaper,
         _ => fastest,
     }
-}
-
-/// Where no charger allows the requested arrival charge, the baseline's is the goal instead.
-fn find_attainable_limits(trip: &Trip, baseline: &Itinerary) -> ChargeLimits {
-    let mut limits = trip.limits;
-    let last_leg = &baseline.legs[baseline.stops.len()];
-    let departure_pct = baseline.get_departure_pct(trip, baseline.stops.len());
-    if departure_pct < limits.get_final_departure_pct(&last_leg.cost) {
-        let attained_pct = (baseline.get_final_arrival_pct(trip) - 0.1).floor();
-        limits.destination_pct = attained_pct.max(limits.reserve_pct);
-    }
-    limits
 }
 
 /// The itinerary with the fewest violations, and then the shortest duration.

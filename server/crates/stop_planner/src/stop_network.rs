@@ -15,6 +15,9 @@ use crate::trip::Trip;
 /// Bound on the rounds of solving and verifying.
 const MAX_VERIFICATION_ROUNDS: usize = 4;
 
+/// Lets a schedule match an arrival charge that another has attained, despite rounding.
+const ATTAINED_MARGIN_PCT: f64 = 0.1;
+
 /// Nodes are numbered as in [`ChargingProblem`].
 pub(crate) struct StopNetwork<'a> {
     trip: &'a Trip<'a>,
@@ -28,16 +31,11 @@ pub(crate) struct StopNetwork<'a> {
 
 impl<'a> StopNetwork<'a> {
     /// Every forward leg between `candidates`, at its estimated cost.
-    pub fn from_candidates(
-        trip: &'a Trip<'a>,
-        limits: ChargeLimits,
-        line: &LineUsage,
-        candidates: &[Candidate],
-    ) -> Self {
+    pub fn from_candidates(trip: &'a Trip<'a>, line: &LineUsage, candidates: &[Candidate]) -> Self {
         let stops = candidates
             .iter()
             .map(|stop| (stop.charger_index, stop.is_last_resort));
-        let mut network = Self::without_legs(trip, limits, stops);
+        let mut network = Self::without_legs(trip, stops);
 
         let length_km = line.get_length_km();
         let end_usage = line.get_usage(length_km);
@@ -59,7 +57,8 @@ impl<'a> StopNetwork<'a> {
                 summit_pct = summit_pct.max(summits_pct[from]);
                 let departure = nodes[from].2;
                 let cost = (arrival - departure).to_leg_cost(summit_pct - departure.physical_pct);
-                let is_drivable = cost.used_pct >= 0.0 && limits.get_departure_pct(&cost) <= 100.0;
+                let is_drivable =
+                    cost.used_pct >= 0.0 && trip.limits.get_departure_pct(&cost) <= 100.0;
                 network.costs[to][from] = is_drivable.then_some(cost);
             }
         }
@@ -67,26 +66,34 @@ impl<'a> StopNetwork<'a> {
     }
 
     /// The legs of `itinerary` alone, so that only its charge targets are left to choose.
-    pub fn from_itinerary(trip: &'a Trip<'a>, limits: ChargeLimits, itinerary: &Itinerary) -> Self {
+    pub fn from_itinerary(trip: &'a Trip<'a>, itinerary: &Itinerary) -> Self {
         let stops = itinerary
             .stops
             .iter()
             .map(|stop| (stop.charger_index, false));
-        let mut network = Self::without_legs(trip, limits, stops);
+        let mut network = Self::without_legs(trip, stops);
         for (from, leg) in itinerary.legs.iter().enumerate() {
             network.record_leg(from, from + 1, leg.clone());
         }
-        network.admit_gaps(itinerary);
+        network.relax_limits(itinerary);
         network
     }
 
-    /// Allows the unreachable legs of `itinerary` if there is no schedule without them.
-    pub fn admit_gaps(&mut self, itinerary: &Itinerary) {
-        let gaps = itinerary.list_gaps(self.trip);
-        if gaps.is_empty() || self.solve(0.0).is_some() {
-            return;
+    /// Where no schedule keeps the limits, accepts what `itinerary` achieves: first its arrival
+    /// charge, then its unreachable legs.
+    pub fn relax_limits(&mut self, itinerary: &Itinerary) {
+        let totals = itinerary.summarize(self.trip);
+        if totals.misses_destination_pct && self.solve(0.0).is_none() {
+            let attained_pct = itinerary.get_final_arrival_pct(self.trip) - ATTAINED_MARGIN_PCT;
+            self.limits.destination_pct = attained_pct.max(self.limits.reserve_pct);
         }
-        for leg_index in gaps {
+        if totals.unreachable_count > 0 && self.solve(0.0).is_none() {
+            self.admit_gaps(itinerary);
+        }
+    }
+
+    fn admit_gaps(&mut self, itinerary: &Itinerary) {
+        for leg_index in itinerary.list_gaps(self.trip) {
             let [start, end] = itinerary.get_leg_chargers(leg_index);
             let from = start.map_or(Some(0), |charger_index| self.find_node(charger_index));
             let to = end.map_or(Some(self.options.len() + 1), |charger_index| {
@@ -136,11 +143,7 @@ impl<'a> StopNetwork<'a> {
     }
 
     /// `stops` yields each charger's index and whether it is a last resort.
-    fn without_legs(
-        trip: &'a Trip<'a>,
-        limits: ChargeLimits,
-        stops: impl Iterator<Item = (usize, bool)>,
-    ) -> Self {
+    fn without_legs(trip: &'a Trip<'a>, stops: impl Iterator<Item = (usize, bool)>) -> Self {
         let kwh_per_pct = trip.request.vehicle.convert_to_kwh(1.0);
         let (charger_indexes, options): (Vec<_>, Vec<_>) = stops
             .map(|(charger_index, is_last_resort)| {
@@ -154,7 +157,7 @@ impl<'a> StopNetwork<'a> {
             .unzip();
         Self {
             trip,
-            limits,
+            limits: trip.limits,
             costs: (0..options.len() + 2).map(|to| vec![None; to]).collect(),
             charger_indexes,
             options,

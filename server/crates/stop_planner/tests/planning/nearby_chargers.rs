@@ -92,6 +92,17 @@ fn optimized_modes_arrive_with_enough_for_destination_charger() {
 }
 
 #[test]
+fn fastest_meets_destination_pct_where_standard_runs_out_of_stops() {
+    let stations_km: Vec<f64> = (1..=140).map(|index| 5.0 * f64::from(index)).collect();
+    let mut scenario = Scenario::on_motorway(700).with_stations(&stations_km);
+    scenario.request.target_pct = 12;
+    scenario.request.destination_pct = Some(40.0);
+
+    assert!(!scenario.plan(Mode::Standard).is_reachable());
+    assert!(scenario.plan(Mode::Fastest).arrive_pct >= 40.0);
+}
+
+#[test]
 fn meets_destination_pct_in_every_mode() {
     let mut scenario = Scenario::on_motorway(450).with_stations(&[250.0, 420.0]);
     scenario.request.destination_pct = Some(60.0);

@@ -34,7 +34,7 @@ async function readArrivalPercentages(route: RoutePage): Promise<number[]> {
   return texts.map((text) => Number(/(\d+)% →/.exec(text)?.[1]));
 }
 
-test('acceptance check 4: a 400 km car reaches every stop of a 600 km route with 10 % or more', async ({
+test('acceptance 4: a 400 km car reaches every stop of a 600 km route with 10 % or more', async ({
   route,
   backend,
   phone,
@@ -55,7 +55,7 @@ test('acceptance check 4: a 400 km car reaches every stop of a 600 km route with
   expect(Math.min(...arrivalPercentages)).toBeGreaterThanOrEqual(10);
 });
 
-test('acceptance check 5: the missing navigation app is disabled and the other opens', async ({
+test('acceptance 5: the missing navigation app is disabled and the other opens', async ({
   route,
   phone,
 }) => {

@@ -20,7 +20,14 @@ async function fillBodrumTrip(route: RoutePage): Promise<void> {
 }
 
 function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  return locator.evaluate((element) => {
+    // scrollIntoView would also scroll the ancestors that a phone cannot scroll.
+    let scrollView = element.parentElement;
+    while (scrollView && getComputedStyle(scrollView).overflowY !== 'auto') {
+      scrollView = scrollView.parentElement;
+    }
+    scrollView?.scrollBy(0, element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top);
+  });
 }
 
 test('route form', async ({ route, page, phone, t, capture }) => {

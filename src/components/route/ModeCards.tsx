@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { calculateModeAdvantage, hasUnreachableLeg, type PlanSet } from '../../domain/routePlan';
 import { PLAN_MODES, type PlanMode } from '../../domain/tripInputs';
+import { useSettings } from '../../hooks/data/useRecords';
 import { useRouteText } from '../../hooks/route/useRouteText';
 import { useFormat } from '../../hooks/useFormat';
+import type { Tone } from '../../theme/colors';
+import { sizes } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { Row } from '../Stack';
@@ -15,6 +19,8 @@ const MODE_ICONS: Record<PlanMode, IconName> = {
   fastest: 'flash',
   cheapest: 'wallet',
 };
+
+const NOTE_TONES: Record<PlanMode, Tone> = { standard: 'neutral', fastest: 'success', cheapest: 'success' };
 
 interface ModeCardsProps {
   plans: PlanSet;
@@ -29,14 +35,19 @@ function ModeCard({
   mode,
 }: ModeCardsProps & { mode: PlanMode }): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormat();
+  const { formatDuration, formatPercent } = useFormat();
   const { formatCost, formatStopCount } = useRouteText();
+  const { chargeToPct } = useSettings();
+  const isCompact = useWindowDimensions().width < sizes.compactWidth;
   const plan = plans[mode];
   const isIncomplete = hasUnreachableLeg(plan);
 
   function formatNote(): string | undefined {
     if (isIncomplete) {
       return t('route.modes.hasGap');
+    }
+    if (mode === 'standard' && plan.stops.length > 0) {
+      return t('route.modes.chargeTarget', { percent: formatPercent(chargeToPct) });
     }
     const advantage = calculateModeAdvantage(plans, mode);
     if (advantage?.kind === 'time') {
@@ -48,13 +59,13 @@ function ModeCard({
   }
 
   const duration = formatDuration(plan.totalDurationMin);
-  const figures = `${formatCost(plan.costTry)} · ${formatStopCount(plan)}`;
+  const figures = [formatCost(plan.costTry), formatStopCount(plan)];
   const note = formatNote();
   return (
     <ChoiceTile
       title={t(`route.modes.${mode}`)}
       icon={MODE_ICONS[mode]}
-      details={note ? [duration, figures, note] : [duration, figures]}
+      details={[duration, ...figures, ...(note ? [note] : [])]}
       isSelected={mode === selectedMode}
       onPress={() => onSelect(mode)}
     >
@@ -62,10 +73,10 @@ function ModeCard({
         {duration}
       </AppText>
       <AppText variant="caption" color="muted" align="center">
-        {figures}
+        {figures.join(isCompact ? '\n' : ' · ')}
       </AppText>
       {note && (
-        <AppText variant="tabLabel" tone={isIncomplete ? 'error' : 'success'} align="center">
+        <AppText variant="tabLabel" tone={isIncomplete ? 'error' : NOTE_TONES[mode]} align="center">
           {note}
         </AppText>
       )}

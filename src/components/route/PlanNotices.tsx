@@ -5,6 +5,7 @@ import { assessChargeRisk } from '../../domain/planSelection';
 import { hasUnreachableLeg, isDestinationReachable } from '../../domain/routePlan';
 import { countStationFilters } from '../../domain/tripInputs';
 import { useSettings } from '../../hooks/data/useRecords';
+import { useFaultyReports } from '../../hooks/route/useFaultyReports';
 import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
 import type { ShownPlans } from '../../hooks/route/useTripPlans';
 import { useFormat } from '../../hooks/useFormat';
@@ -139,6 +140,21 @@ function DestinationChargerNotice({ trip, shown }: PlanNoticesProps): ReactEleme
   );
 }
 
+/** The plan does not change by itself, because the driver may already be following it. */
+function FaultyStopNotice({ trip, shown }: PlanNoticesProps): ReactElement | null {
+  const { t } = useTranslation();
+  const faultyStationIds = useFaultyReports();
+  const stop = shown.plans[shown.mode].stops.find(({ stationId }) => faultyStationIds.includes(stationId));
+  return stop ? (
+    <Notice
+      tone="error"
+      title={t('route.notices.faultyStopTitle')}
+      message={t('route.notices.faultyStopMessage', { name: stop.name })}
+      action={{ label: t('route.replan.submit'), onPress: trip.planTrip }}
+    />
+  ) : null;
+}
+
 /** Everything that the driver must know before trusting the plan, most urgent first. */
 export function PlanNotices(props: PlanNoticesProps): ReactElement {
   const { t } = useTranslation();
@@ -146,6 +162,7 @@ export function PlanNotices(props: PlanNoticesProps): ReactElement {
   const { preferredMode } = props.trip.inputs;
   return (
     <>
+      <FaultyStopNotice {...props} />
       <UnreachableNotice {...props} />
       <ConditionsNotice {...props} />
       <DestinationChargerNotice {...props} />

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -16,6 +16,7 @@ interface PlanSheetProps {
 /** The draggable sheet over the map. Its handle is also a button, for those who cannot drag. */
 export function PlanSheet({ layout, children }: PlanSheetProps): ReactElement {
   const { t } = useTranslation();
+  const sheetRef = useRef<BottomSheet>(null);
   const tabBarInset = useTabBarInset();
   const { sheetIndex, setSheetIndex } = layout;
   const [collapsedHeight, halfHeight, expandedHeight] = layout.sheetHeights;
@@ -31,24 +32,25 @@ export function PlanSheet({ layout, children }: PlanSheetProps): ReactElement {
         aria-label={t('route.summary.sheet')}
         aria-expanded={isExpanded}
         hitSlop={spacing.md}
-        onPress={() => setSheetIndex(isExpanded ? SHEET_INDEX.half : SHEET_INDEX.expanded)}
+        onPress={() => sheetRef.current?.snapToIndex(isExpanded ? SHEET_INDEX.half : SHEET_INDEX.expanded)}
         style={{ paddingVertical: spacing.xxs }}
       >
         <SheetHandle />
       </Pressable>
     ),
-    [isExpanded, setSheetIndex, t],
+    [isExpanded, t],
   );
 
   return (
     <BottomSheet
+      ref={sheetRef}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      index={sheetIndex}
+      // Only the initial index: on a change, the library writes a shared value during render.
+      index={SHEET_INDEX.half}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
-      // The library ignores a change of `index` until its mount animation has finished.
       animateOnMount={false}
       backgroundComponent={SheetBackground}
       handleComponent={renderHandle}

@@ -89,3 +89,17 @@ it('replans without the excluded operator', async () => {
 
   await waitFor(() => expect(getLastRouteQuery(app).excludeOperator).toBe('ZES'));
 });
+
+it('warns when a planned stop is reported faulty', async () => {
+  const app = await setUpRouteApp();
+  await planTrip(app);
+
+  await app.emitLiveEvent({
+    type: 'stationStatus',
+    stationId: 'ŞRJ/1000',
+    status: 'faulty',
+    reportedAt: new Date().toISOString(),
+  });
+
+  expect(screen.getByText(t('route.notices.faultyStopTitle'))).toBeOnTheScreen();
+});

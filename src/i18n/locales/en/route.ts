@@ -44,7 +44,7 @@ export const route: typeof turkish = {
     swap: 'Swap start and destination',
     vehicle: 'Car',
     vehiclePlaceholder: 'Choose a car',
-    vehicleHint: 'Plan with any model in the catalogue',
+    vehicleHint: 'Any catalogue model',
     vehicleFigures: '{{range}} WLTP · {{battery}}',
     profileVehicle: 'My car',
     startCharge: 'Starting charge',
@@ -85,6 +85,7 @@ export const route: typeof turkish = {
     cheapest: 'Cheapest',
     shorter: '{{duration}} shorter',
     cheaper: '{{amount}} cheaper',
+    chargeTarget: 'Charges to {{percent}}',
     hasGap: 'Out of range',
   },
   summary: {
@@ -113,6 +114,8 @@ export const route: typeof turkish = {
     strandedMessage:
       'At usual speeds, over the hills and in this month’s weather, the charge runs out.',
     useExpected: 'Replan for real conditions',
+    faultyStopTitle: 'A stop was reported faulty',
+    faultyStopMessage: 'A driver reported {{name}} as faulty after you planned this trip.',
     modeFallbackTitle: 'Showing the “{{mode}}” plan',
     modeFallbackMessage: 'The “{{preferredMode}}” plan has a stretch with no charger in range.',
     unreachableTitle: 'Part of this trip is out of range',

@@ -71,7 +71,10 @@ test('acceptance 5: the missing navigation app is disabled and the other opens',
     .toEqual([expect.stringMatching(/^yandexnavi:.*lat_to=\d+\.\d+&lon_to=\d+\.\d+$/)]);
 });
 
-test('opens on real conditions when Normal would strand, and returns to Normal', async ({ route, page }) => {
+test('opens on real conditions when Normal would strand, and returns to Normal', async ({
+  route,
+  page,
+}) => {
   await planBodrumTrip(route);
 
   await expect(page.getByText('Planned for real conditions')).toBeVisible();

@@ -1,8 +1,13 @@
-import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type { ExpressionSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
-import { MAP_LINE_CASING_WIDTH, MAP_LINE_WIDTH, type MapProps } from '../../src/platform/map';
+import {
+  MAP_LINE_CASING_WIDTH,
+  MAP_LINE_WIDTH,
+  type MapProps,
+  TURKIYE_BOUNDS,
+} from '../../src/platform/map';
 import { CITY_LABELS, type MapLabel, SEA_LABELS } from './mapLabels';
 
 export const LINE_SOURCE_ID = 'lines';
@@ -25,6 +30,8 @@ const PALETTES = {
     seaLabel: '#4A6B7A',
   },
 };
+const CITY_ZOOM = 10;
+const GRID_STEP_DEGREES = 0.01;
 const ROUNDED_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 // Without a `glyphs` URL, MapLibre draws labels with the browser's fonts.
 const LABEL_FONT = ['Roboto', 'sans-serif'];
@@ -70,6 +77,37 @@ function createLineLayer(colorProperty: string, width: number): LayerSpecificati
   };
 }
 
+/** Lines every `GRID_STEP_DEGREES` across Türkiye, which give a city view its scale. */
+function createGrid(): GeoJSON.MultiLineString {
+  const { west, south, east, north } = TURKIYE_BOUNDS;
+  const listSteps = (from: number, to: number): number[] =>
+    Array.from(
+      { length: (to - from) / GRID_STEP_DEGREES },
+      (_, index) => from + index * GRID_STEP_DEGREES,
+    );
+  return {
+    type: 'MultiLineString',
+    coordinates: [
+      ...listSteps(west, east).map((lng) => [
+        [lng, south],
+        [lng, north],
+      ]),
+      ...listSteps(south, north).map((lat) => [
+        [west, lat],
+        [east, lat],
+      ]),
+    ],
+  };
+}
+
+/** The atlas's coast is kilometres off at city scale, so a plain grid replaces it there. */
+function interpolateToCityZoom<Value extends string | number>(
+  countryValue: Value,
+  cityValue: Value,
+): ExpressionSpecification {
+  return ['interpolate', ['linear'], ['zoom'], CITY_ZOOM - 1, countryValue, CITY_ZOOM, cityValue];
+}
+
 let cachedCountries: GeoJSON.FeatureCollection | undefined;
 
 /** A style that needs no network: coasts, borders and labels from local data. */
@@ -80,12 +118,17 @@ export function createMapStyle(colorScheme: MapProps['colorScheme']): StyleSpeci
     version: 8,
     sources: {
       countries: { type: 'geojson', data: cachedCountries },
+      grid: { type: 'geojson', data: createGrid() },
       cities: { type: 'geojson', data: convertLabelsToGeoJson(CITY_LABELS) },
       seas: { type: 'geojson', data: convertLabelsToGeoJson(SEA_LABELS) },
       [LINE_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
     },
     layers: [
-      { id: 'sea', type: 'background', paint: { 'background-color': palette.sea } },
+      {
+        id: 'sea',
+        type: 'background',
+        paint: { 'background-color': interpolateToCityZoom(palette.sea, palette.land) },
+      },
       {
         id: 'land',
         type: 'fill',
@@ -97,7 +140,18 @@ export function createMapStyle(colorScheme: MapProps['colorScheme']): StyleSpeci
         type: 'line',
         source: 'countries',
         layout: ROUNDED_LINE,
-        paint: { 'line-color': palette.border, 'line-width': 0.7 },
+        paint: {
+          'line-color': palette.border,
+          'line-width': 0.7,
+          'line-opacity': interpolateToCityZoom(1, 0),
+        },
+      },
+      {
+        id: 'grid',
+        type: 'line',
+        source: 'grid',
+        minzoom: CITY_ZOOM - 1,
+        paint: { 'line-color': palette.border, 'line-opacity': interpolateToCityZoom(0, 0.3) },
       },
       createLineLayer('casingColor', MAP_LINE_CASING_WIDTH),
       createLineLayer('color', MAP_LINE_WIDTH),

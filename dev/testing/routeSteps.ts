@@ -22,12 +22,20 @@ export async function pressButton({ user }: AppHarness, name: string | RegExp): 
   await user.press(await screen.findByRole('button', { name }));
 }
 
-export async function searchPlace(app: AppHarness, role: EndpointRole, text: string): Promise<void> {
+export async function searchPlace(
+  app: AppHarness,
+  role: EndpointRole,
+  text: string,
+): Promise<void> {
   await pressButton(app, new RegExp(`^${t(`route.form.${role}`)}:`));
   await app.user.paste(await screen.findByLabelText(t('route.placeSearch.label')), text);
 }
 
-export async function choosePlace(app: AppHarness, role: EndpointRole, name: string): Promise<void> {
+export async function choosePlace(
+  app: AppHarness,
+  role: EndpointRole,
+  name: string,
+): Promise<void> {
   await searchPlace(app, role, name);
   await pressButton(app, name);
 }

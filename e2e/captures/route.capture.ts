@@ -26,7 +26,10 @@ function scrollToTop(locator: Locator): Promise<void> {
     while (scrollView && getComputedStyle(scrollView).overflowY !== 'auto') {
       scrollView = scrollView.parentElement;
     }
-    scrollView?.scrollBy(0, element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top);
+    scrollView?.scrollBy(
+      0,
+      element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top,
+    );
   });
 }
 
@@ -74,7 +77,9 @@ test('route plan', async ({ route, page, t, capture }) => {
   await route.planTrip();
   await capture('route-plan');
 
-  await route.getButton(t('route.notices.returnToPreset', { preset: t('route.conditions.normal') })).click();
+  await route
+    .getButton(t('route.notices.returnToPreset', { preset: t('route.conditions.normal') }))
+    .click();
   await capture('route-plan-stranding');
 
   await route.getButton(t('route.notices.useExpected')).click();
@@ -103,7 +108,7 @@ test('route plan', async ({ route, page, t, capture }) => {
 test('route plan with many stops and long names', async ({ route, page, backend, t, capture }) => {
   await backend.runQuery('UPDATE stations SET name = $1', [LONG_STATION_NAME]);
   await route.choosePlace('origin', 'Edirne');
-  await route.choosePlace('destination', 'Erzurum');
+  await route.choosePlace('destination', 'Sivas');
   await route.chooseModel(SHORT_RANGE_MODEL);
   await route.planTrip();
   expect(await route.stops.count()).toBeGreaterThanOrEqual(9);

@@ -15,6 +15,11 @@ export function getPlaceKey({ name, lat, lng }: SelectedPlace): string {
   return `${name}@${lat},${lng}`;
 }
 
+/** A province seat's description only repeats its name. */
+export function describePlace({ name, description }: SelectedPlace): string | undefined {
+  return description === name ? undefined : description;
+}
+
 /** Puts `place` first, without duplicating it, and drops the oldest entries over the limit. */
 export function addRecentPlace(
   recentPlaces: SelectedPlace[],

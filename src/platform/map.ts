@@ -61,7 +61,7 @@ export const MAP_LINE_WIDTH = 5;
 export const MAP_LINE_CASING_WIDTH = 9;
 export const MAP_CAMERA_DURATION_MS = 600;
 
-const TURKIYE_BOUNDS: MapBounds = { north: 42.1, east: 44.8, south: 35.8, west: 26 };
+export const TURKIYE_BOUNDS: MapBounds = { north: 42.1, east: 44.8, south: 35.8, west: 26 };
 /** About 1 km, so that a single coordinate does not fit at the maximum zoom. */
 const MIN_SPAN_DEGREES = 0.01;
 /** Space around the fitted coordinates. The top is larger because pins extend upward. */

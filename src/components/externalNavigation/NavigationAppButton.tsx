@@ -17,27 +17,25 @@ const MIN_BUTTON_WIDTH = 130;
 
 interface NavigationAppButtonProps {
   app: NavigationApp;
-  /** Undefined while the check runs. */
-  isInstalled: boolean | undefined;
+  isMissing: boolean;
   onPress(): void;
 }
 
 export function NavigationAppButton({
   app,
-  isInstalled,
+  isMissing,
   onPress,
 }: NavigationAppButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const name = t(`route.navigation.${app}`);
-  const isMissing = isInstalled === false;
   const note = t(isMissing ? 'route.navigation.notInstalled' : 'route.navigation.start');
   const color = isMissing ? 'heading' : 'onAccent';
   return (
     <Touchable
       label={`${name}, ${note}`}
-      isDisabled={!isInstalled}
+      isDisabled={isMissing}
       onPress={onPress}
       style={[
         styles.button,

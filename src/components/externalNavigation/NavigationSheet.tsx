@@ -33,7 +33,7 @@ function NavigationActions({
   children: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
-  const { installedApps, openDirections, shareLocation } = useExternalNavigation(target);
+  const { missingApps, openDirections, shareLocation } = useExternalNavigation(target);
   return (
     <>
       <Row align="stretch" canWrap>
@@ -41,7 +41,7 @@ function NavigationActions({
           <NavigationAppButton
             key={app}
             app={app}
-            isInstalled={installedApps?.includes(app)}
+            isMissing={missingApps.includes(app)}
             onPress={() => openDirections(app)}
           />
         ))}

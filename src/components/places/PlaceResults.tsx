@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getPlaceKey, type SelectedPlace } from '../../domain/places';
+import { describePlace, getPlaceKey, type SelectedPlace } from '../../domain/places';
 import { useErrorMessage } from '../../hooks/data/useErrorMessage';
 import type { PlaceSuggestions } from '../../hooks/places/usePlaceSuggestions';
 import { useRecentPlaces } from '../../hooks/places/useRecentPlaces';
@@ -39,7 +39,7 @@ function PlaceRow({ place, icon, onSelect }: PlaceRowProps): ReactElement {
   return (
     <OptionRow
       label={place.name}
-      description={place.description}
+      description={describePlace(place)}
       leading={<IconTile icon={icon} tone="neutral" />}
       onPress={() => onSelect(place)}
     />

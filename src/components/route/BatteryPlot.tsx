@@ -1,16 +1,15 @@
 import { type ReactElement, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import type { RoutePlan } from '../../domain/routePlan';
 import { useTheme } from '../../theme/useTheme';
-import { AppText } from '../AppText';
 import { CHART_HEIGHT, type ChartGeometry } from './batteryChartGeometry';
+import { STOP_NUMBER_SIZE, StopNumber } from './StopNumber';
 
 const LINE_WIDTH = 2.5;
 const OPACITIES = { chargeArea: 0.28, elevation: 0.3, unreachableBand: 0.14 };
 const RESERVE_DASHES = [4, 4];
-const STOP_BADGE_SIZE = 18;
 
 interface BatteryPlotProps {
   plan: RoutePlan;
@@ -65,33 +64,16 @@ export function BatteryPlot({ plan, geometry, width, reservePct }: BatteryPlotPr
         ))}
       </Svg>
       {plan.stops.map((stop, index) => (
-        <View
+        <StopNumber
           key={stop.stationId}
-          style={[
-            styles.stopBadge,
-            {
-              left: scaleDistance(stop.atKm) - STOP_BADGE_SIZE / 2,
-              top: scaleCharge(stop.chargeToPct) - STOP_BADGE_SIZE,
-              backgroundColor: colors.accent,
-            },
-          ]}
-        >
-          <AppText variant="tabLabel" color="onAccent" allowFontScaling={false}>
-            {index + 1}
-          </AppText>
-        </View>
+          number={index + 1}
+          style={{
+            position: 'absolute',
+            left: scaleDistance(stop.atKm) - STOP_NUMBER_SIZE / 2,
+            top: scaleCharge(stop.chargeToPct) - STOP_NUMBER_SIZE,
+          }}
+        />
       ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  stopBadge: {
-    position: 'absolute',
-    width: STOP_BADGE_SIZE,
-    height: STOP_BADGE_SIZE,
-    borderRadius: STOP_BADGE_SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Endpoint, EndpointRole, TripInputs } from '../../domain/tripInputs';
+import { describePlace } from '../../domain/places';
+import {
+  CURRENT_LOCATION,
+  type Endpoint,
+  type EndpointRole,
+  type TripInputs,
+} from '../../domain/tripInputs';
 import { useRouteText } from '../../hooks/route/useRouteText';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -23,7 +29,8 @@ function EndpointField({ role, endpoint, onPress }: EndpointFieldProps): ReactEl
   const { formatEndpoint } = useRouteText();
   const label = t(`route.form.${role}`);
   const text = endpoint ? formatEndpoint(endpoint) : t(`route.form.${role}Placeholder`);
-  const description = typeof endpoint === 'object' ? endpoint?.description : undefined;
+  const description =
+    endpoint && endpoint !== CURRENT_LOCATION ? describePlace(endpoint) : undefined;
   return (
     <Touchable label={`${label}: ${text}`} onPress={() => onPress(role)} style={styles.field}>
       <Icon name={role === 'origin' ? 'radio-button-on' : 'location'} color="accentGraphic" />

@@ -20,7 +20,11 @@ const MODE_ICONS: Record<PlanMode, IconName> = {
   cheapest: 'wallet',
 };
 
-const NOTE_TONES: Record<PlanMode, Tone> = { standard: 'neutral', fastest: 'success', cheapest: 'success' };
+const NOTE_TONES: Record<PlanMode, Tone> = {
+  standard: 'neutral',
+  fastest: 'success',
+  cheapest: 'success',
+};
 
 interface ModeCardsProps {
   plans: PlanSet;
@@ -36,7 +40,7 @@ function ModeCard({
 }: ModeCardsProps & { mode: PlanMode }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration, formatPercent } = useFormat();
-  const { formatCost, formatStopCount } = useRouteText();
+  const { formatCost, formatPlanCost, formatStopCount } = useRouteText();
   const { chargeToPct } = useSettings();
   const isCompact = useWindowDimensions().width < sizes.compactWidth;
   const plan = plans[mode];
@@ -59,7 +63,7 @@ function ModeCard({
   }
 
   const duration = formatDuration(plan.totalDurationMin);
-  const figures = [formatCost(plan.costTry), formatStopCount(plan)];
+  const figures = [formatPlanCost(plan), formatStopCount(plan)];
   const note = formatNote();
   return (
     <ChoiceTile

@@ -144,7 +144,9 @@ function DestinationChargerNotice({ trip, shown }: PlanNoticesProps): ReactEleme
 function FaultyStopNotice({ trip, shown }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation();
   const faultyStationIds = useFaultyReports();
-  const stop = shown.plans[shown.mode].stops.find(({ stationId }) => faultyStationIds.includes(stationId));
+  const stop = shown.plans[shown.mode].stops.find(({ stationId }) =>
+    faultyStationIds.includes(stationId),
+  );
   return stop ? (
     <Notice
       tone="error"

@@ -32,7 +32,9 @@ export function PlanSheet({ layout, children }: PlanSheetProps): ReactElement {
         aria-label={t('route.summary.sheet')}
         aria-expanded={isExpanded}
         hitSlop={spacing.md}
-        onPress={() => sheetRef.current?.snapToIndex(isExpanded ? SHEET_INDEX.half : SHEET_INDEX.expanded)}
+        onPress={() =>
+          sheetRef.current?.snapToIndex(isExpanded ? SHEET_INDEX.half : SHEET_INDEX.expanded)
+        }
         style={{ paddingVertical: spacing.xxs }}
       >
         <SheetHandle />

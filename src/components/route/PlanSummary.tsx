@@ -37,7 +37,7 @@ export function PlanSummary({ plan }: { plan: RoutePlan }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatPercent } = useFormat();
-  const { formatCost } = useRouteText();
+  const { formatPlanCost } = useRouteText();
   return (
     <HighlightCard style={styles.card}>
       <Row accessible justify="space-between" canWrap>
@@ -61,7 +61,7 @@ export function PlanSummary({ plan }: { plan: RoutePlan }): ReactElement {
       </Row>
       <Row align="flex-start" canWrap style={styles.figures}>
         <Figure label={t('route.summary.distance')} value={formatDistance(plan.distanceKm)} />
-        <Figure label={t('route.summary.cost')} value={formatCost(plan.costTry)} />
+        <Figure label={t('route.summary.cost')} value={formatPlanCost(plan)} />
         <Figure
           label={t('route.summary.arrival')}
           value={formatPercent(plan.arrivePct)}

@@ -10,6 +10,10 @@ import type { MapInsets, MapLine, MapMarker } from '../../platform/map';
 import { useTheme } from '../../theme/useTheme';
 import { AppMap } from '../map/AppMap';
 import { LocationDot, MapPin } from '../map/MapPin';
+import { StopNumber } from './StopNumber';
+
+/** Pins would overlap on a route with more stops, so dots replace them. */
+const MAX_PIN_COUNT = 6;
 
 interface RouteMapProps {
   trip: RouteScreenState;
@@ -73,14 +77,20 @@ function useStationMarkers({
 }: RouteMapProps): MapMarker[] {
   const { t } = useTranslation();
   const { pins } = useTheme().colors;
-  const markers = (plan?.stops ?? []).map(({ stationId, name, lat, lng }, index): MapMarker => {
+  const stops = plan?.stops ?? [];
+  const markers = stops.map(({ stationId, name, lat, lng }, index): MapMarker => {
     const isSelected = stationId === selectedStationId;
+    const isPin = isSelected || stops.length <= MAX_PIN_COUNT;
     return {
       id: stationId,
       coordinate: { lat, lng },
-      anchor: 'bottom',
+      anchor: isPin ? 'bottom' : 'center',
       isSelected,
-      content: <MapPin color={pins.free} label={String(index + 1)} isSelected={isSelected} />,
+      content: isPin ? (
+        <MapPin color={pins.free} label={String(index + 1)} isSelected={isSelected} />
+      ) : (
+        <StopNumber number={index + 1} />
+      ),
       accessibilityLabel: t('route.map.stop', { number: index + 1, name }),
       onPress: () => onSelectStation(stationId),
     };

@@ -75,13 +75,18 @@ describe('assessChargeRisk', () => {
     [9.9, 'belowReserve'],
     [0, 'belowReserve'],
     [-0.1, 'stranded'],
-  ])('classifies expectedLowestPct %d with a reserve of 10 as %s', (expectedLowestPct, expectedRisk) => {
-    expect(assessChargeRisk(buildRoutePlan({ expectedLowestPct }), 10)).toBe(expectedRisk);
-  });
+  ])(
+    'classifies expectedLowestPct %d with a reserve of 10 as %s',
+    (expectedLowestPct, expectedRisk) => {
+      expect(assessChargeRisk(buildRoutePlan({ expectedLowestPct }), 10)).toBe(expectedRisk);
+    },
+  );
 
   it('does not report the reserve for a trip that starts below it', () => {
     const nearestCharger = { stationId: 'A', name: 'A', lat: 41, lng: 29, distanceKm: 1 };
 
-    expect(assessChargeRisk(buildRoutePlan({ expectedLowestPct: 4, nearestCharger }), 10)).toBe('none');
+    expect(assessChargeRisk(buildRoutePlan({ expectedLowestPct: 4, nearestCharger }), 10)).toBe(
+      'none',
+    );
   });
 });

@@ -4,7 +4,10 @@ import { extractUnreachableLines } from '../routeGeometry';
 const buildMeridianLine = (latitudes: number[]) => latitudes.map((lat) => ({ lat, lng: 30 }));
 
 function buildPlanWithGap(fromKm: number, toKm: number) {
-  const legs = [buildRouteLeg({ fromKm: 0, toKm: fromKm }), buildRouteLeg({ fromKm, toKm, isReachable: false })];
+  const legs = [
+    buildRouteLeg({ fromKm: 0, toKm: fromKm }),
+    buildRouteLeg({ fromKm, toKm, isReachable: false }),
+  ];
   return buildRoutePlan({ distanceKm: 400, legs });
 }
 

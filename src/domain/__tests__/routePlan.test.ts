@@ -27,6 +27,8 @@ describe('calculateModeAdvantage', () => {
   });
 
   it('returns null when the standard plan has an unreachable leg', () => {
-    expect(calculateModeAdvantage({ ...PLANS, standard: buildUnreachablePlan() }, 'fastest')).toBeNull();
+    expect(
+      calculateModeAdvantage({ ...PLANS, standard: buildUnreachablePlan() }, 'fastest'),
+    ).toBeNull();
   });
 });

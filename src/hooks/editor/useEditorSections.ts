@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { sortModels } from '../../domain/catalogue';
 import { buildTariffWorklist, type TariffWorkItem } from '../../domain/tariffWorklist';
-import { readData } from '../../services/api/client';
 import { useLanguage } from '../../stores/preferencesStore';
 import type { Tone } from '../../theme/colors';
 import { formatModelName } from '../../utils/vehicleModel';
-import { useApi } from '../data/useApi';
 import { useBanners } from '../data/useBanners';
+import { useOperators } from '../data/useOperators';
 import { useTariffs } from '../data/useTariffs';
 import { useVehicleModels } from '../data/useVehicleModels';
 import { useFormat } from '../useFormat';
@@ -53,14 +52,10 @@ function useModelSection(): EditorSection {
 
 function useTariffSection(): EditorSection {
   const { t } = useTranslation();
-  const api = useApi();
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormat();
   const tariffs = useTariffs();
-  const operators = useQuery({
-    queryKey: ['operators'],
-    queryFn: ({ signal }) => readData(api.GET('/operators', { signal })),
-  });
+  const operators = useOperators();
 
   function createRow({ operator, stationCount, tariff }: TariffWorkItem): EditorRow {
     const stationCountText = t('editor.tariffs.stationCount', { count: stationCount });

@@ -11,8 +11,8 @@ export interface NavigationTarget extends Coordinate {
 }
 
 interface ExternalNavigation {
-  /** Undefined until the check has finished. */
-  installedApps: NavigationApp[] | undefined;
+  /** Empty until the check has finished. */
+  missingApps: NavigationApp[];
   openDirections(app: NavigationApp): void;
   shareLocation(): void;
 }
@@ -27,20 +27,20 @@ export function useExternalNavigation(target: NavigationTarget): ExternalNavigat
   const { externalNavigation, sharing } = usePlatform();
   const showToast = useToast();
   // Checked on each mount and return to the app, because the driver may just have installed one.
-  const { data: installedApps } = useQuery({
-    queryKey: ['installedNavigationApps'],
+  const { data: missingApps = [] } = useQuery({
+    queryKey: ['missingNavigationApps'],
     queryFn: async () => {
       const results = await Promise.all(
         NAVIGATION_APPS.map((app) => externalNavigation.isInstalled(app)),
       );
-      return NAVIGATION_APPS.filter((_, index) => results[index]);
+      return NAVIGATION_APPS.filter((_, index) => !results[index]);
     },
     networkMode: 'always',
     staleTime: 0,
   });
 
   return {
-    installedApps,
+    missingApps,
     openDirections(app) {
       externalNavigation.openDirections(app, { lat: target.lat, lng: target.lng }).catch(() => {
         showToast(t('route.navigation.openFailed', { app: t(`route.navigation.${app}`) }), 'error');

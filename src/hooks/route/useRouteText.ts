@@ -8,6 +8,8 @@ interface RouteText {
   formatEndpoint(endpoint: Endpoint | null): string;
   /** Whole lira, because the figure is an estimate. */
   formatCost(costTry: number | null): string;
+  /** `₺1.240+` if only some of the stops have a tariff. */
+  formatPlanCost(plan: RoutePlan): string;
   formatStopCount(plan: RoutePlan): string;
   /** `%14 → %80` */
   formatChargeSpan(stop: RouteStop): string;
@@ -19,13 +21,25 @@ interface RouteText {
 export function useRouteText(): RouteText {
   const { t } = useTranslation();
   const { formatMoney, formatNumber, formatPercent, formatPower } = useFormat();
+
+  function formatCost(costTry: number | null): string {
+    return costTry === null ? t('route.summary.unknownCost') : formatMoney(Math.round(costTry));
+  }
+
+  function formatPlanCost({ costTry, stops }: RoutePlan): string {
+    const pricedCostTry = stops.reduce((sum, stop) => sum + (stop.costTry ?? 0), 0);
+    return costTry === null && pricedCostTry > 0
+      ? t('route.summary.partialCost', { amount: formatCost(pricedCostTry) })
+      : formatCost(costTry);
+  }
+
   return {
     formatEndpoint: (endpoint) =>
       endpoint === CURRENT_LOCATION
         ? t('route.placeSearch.currentLocation')
         : (endpoint?.name ?? ''),
-    formatCost: (costTry) =>
-      costTry === null ? t('route.summary.unknownCost') : formatMoney(Math.round(costTry)),
+    formatCost,
+    formatPlanCost,
     formatStopCount: ({ stops }) =>
       stops.length === 0
         ? t('route.summary.noStops')

@@ -92,7 +92,9 @@ it('keeps expected conditions when another mode is tapped', async () => {
 
 it('shows no stranding plan when the replan fails', async () => {
   const app = await setUpRouteApp((query) =>
-    query.has('speedKmh') ? createProblem(429, 'rate_limited') : buildRoutePlan({ expectedLowestPct: -8 }),
+    query.has('speedKmh')
+      ? createProblem(429, 'rate_limited')
+      : buildRoutePlan({ expectedLowestPct: -8 }),
   );
   await fillTrip(app);
 

@@ -32,7 +32,12 @@ it('plans from the current location with a charge of 90 %', async () => {
 
 it('sends the driver’s settings', async () => {
   const app = await setUpRouteApp();
-  const settings = { ...DEFAULT_SETTINGS, rangeFactor: 0.7, arrivalReservePct: 15, chargeToPct: 90 };
+  const settings = {
+    ...DEFAULT_SETTINGS,
+    rangeFactor: 0.7,
+    arrivalReservePct: 15,
+    chargeToPct: 90,
+  };
   await app.signIn({ settings });
 
   await planTrip(app);
@@ -126,7 +131,9 @@ it('sends the adjusted values of a preset', async () => {
 
 it('replans with the applied options', async () => {
   const app = await setUpRouteApp();
-  app.server.handle('get', '/operators', () => [{ operator: 'ZES', stationCount: 9, tariffId: null }]);
+  app.server.handle('get', '/operators', () => [
+    { operator: 'ZES', stationCount: 9, tariffId: null },
+  ]);
   await planTrip(app);
 
   await pressButton(app, t('route.options.title'));
@@ -183,5 +190,7 @@ it('stores a driver’s trip with the account', async () => {
   await fillTrip(app);
 
   const keys = await app.platform.storage.getAllKeys();
-  expect(keys.filter((key) => key.endsWith('tripInputs'))).toEqual([`account/${user.id}/tripInputs`]);
+  expect(keys.filter((key) => key.endsWith('tripInputs'))).toEqual([
+    `account/${user.id}/tripInputs`,
+  ]);
 });

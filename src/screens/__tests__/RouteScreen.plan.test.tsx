@@ -1,6 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildRoutePlan, buildRouteStop, buildUnreachablePlan } from '../../../dev/fake-server/routePlans';
+import {
+  buildRoutePlan,
+  buildRouteStop,
+  buildUnreachablePlan,
+} from '../../../dev/fake-server/routePlans';
 import { t } from '../../../dev/testing/appHarness';
 import {
   choosePlace,
@@ -25,7 +29,9 @@ describe('a plan', () => {
   it('lists each stop with its arrival and target charge', async () => {
     await showPlan(buildRoutePlan());
 
-    expect(screen.getByRole('button', { name: /^Stop 1: Susurluk/ })).toHaveTextContent(/14% → 80%/);
+    expect(screen.getByRole('button', { name: /^Stop 1: Susurluk/ })).toHaveTextContent(
+      /14% → 80%/,
+    );
   });
 
   it('states its range assumption', async () => {
@@ -47,10 +53,19 @@ describe('a plan', () => {
     expect(screen.getByText(t('route.assumptions.unknownCost'))).toBeOnTheScreen();
   });
 
+  it('shows the priced stops’ cost as a lower bound when another has no tariff', async () => {
+    const stops = [buildRouteStop(), buildRouteStop({ stationId: 'unpriced', costTry: null })];
+    await showPlan(buildRoutePlan({ stops, costTry: null }));
+
+    expect(screen.getByText('₺653+')).toBeOnTheScreen();
+  });
+
   it('summarises the chart for screen readers', async () => {
     await showPlan(buildRoutePlan());
 
-    expect(screen.getByLabelText(/starts at 90%, is lowest at 14%, and ends at 15%/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/starts at 90%, is lowest at 14%, and ends at 15%/),
+    ).toBeOnTheScreen();
   });
 
   it('marks a residential stop', async () => {

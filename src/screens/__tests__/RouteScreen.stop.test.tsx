@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { type AppHarness, t } from '../../../dev/testing/appHarness';
-import { getLastRouteQuery, planTrip, pressButton, setUpRouteApp } from '../../../dev/testing/routeSteps';
+import {
+  getLastRouteQuery,
+  planTrip,
+  pressButton,
+  setUpRouteApp,
+} from '../../../dev/testing/routeSteps';
 
 async function openStopSheet(app: AppHarness): Promise<void> {
   await planTrip(app);
@@ -35,7 +40,9 @@ it('disables the button of an app that is not installed', async () => {
 
   await openStopSheet(app);
 
-  expect(await screen.findByRole('button', { name: 'Yandex Navigation, Not installed' })).toBeDisabled();
+  expect(
+    await screen.findByRole('button', { name: 'Yandex Navigation, Not installed' }),
+  ).toBeDisabled();
 });
 
 it('reports an app that fails to open', async () => {

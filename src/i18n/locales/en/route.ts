@@ -100,6 +100,7 @@ export const route: typeof turkish = {
     cost: 'Charging cost',
     arrival: 'On arrival',
     unknownCost: 'No price',
+    partialCost: '{{amount}}+',
   },
   notices: {
     switchedTitle: 'Planned for real conditions',
@@ -177,7 +178,7 @@ export const route: typeof turkish = {
     reserve: 'Keeps a reserve of {{reserve}}.',
     noElevation: 'Hills are not counted, because there is no terrain data.',
     cost: 'The cost is for charging at the stops, without tolls.',
-    unknownCost: 'The total is unknown, because at least one stop has no tariff.',
+    unknownCost: 'Stops without a known tariff are not counted, so the total will be higher.',
   },
   replan: {
     action: 'Replan from here',

@@ -99,6 +99,7 @@ export const route = {
     cost: 'Şarj ücreti',
     arrival: 'Varışta',
     unknownCost: 'Fiyat yok',
+    partialCost: '{{amount}}+',
   },
   notices: {
     switchedTitle: 'Gerçek yol koşullarına göre planlandı',
@@ -175,7 +176,7 @@ export const route = {
     reserve: 'Yedek olarak {{reserve}} şarj bırakılır.',
     noElevation: 'Arazi verisi olmadığı için yokuşlar hesaba katılmadı.',
     cost: 'Ücret yalnızca molalardaki şarjı kapsar; otoyol ve köprü geçişleri dahil değildir.',
-    unknownCost: 'En az bir molanın tarifesi bilinmediği için toplam ücret gösterilemiyor.',
+    unknownCost: 'Tarifesi bilinmeyen molalar ücrete dahil değil; toplam daha yüksek olur.',
   },
   replan: {
     action: 'Buradan yeniden planla',

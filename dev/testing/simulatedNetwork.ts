@@ -6,14 +6,16 @@ type StoredRecord = { id: string; vehicleId?: string };
 /** `lostResponse` applies the request, and `lostRequest` does not. A number is an error status. */
 export type Outcome = 'success' | 'lostResponse' | 'lostRequest' | number;
 
+export type RequestKind = 'read' | 'write';
+
 export interface SimulatedNetwork {
   fetch: typeof fetch;
   /** The server's records, by collection path and id. */
   collections: Record<string, Map<string, StoredRecord>>;
   settings: Record<string, unknown>;
   countOpenRequests(): number;
-  /** Completes the open request at `index`, modulo the number of open requests. */
-  answerRequest(index: number, outcome: Outcome): void;
+  /** Completes every open request of `kind`. */
+  answerRequests(kind: RequestKind, outcome: Outcome): void;
   /** Forgets the open requests, as when the app's process ends. */
   dropRequests(): void;
 }
@@ -26,7 +28,7 @@ export function createSimulatedNetwork(initialSettings: object): SimulatedNetwor
     reminders: new Map(),
   };
   const settings = { ...initialSettings };
-  const openRequests = new Set<(outcome: Outcome) => void>();
+  const openRequests = new Map<(outcome: Outcome) => void, RequestKind>();
 
   function handleRequest({ method, url }: Request, body: Omit<StoredRecord, 'id'>): Response {
     const [, path = '', id = ''] = new URL(url).pathname.split('/');
@@ -72,7 +74,7 @@ export function createSimulatedNetwork(initialSettings: object): SimulatedNetwor
           reject(new TypeError('network request failed'));
         }
       };
-      openRequests.add(completeRequest);
+      openRequests.set(completeRequest, readResponse ? 'read' : 'write');
       init?.signal?.addEventListener('abort', () => completeRequest('lostRequest'));
     });
   };
@@ -82,7 +84,13 @@ export function createSimulatedNetwork(initialSettings: object): SimulatedNetwor
     collections,
     settings,
     countOpenRequests: () => openRequests.size,
-    answerRequest: (index, outcome) => [...openRequests][index % openRequests.size]?.(outcome),
+    answerRequests(kind, outcome) {
+      for (const [completeRequest, requestKind] of [...openRequests]) {
+        if (requestKind === kind) {
+          completeRequest(outcome);
+        }
+      }
+    },
     dropRequests: () => openRequests.clear(),
   };
 }

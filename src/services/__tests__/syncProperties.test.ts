@@ -15,6 +15,7 @@ const MAX_RECOVERY_STEP_COUNT = 1000;
 const vehicleId = fc.constantFrom('car-1', 'car-2');
 const sessionId = fc.constantFrom('session-1', 'session-2', 'session-3');
 const value = fc.integer({ min: 1, max: 200 });
+const kind = fc.constantFrom('read', 'write');
 const outcome = fc.oneof(
   { weight: 5, arbitrary: fc.constant<Outcome>('success') },
   fc.constant<Outcome>('lostResponse'),
@@ -32,7 +33,7 @@ const editArbitrary = fc.oneof(
 );
 const stepArbitrary = fc.oneof(
   { weight: 6, arbitrary: editArbitrary },
-  { weight: 12, arbitrary: fc.record({ type: fc.constant('answer'), index: fc.nat(9), outcome }) },
+  { weight: 12, arbitrary: fc.record({ type: fc.constant('answer'), kind, outcome }) },
   // The process ends after a response, once `writeCount` more storage writes have completed.
   fc.record({ type: fc.constant('crash'), outcome, writeCount: fc.nat(4) }),
   { weight: 3, arbitrary: fc.record({ type: fc.constantFrom('wait', 'refetch', 'signIn') }) },
@@ -134,10 +135,10 @@ async function runScenario(steps: Step[]): Promise<void> {
   async function runStep(step: Step): Promise<unknown> {
     switch (step.type) {
       case 'answer':
-        return network.answerRequest(step.index, step.outcome);
+        return network.answerRequests(step.kind, step.outcome);
       case 'crash':
         app.storage.limitWrites(step.writeCount);
-        network.answerRequest(0, step.outcome);
+        network.answerRequests('write', step.outcome);
         await settle();
         app.storage.limitWrites(0);
         app.stop();
@@ -175,10 +176,11 @@ async function runScenario(steps: Step[]): Promise<void> {
       if (getState().queue.pending.length === 0) {
         break;
       }
-      const hasOpenRequest = network.countOpenRequests() > 0;
-      await runStep(
-        hasOpenRequest ? { type: 'answer', index: 0, outcome: 'success' } : { type: 'wait' },
-      );
+      if (network.countOpenRequests() === 0) {
+        await jest.advanceTimersToNextTimerAsync();
+      }
+      network.answerRequests('read', 'success');
+      network.answerRequests('write', 'success');
       await settle();
     }
 

@@ -23,6 +23,7 @@ pub struct TestApp {
     pub database: Arc<TestDatabase>,
 }
 
+#[derive(Clone)]
 pub struct TestUser {
     pub id: Uuid,
     pub email: String,

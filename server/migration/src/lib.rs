@@ -1,4 +1,4 @@
-//! Schema migrations, applied in the order of this list.
+//! Schema migrations, applied in the order of this list. They are forward-only.
 
 use sea_orm_migration::prelude::*;
 pub use sea_orm_migration::{MigratorTrait, SchemaManager, seaql_migrations};

@@ -1,6 +1,6 @@
 use sea_orm_migration::prelude::*;
 
-const UP: &str = "
+const SQL: &str = "
 CREATE TABLE vehicle_models (
     id uuid PRIMARY KEY,
     make text NOT NULL,
@@ -58,20 +58,13 @@ INSERT INTO banners (id, title_tr, title_en, body_tr, body_en, target, active, u
 );
 ";
 
-const DOWN: &str = "DROP TABLE banners, tariffs, vehicle_models";
-
 #[derive(DeriveMigrationName)]
 pub struct Migration;
 
 #[async_trait::async_trait]
 impl MigrationTrait for Migration {
     async fn up(&self, manager: &SchemaManager) -> Result<(), DbErr> {
-        manager.get_connection().execute_unprepared(UP).await?;
-        Ok(())
-    }
-
-    async fn down(&self, manager: &SchemaManager) -> Result<(), DbErr> {
-        manager.get_connection().execute_unprepared(DOWN).await?;
+        manager.get_connection().execute_unprepared(SQL).await?;
         Ok(())
     }
 }

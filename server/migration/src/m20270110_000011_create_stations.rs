@@ -1,6 +1,6 @@
 use sea_orm_migration::prelude::*;
 
-const UP: &str = "
+const SQL: &str = "
 CREATE TABLE stations (
     id text PRIMARY KEY,
     source text NOT NULL,
@@ -36,23 +36,13 @@ CREATE TRIGGER increment_data_version AFTER INSERT OR UPDATE OR DELETE OR TRUNCA
     FOR EACH STATEMENT EXECUTE FUNCTION increment_data_version();
 ";
 
-const DOWN: &str = "
-DROP FUNCTION increment_data_version CASCADE;
-DROP TABLE data_versions, stations;
-";
-
 #[derive(DeriveMigrationName)]
 pub struct Migration;
 
 #[async_trait::async_trait]
 impl MigrationTrait for Migration {
     async fn up(&self, manager: &SchemaManager) -> Result<(), DbErr> {
-        manager.get_connection().execute_unprepared(UP).await?;
-        Ok(())
-    }
-
-    async fn down(&self, manager: &SchemaManager) -> Result<(), DbErr> {
-        manager.get_connection().execute_unprepared(DOWN).await?;
+        manager.get_connection().execute_unprepared(SQL).await?;
         Ok(())
     }
 }

@@ -1,6 +1,6 @@
 use sea_orm_migration::prelude::*;
 
-const UP: &str = "
+const SQL: &str = "
 CREATE TABLE status_reports (
     id uuid PRIMARY KEY,
     station_id text NOT NULL REFERENCES stations ON DELETE CASCADE,
@@ -17,23 +17,13 @@ CREATE TRIGGER increment_data_version AFTER INSERT OR UPDATE OR DELETE OR TRUNCA
     FOR EACH STATEMENT EXECUTE FUNCTION increment_data_version();
 ";
 
-const DOWN: &str = "
-DELETE FROM data_versions WHERE table_name = 'status_reports';
-DROP TABLE status_reports;
-";
-
 #[derive(DeriveMigrationName)]
 pub struct Migration;
 
 #[async_trait::async_trait]
 impl MigrationTrait for Migration {
     async fn up(&self, manager: &SchemaManager) -> Result<(), DbErr> {
-        manager.get_connection().execute_unprepared(UP).await?;
-        Ok(())
-    }
-
-    async fn down(&self, manager: &SchemaManager) -> Result<(), DbErr> {
-        manager.get_connection().execute_unprepared(DOWN).await?;
+        manager.get_connection().execute_unprepared(SQL).await?;
         Ok(())
     }
 }

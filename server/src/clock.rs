@@ -10,8 +10,12 @@ pub trait Clock: Send + Sync {
 
     /// The current date in Türkiye.
     fn today(&self) -> NaiveDate {
-        (self.now() + TURKEY_UTC_OFFSET).date_naive()
+        convert_to_turkey_date(self.now())
     }
+}
+
+pub fn convert_to_turkey_date(time: DateTime<Utc>) -> NaiveDate {
+    (time + TURKEY_UTC_OFFSET).date_naive()
 }
 
 pub struct SystemClock;

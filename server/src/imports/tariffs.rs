@@ -13,6 +13,7 @@ use uuid::Uuid;
 
 use super::csv_table::{CellType, TableFormat};
 use super::{UpsertSummary, begin_import};
+use crate::clock::convert_to_turkey_date;
 use crate::operator_names::format_operator_name;
 use crate::problem::ApiResult;
 use crate::tariffs::TariffInput;
@@ -67,7 +68,12 @@ pub async fn import_tariffs(database: &DatabaseConnection, path: &Path) -> Resul
         if let Some(stored) = stored {
             row.id = stored.id;
         }
-        let get_precedence = |row: &Model| (row.updated_at, row.updated_by.is_some());
+        let get_precedence = |row: &Model| {
+            (
+                convert_to_turkey_date(row.updated_at),
+                row.updated_by.is_some(),
+            )
+        };
         changed_rows.extend(summary.select_row(line, row, stored, get_precedence));
     }
     upsert_rows::<Entity>(&transaction, &changed_rows).await?;

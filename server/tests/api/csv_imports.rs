@@ -255,3 +255,14 @@ async fn retains_newer_edited_tariff() {
         [12.99]
     );
 }
+
+#[tokio::test]
+async fn retains_tariff_edited_on_same_date_in_turkey() {
+    let app = TestApp::start().await;
+    app.clock.set_time("2027-01-01T22:00:00Z");
+    app.create_tariff(json!({})).await;
+
+    let summary = import_tariffs(&app, "zes,9,12,,,2027-01-02,").await;
+
+    assert_contains(&summary.unwrap(), "1 skipped");
+}

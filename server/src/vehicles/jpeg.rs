@@ -70,8 +70,11 @@ fn measure_scan_length(data: &[u8]) -> Option<usize> {
 
 /// Application segments and comments are metadata, except those that define the colours.
 fn is_metadata(marker: u8, payload: &[u8]) -> bool {
-    let defines_colours = [&b"JFIF\0"[..], b"ICC_PROFILE\0", b"Adobe"]
-        .iter()
-        .any(|signature| payload.starts_with(signature));
+    let defines_colours = match marker {
+        0xE0 => payload.starts_with(b"JFIF\0"),
+        0xE2 => payload.starts_with(b"ICC_PROFILE\0"),
+        0xEE => payload.starts_with(b"Adobe"),
+        _ => false,
+    };
     matches!(marker, 0xE0..=0xEF | 0xFE) && !defines_colours
 }

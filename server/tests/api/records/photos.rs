@@ -89,6 +89,18 @@ async fn discards_exif_comments_and_trailing_data() {
 }
 
 #[tokio::test]
+async fn discards_comment_that_starts_with_colour_segment_signature() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+    let comment_segment = b"\xFF\xFE\x00\x0DAdobe, Home";
+    let upload = [&PHOTO[..2], comment_segment, &PHOTO[2..]].concat();
+
+    driver.upload_photo(&driver.get_photo_path(), &upload).await;
+
+    assert_eq!(driver.get(&driver.get_photo_path()).await.as_bytes(), PHOTO);
+}
+
+#[tokio::test]
 async fn rejects_invalid_image_and_keeps_previous_photo() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;

@@ -2,6 +2,7 @@
 //! [`Problem`](crate::problem::Problem). utoipa recognises them by these exact names.
 
 mod json;
+mod keywords;
 mod path;
 mod query;
 mod validation;
@@ -9,4 +10,4 @@ mod validation;
 pub use json::Json;
 pub use path::Path;
 pub use query::Query;
-pub use validation::{require_text, validate_against_schema};
+pub use validation::{deserialize_value, require_text, validate_against_schema};

@@ -5,7 +5,8 @@ use serde_json::{Map, Value, json};
 use utoipa::IntoParams;
 use utoipa::openapi::path::ParameterIn;
 
-use super::validation::{deserialize_value, get_cached_schema, has_type, validate_value};
+use super::keywords::has_type;
+use super::validation::{deserialize_value, get_cached_schema, validate_value};
 use crate::problem::Problem;
 
 /// Query parameters, validated against the parameter schemas of `T`.

@@ -59,7 +59,6 @@ pub async fn request_code(
     CODE_REQUESTS.record_attempt(&state, &email).await?;
 
     let code = format!("{:06}", rand::random_range(0..1_000_000));
-    store_code(&state, &email, &code).await?;
     let language = match input.language {
         Some(language) => language,
         None => load_language(&state, &email).await?,
@@ -70,6 +69,8 @@ pub async fn request_code(
         let detail = "the mail server did not accept the message";
         return Err(Problem::new(ErrorCode::MailUnavailable, detail));
     }
+    // An unsent code is not throttled, so storing it would allow unlimited guesses.
+    store_code(&state, &email, &code).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -1,8 +1,11 @@
 use chrono::TimeDelta;
-use entity::{battery_health_entry, charge_session, reminder, settings, vehicle, vehicle_photo};
+use entity::{
+    battery_health_entry, charge_session, reminder, settings, status_report, vehicle, vehicle_photo,
+};
 use sea_orm::{EntityTrait, PaginatorTrait};
 
 use super::*;
+use crate::support::stations::build_station;
 use crate::support::{Driver, PHOTO, ProblemAssertions, RECORD_PATHS};
 
 const NEW_PASSWORD: &str = "a new password";
@@ -86,6 +89,10 @@ async fn deletion_removes_account_and_all_of_its_data() {
         .put("/settings", &driver.build_input("/settings", json!({})))
         .await
         .assert_status_ok();
+    app.insert_stations([build_station("S1", 41.0, 29.0)]).await;
+    app.report_status(&driver.user, "S1", "busy")
+        .await
+        .assert_status_ok();
 
     driver.delete("/me").await.assert_status_success();
 
@@ -97,7 +104,8 @@ async fn deletion_removes_account_and_all_of_its_data() {
         charge_session::Entity::find().count(database).await,
         battery_health_entry::Entity::find().count(database).await,
         reminder::Entity::find().count(database).await,
+        status_report::Entity::find().count(database).await,
     ];
-    assert_eq!(row_counts.map(Result::unwrap), [0; 6]);
+    assert_eq!(row_counts.map(Result::unwrap), [0; 7]);
     driver.get("/me").await.assert_problem(401, "unauthorized");
 }

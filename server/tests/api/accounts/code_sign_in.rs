@@ -183,7 +183,7 @@ async fn throttles_address_after_5_code_requests_in_an_hour() {
 }
 
 #[tokio::test]
-async fn first_sign_in_evicts_whoever_registered_a_password() {
+async fn first_sign_in_clears_earlier_password_and_tokens() {
     let app = TestApp::start().await;
     let earlier_token = sign_in_with_password(&app).await;
 

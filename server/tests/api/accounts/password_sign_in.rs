@@ -118,7 +118,7 @@ async fn throttles_address_for_15_minutes_after_10_failures() {
 }
 
 #[tokio::test]
-async fn lifts_throttle_after_code_sign_in() {
+async fn resets_throttle_after_code_sign_in() {
     let app = TestApp::start().await;
     let token = sign_in_with_password(&app).await;
     exhaust_password_attempts(&app).await;

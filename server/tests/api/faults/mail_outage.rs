@@ -1,6 +1,8 @@
+use entity::sign_in_code;
 use futures_util::future::join_all;
+use sea_orm::EntityTrait;
 
-use crate::accounts::{EMAIL, PASSWORD, request_code, submit_password};
+use crate::accounts::{EMAIL, PASSWORD, receive_code, request_code, submit_code, submit_password};
 use crate::support::{ProblemAssertions, SmtpMode, TestApp, wait_until};
 
 #[tokio::test]
@@ -34,6 +36,28 @@ async fn does_not_count_failed_mail_against_address() {
     app.smtp.set_mode(SmtpMode::Accept);
 
     request_code(&app, EMAIL).await.assert_status_success();
+}
+
+#[tokio::test]
+async fn keeps_delivered_code_when_later_mail_fails() {
+    let app = TestApp::start().await;
+    let code = receive_code(&app).await;
+    app.smtp.set_mode(SmtpMode::Disconnect);
+
+    request_code(&app, EMAIL).await;
+
+    submit_code(&app, &code).await.assert_status_ok();
+}
+
+#[tokio::test]
+async fn stores_no_code_for_rejected_mail() {
+    let app = TestApp::start().await;
+    app.smtp.set_mode(SmtpMode::RejectRecipient);
+
+    request_code(&app, EMAIL).await;
+
+    let codes = sign_in_code::Entity::find().all(&app.state.database).await;
+    assert!(codes.unwrap().is_empty());
 }
 
 #[tokio::test]

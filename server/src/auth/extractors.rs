@@ -22,7 +22,7 @@ pub struct AuthenticatedUser(pub user::Model);
 /// A signed-in user whose row has `is_editor` at the time of the request.
 pub struct EditorUser(pub user::Model);
 
-pub(super) fn get_bearer_token(headers: &HeaderMap) -> Option<&str> {
+pub fn get_bearer_token(headers: &HeaderMap) -> Option<&str> {
     let authorization = headers.get(header::AUTHORIZATION)?.to_str().ok()?;
     let (scheme, token) = authorization.split_once(' ')?;
     scheme.eq_ignore_ascii_case("bearer").then_some(token)

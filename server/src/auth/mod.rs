@@ -8,7 +8,9 @@ mod sign_in;
 mod throttle;
 pub mod token;
 
-pub use extractors::{AuthenticatedUser, EditorUser, Session, authenticate_token};
+pub use extractors::{
+    AuthenticatedUser, EditorUser, Session, authenticate_token, get_bearer_token,
+};
 pub use sign_in::{SignInResponse, User};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;

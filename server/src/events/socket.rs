@@ -5,6 +5,7 @@ use std::time::Duration;
 use axum::extract::State;
 use axum::extract::ws::rejection::WebSocketUpgradeRejection;
 use axum::extract::ws::{Message, WebSocket, WebSocketUpgrade};
+use axum::http::HeaderMap;
 use axum::response::Response;
 use serde::Deserialize;
 use serde_json::json;
@@ -17,7 +18,7 @@ use uuid::Uuid;
 
 use super::LiveEvent;
 use super::hub::{Envelope, Subscription};
-use crate::auth::authenticate_token;
+use crate::auth::{authenticate_token, get_bearer_token};
 use crate::problem::{ApiResult, ErrorCode, Problem};
 use crate::state::AppState;
 
@@ -43,23 +44,33 @@ struct Credentials {
 }
 
 /// Open a WebSocket that carries `LiveEvent` and `ClientMessage` as JSON text
-#[utoipa::path(get, path = "/events", tag = "events", responses((status = SWITCHING_PROTOCOLS)))]
+///
+/// Personal events need a token, in the `Authorization` header or in an `authenticate` message.
+#[utoipa::path(get, path = "/events", tag = "events", security((), ("bearer" = [])),
+    responses((status = SWITCHING_PROTOCOLS)))]
 async fn open_event_socket(
     State(state): State<AppState>,
+    headers: HeaderMap,
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
     let upgrade =
         upgrade.map_err(|error| Problem::new(ErrorCode::MalformedRequest, error.body_text()))?;
     let subscription = state.events.subscribe().ok_or_else(Problem::overloaded)?;
+    let credentials =
+        get_bearer_token(&headers).and_then(|token| verify_credentials(&state, token));
     Ok(upgrade
         .read_buffer_size(MAX_MESSAGE_BYTES)
         .max_frame_size(MAX_MESSAGE_BYTES)
         .max_message_size(MAX_MESSAGE_BYTES)
-        .on_upgrade(|socket| serve_socket(state, socket, subscription)))
+        .on_upgrade(|socket| serve_socket(state, socket, subscription, credentials)))
 }
 
-async fn serve_socket(state: AppState, mut socket: WebSocket, mut subscription: Subscription) {
-    let mut credentials = None;
+async fn serve_socket(
+    state: AppState,
+    mut socket: WebSocket,
+    mut subscription: Subscription,
+    mut credentials: Option<Credentials>,
+) {
     let mut heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
     loop {
         let event = tokio::select! {
@@ -67,7 +78,9 @@ async fn serve_socket(state: AppState, mut socket: WebSocket, mut subscription: 
             _ = heartbeat.tick() => LiveEvent::Heartbeat,
             message = socket.recv() => match message {
                 Some(Ok(Message::Text(text))) => {
-                    credentials = parse_credentials(&state, &text);
+                    if let Ok(ClientMessage::Authenticate { token }) = serde_json::from_str(&text) {
+                        credentials = verify_credentials(&state, &token);
+                    }
                     LiveEvent::Heartbeat
                 }
                 Some(Ok(_)) => continue,
@@ -97,13 +110,12 @@ async fn send_message(socket: &mut WebSocket, message: Message) -> bool {
     )
 }
 
-fn parse_credentials(state: &AppState, text: &str) -> Option<Credentials> {
-    let ClientMessage::Authenticate { token } = serde_json::from_str(text).ok()?;
-    let user_id = state
-        .token_keys
-        .verify_token(&token, state.clock.now())?
-        .sub;
-    Some(Credentials { user_id, token })
+fn verify_credentials(state: &AppState, token: &str) -> Option<Credentials> {
+    let claims = state.token_keys.verify_token(token, state.clock.now())?;
+    Some(Credentials {
+        user_id: claims.sub,
+        token: token.to_owned(),
+    })
 }
 
 async fn is_recipient(

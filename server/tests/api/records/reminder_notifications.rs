@@ -74,6 +74,35 @@ async fn sends_event_to_neither_guest_nor_other_driver() {
 }
 
 #[tokio::test]
+async fn sends_event_to_socket_opened_with_authorization_header() {
+    let app = TestApp::start().await;
+    let driver = create_driver_with_due_reminder(&app).await;
+    let request = app.server.get_websocket("/events");
+    let response = request.authorization_bearer(&driver.user.token).await;
+    let mut socket = EventSocket(response.into_websocket().await);
+
+    run_job(&app).await;
+
+    assert_eq!(collect_events(&app, &mut socket).await.len(), 1);
+}
+
+#[tokio::test]
+async fn sends_event_after_unknown_client_message() {
+    let app = TestApp::start().await;
+    let driver = create_driver_with_due_reminder(&app).await;
+    let mut socket = EventSocket::connect_with_token(&app, &driver.user.token).await;
+    socket.0.send_text("ping").await;
+    socket
+        .0
+        .assert_receive_json(&json!({ "type": "heartbeat" }))
+        .await;
+
+    run_job(&app).await;
+
+    assert_eq!(collect_events(&app, &mut socket).await.len(), 1);
+}
+
+#[tokio::test]
 async fn sends_no_event_after_token_is_revoked() {
     let app = TestApp::start().await;
     let driver = create_driver_with_due_reminder(&app).await;

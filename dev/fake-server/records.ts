@@ -73,7 +73,7 @@ export function registerRecordHandlers(
       if (!model) {
         return createMissingReferenceProblem('modelId');
       }
-      const record = { nickname: '', ...body, id, model, photoUrl: null };
+      const record = { nickname: '', isPrimary: false, ...body, id, model, photoUrl: null };
       account.records = applyMutation(account.records, {
         operation: 'save',
         resource: 'vehicles',

@@ -44,6 +44,7 @@ struct ReminderInput {
     /// Meaningful only on the phone that created the event.
     #[schema(max_length = 300)]
     calendar_event_id: Option<String>,
+    #[serde(default)]
     state: ReminderState,
     #[schema(minimum = 1, maximum = 120)]
     repeat_months: Option<i32>,

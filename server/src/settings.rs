@@ -4,15 +4,17 @@ use axum::extract::State;
 use entity::settings::{self, Language};
 use rust_decimal::Decimal;
 use sea_orm::sea_query::OnConflict;
-use sea_orm::{EntityTrait, Iterable, Set};
+use sea_orm::{ConnectionTrait, EntityTrait, Iterable, Set};
 use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
+use serde_json::{Map, Value, json};
+use utoipa::openapi::{RefOr, Schema};
+use utoipa::{PartialSchema, ToSchema};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::auth::AuthenticatedUser;
-use crate::extract::Json;
+use crate::extract::{Json, deserialize_value};
 use crate::owned_records::lock_owner;
 use crate::problem::{ApiResult, FieldErrorCode, Problem};
 use crate::state::AppState;
@@ -78,9 +80,51 @@ impl From<settings::Model> for Settings {
     }
 }
 
-pub async fn load_settings(state: &AppState, user_id: Uuid) -> ApiResult<Settings> {
+/// Any subset of the properties of `Settings`.
+#[derive(Deserialize)]
+struct SettingsInput(Map<String, Value>);
+
+impl PartialSchema for SettingsInput {
+    fn schema() -> RefOr<Schema> {
+        let mut schema = Settings::schema();
+        if let RefOr::T(Schema::Object(object)) = &mut schema {
+            object.required.clear();
+        }
+        schema
+    }
+}
+
+impl ToSchema for SettingsInput {
+    fn schemas(schemas: &mut Vec<(String, RefOr<Schema>)>) {
+        Settings::schemas(schemas);
+    }
+}
+
+impl SettingsInput {
+    fn apply_to(self, stored: Settings) -> ApiResult<Settings> {
+        let mut merged = json!(stored);
+        for (name, value) in self.0 {
+            merged[name] = value;
+        }
+        let settings: Settings = deserialize_value(merged)?;
+        if settings.charge_to_pct <= settings.arrival_reserve_pct {
+            let message = "chargeToPct must be above arrivalReservePct";
+            return Err(Problem::invalid_field(
+                "chargeToPct",
+                FieldErrorCode::TooSmall,
+                message,
+            ));
+        }
+        Ok(settings)
+    }
+}
+
+pub async fn load_settings(
+    connection: &impl ConnectionTrait,
+    user_id: Uuid,
+) -> ApiResult<Settings> {
     let row = settings::Entity::find_by_id(user_id)
-        .one(&state.database)
+        .one(connection)
         .await?;
     Ok(row.map(Settings::from).unwrap_or_default())
 }
@@ -92,30 +136,23 @@ async fn get_settings(
     State(state): State<AppState>,
     AuthenticatedUser(user): AuthenticatedUser,
 ) -> ApiResult<Json<Settings>> {
-    load_settings(&state, user.id).await.map(Json)
+    load_settings(&state.database, user.id).await.map(Json)
 }
 
-/// Replace the settings
+/// Update the settings; an omitted property keeps its stored value
 #[utoipa::path(put, path = "/settings", tag = "accounts", security(("bearer" = [])),
     responses((status = OK, body = Settings)))]
 async fn put_settings(
     State(state): State<AppState>,
     AuthenticatedUser(user): AuthenticatedUser,
-    Json(input): Json<Settings>,
+    Json(input): Json<SettingsInput>,
 ) -> ApiResult<Json<Settings>> {
-    if input.charge_to_pct <= input.arrival_reserve_pct {
-        let message = "chargeToPct must be above arrivalReservePct";
-        return Err(Problem::invalid_field(
-            "chargeToPct",
-            FieldErrorCode::TooSmall,
-            message,
-        ));
-    }
     let replace_row = OnConflict::column(settings::Column::UserId)
         .update_columns(settings::Column::iter())
         .to_owned();
     let transaction = lock_owner(&state, user.id).await?;
-    let row = settings::Entity::insert(input.into_row(user.id))
+    let updated = input.apply_to(load_settings(&transaction, user.id).await?)?;
+    let row = settings::Entity::insert(updated.into_row(user.id))
         .on_conflict(replace_row)
         .exec_with_returning(&transaction)
         .await?;

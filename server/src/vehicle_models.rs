@@ -108,6 +108,9 @@ pub struct VehicleModelInput {
     body_type: Option<BodyType>,
     #[schema(max_length = 500)]
     source: Option<String>,
+    /// False keeps the model out of the catalogue; true when omitted.
+    #[schema(nullable = false)]
+    active: Option<bool>,
 }
 
 impl VehicleModelInput {
@@ -133,7 +136,7 @@ impl VehicleModelInput {
             body_type: self.body_type,
             source: self.source.unwrap_or_default().trim().to_owned(),
             updated_by,
-            active: true,
+            active: self.active.unwrap_or(true),
         })
     }
 }

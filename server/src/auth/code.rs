@@ -135,7 +135,7 @@ async fn load_language(state: &AppState, email: &str) -> ApiResult<Language> {
         .one(&state.database)
         .await?
     {
-        Some(user) => load_settings(state, user.id).await?,
+        Some(user) => load_settings(&state.database, user.id).await?,
         None => Settings::default(),
     };
     Ok(settings.language)

@@ -88,7 +88,7 @@ async fn send_mails(state: &AppState) -> ApiResult<()> {
         let Some((user, due_date)) = user.zip(reminder.due_date) else {
             continue;
         };
-        let language = load_settings(state, user.id).await?.language;
+        let language = load_settings(&state.database, user.id).await?.language;
         let mail = render_reminder_mail(language, &reminder.title, due_date, &reminder.note);
         let result = state
             .mailer

@@ -44,8 +44,10 @@ struct VehicleInput {
     #[serde(default)]
     #[schema(max_length = 60)]
     nickname: String,
-    /// True makes this the primary vehicle. If none is primary, the oldest becomes so.
-    is_primary: bool,
+    /// True makes this the primary vehicle; when omitted, the stored value is kept. If no vehicle
+    /// is primary, the oldest becomes so.
+    #[schema(nullable = false)]
+    is_primary: Option<bool>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -117,17 +119,24 @@ async fn put_vehicle(
             let message = "modelId is not a vehicle model";
             Problem::invalid_field("modelId", FieldErrorCode::NotFound, message)
         })?;
+
+    let transaction = lock_owner(&state, user.id).await?;
+    let is_primary = match input.is_primary {
+        Some(is_primary) => is_primary,
+        None => {
+            let stored = Entity::find_owned(user.id, id).one(&transaction).await?;
+            stored.is_some_and(|vehicle| vehicle.is_primary)
+        }
+    };
     let row = ActiveModel {
         id: Set(id),
         user_id: Set(user.id),
         model_id: Set(model.id),
         nickname: Set(input.nickname.trim().to_owned()),
-        is_primary: Set(input.is_primary),
+        is_primary: Set(is_primary),
         ..Default::default()
     };
-
-    let transaction = lock_owner(&state, user.id).await?;
-    if input.is_primary {
+    if is_primary {
         Entity::update_many()
             .col_expr(Column::IsPrimary, Expr::value(false))
             .filter(Column::UserId.eq(user.id))

@@ -69,6 +69,15 @@ async fn omits_model_after_repeated_deletion() {
 }
 
 #[tokio::test]
+async fn omits_model_saved_as_inactive() {
+    let app = TestApp::start().await;
+
+    app.create_vehicle_model(json!({ "active": false })).await;
+
+    assert_eq!(app.get_json("/vehicle-models").await, json!([]));
+}
+
+#[tokio::test]
 async fn rejects_duplicate_folded_name() {
     let app = TestApp::start().await;
     app.create_vehicle_model(json!({})).await;

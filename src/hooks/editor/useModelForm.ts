@@ -9,7 +9,7 @@ import { useFieldSchemas } from '../useFieldSchemas';
 import { useFormat } from '../useFormat';
 import { useEditorForm, type EditorFormState } from './useEditorForm';
 
-type ModelInput = Required<Schemas['VehicleModelInput']>;
+type ModelInput = Required<Omit<Schemas['VehicleModelInput'], 'active'>>;
 type ModelValues = Record<Exclude<keyof ModelInput, 'bodyType'>, string> &
   Pick<ModelInput, 'bodyType'>;
 

@@ -17,6 +17,33 @@ async fn returns_saved_settings() {
 }
 
 #[tokio::test]
+async fn keeps_stored_value_of_omitted_property() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+    let settings = driver.build_input("/settings", json!({}));
+    driver.put("/settings", &settings).await;
+    let changes = json!({ "petrolPriceTryPerL": null, "rangeFactor": 0.6 });
+
+    let response = driver.put("/settings", &changes).await;
+
+    response.assert_json(&driver.build_input("/settings", changes));
+}
+
+#[tokio::test]
+async fn merges_concurrent_changes_of_different_properties() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+
+    tokio::join!(
+        driver.put("/settings", &json!({ "language": "en" })),
+        driver.put("/settings", &json!({ "chargeToPct": 90 })),
+    );
+
+    let response = driver.get("/settings").await;
+    response.assert_json_contains(&json!({ "language": "en", "chargeToPct": 90 }));
+}
+
+#[tokio::test]
 async fn keeps_defaults_when_another_driver_saves() {
     let app = TestApp::start().await;
     let (driver, other_driver) = (Driver::create(&app).await, Driver::create(&app).await);

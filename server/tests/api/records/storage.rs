@@ -86,3 +86,16 @@ async fn lists_charge_sessions_newest_first() {
     let dates: Vec<_> = sessions.iter().map(|session| &session["date"]).collect();
     assert_eq!(dates, ["2027-01-12", "2027-01-05", "2026-12-31"]);
 }
+
+#[tokio::test]
+async fn creates_open_reminder_from_title_alone() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+    let input = json!({ "vehicleId": driver.vehicle_id, "title": "Polen filtresi" });
+
+    let response = driver
+        .put(&format!("/reminders/{}", Uuid::new_v4()), &input)
+        .await;
+
+    response.assert_json_contains(&json!({ "state": "open", "note": "", "dueDate": null }));
+}

@@ -37,6 +37,20 @@ async fn moves_primary_flag_to_chosen_vehicle() {
 }
 
 #[tokio::test]
+async fn keeps_primary_flag_when_update_omits_it() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+    let path = driver
+        .create_record("/vehicles", json!({ "isPrimary": true }))
+        .await;
+
+    let input = json!({ "modelId": driver.model_id, "nickname": "Boncuk" });
+    driver.put(&path, &input).await.assert_status_ok();
+
+    assert_eq!(list_primary_flags(&driver).await, [false, true]);
+}
+
+#[tokio::test]
 async fn keeps_one_primary_under_concurrent_writes() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;

@@ -8,6 +8,10 @@ use crate::trip::Trip;
 /// Chargers of one operator within this distance are one site, and fail together.
 const SITE_RADIUS_KM: f64 = 0.1;
 
+/// A backup is at most this many times as far as the nearest one. Proving a backup the nearest
+/// doubles the number of path queries.
+const BACKUP_DISTANCE_TOLERANCE: f64 = 2.0;
+
 #[derive(Clone, Copy, Debug)]
 pub(crate) struct NearbyCharger {
     pub charger_index: usize,
@@ -16,10 +20,10 @@ pub(crate) struct NearbyCharger {
 
 /// The usable charger with the shortest drive from `from`.
 pub(crate) fn find_nearest_charger(trip: &Trip, from: &Waypoint) -> Option<NearbyCharger> {
-    search_by_road(trip, from, f64::INFINITY, |_| true)
+    search_by_road(trip, from, f64::INFINITY, 1.0, |_| true)
 }
 
-/// The nearest other site that `arrival_pct` reaches from a stop; residential only if no other is.
+/// A nearby other site that `arrival_pct` reaches from a stop; residential only if no other is.
 pub(crate) fn find_backup(
     trip: &Trip,
     stop_index: usize,
@@ -27,23 +31,31 @@ pub(crate) fn find_backup(
 ) -> Option<NearbyCharger> {
     let stop = trip.get_charger(stop_index);
     [false, true].into_iter().find_map(|is_residential| {
-        search_by_road(trip, trip.get_waypoint(stop_index), arrival_pct, |index| {
-            let charger = trip.get_charger(index);
-            let is_same_site = charger.operator_key == stop.operator_key
-                && charger.coordinate.measure_distance_km(stop.coordinate) <= SITE_RADIUS_KM;
-            charger.is_residential == is_residential && !is_same_site
-        })
+        search_by_road(
+            trip,
+            trip.get_waypoint(stop_index),
+            arrival_pct,
+            BACKUP_DISTANCE_TOLERANCE,
+            |index| {
+                let charger = trip.get_charger(index);
+                let is_same_site = charger.operator_key == stop.operator_key
+                    && charger.coordinate.measure_distance_km(stop.coordinate) <= SITE_RADIUS_KM;
+                charger.is_residential == is_residential && !is_same_site
+            },
+        )
     })
 }
 
-/// Visits chargers in great-circle order until none can be nearer by road than the best so far.
+/// Visits chargers in great-circle order until none can be `tolerance` times nearer by road than
+/// the best so far.
 fn search_by_road(
     trip: &Trip,
     from: &Waypoint,
     charge_pct: f64,
+    tolerance: f64,
     is_eligible: impl Fn(usize) -> bool,
 ) -> Option<NearbyCharger> {
-    let mut nearest = None;
+    let mut nearest: Option<NearbyCharger> = None;
     let mut limit_km = trip.consumption.get_flat_range_km(charge_pct);
     for (charger_index, straight_km) in trip.chargers.iterate_nearest(from.coordinate) {
         if straight_km >= limit_km {
@@ -57,8 +69,9 @@ fn search_by_road(
             continue;
         }
         let cost = trip.find_leg(from, waypoint).cost;
-        if cost.distance_km < limit_km && cost.get_emergency_departure_pct() <= charge_pct {
-            limit_km = cost.distance_km;
+        let is_nearest = nearest.is_none_or(|best| cost.distance_km < best.cost.distance_km);
+        if is_nearest && cost.get_emergency_departure_pct() <= charge_pct {
+            limit_km = cost.distance_km / tolerance;
             nearest = Some(NearbyCharger {
                 charger_index,
                 cost,

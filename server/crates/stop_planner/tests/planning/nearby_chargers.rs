@@ -8,7 +8,7 @@ fn find_backup_km(scenario: &Scenario) -> Option<u32> {
 }
 
 #[test]
-fn backup_is_nearest_charger_within_arrival_charge() {
+fn backup_is_nearby_charger_within_arrival_charge() {
     let scenario = Scenario::on_motorway(450).with_stations(&[245.0, 270.0, 290.0]);
 
     assert_eq!(find_backup_km(&scenario), Some(290));

@@ -1,8 +1,9 @@
 import { memo, useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import type { VehicleModel } from '../services/api/types';
 import { carColors } from '../theme/artwork';
-import { CAR_SHAPES, type BodyType } from './illustrations/carShapes';
+import { CAR_SHAPES } from './illustrations/carShapes';
 
 const WIDTH = 240;
 const HEIGHT = 100;
@@ -15,16 +16,18 @@ const RIM_RADIUS_RATIO = 0.7;
 const RIM_OPENINGS =
   'M0-3.4-2.8-8.4 2.4-8.6ZM3.2-1 7.1-5.3 8.9-.4ZM2 2.8 7.2 5.1 3.1 8.4ZM-2 2.8-2.7 8.4-7 5.5ZM-3.2-1-8.9.1-7.4-4.9Z';
 
+type DrawnModel = Pick<VehicleModel, 'make' | 'model' | 'bodyType'>;
+
 interface CarDrawingProps {
-  /** A model without a body type gets a neutral shape. */
-  bodyType: BodyType | null | undefined;
-  /** Chooses the paint, so that a make has the same colour everywhere. Emerald if absent. */
-  make?: string;
+  /** Without a model or its body type, the shape is neutral. */
+  model: DrawnModel | null | undefined;
   width: number;
 }
 
-function selectPaint(make: string): readonly [string, string] {
-  const checksum = [...make].reduce(
+/** Variants that share a make and the first word of their name have the same paint. */
+function selectPaint({ make, model }: DrawnModel): readonly [string, string] {
+  const familyName = make + model.split(' ')[0];
+  const checksum = [...familyName].reduce(
     (hash, character) => (hash * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS,
     0,
   );
@@ -58,13 +61,12 @@ function Wheel({ x, radius, sillY }: { x: number; radius: number; sillY: number 
 
 /** A decorative side view of a body type, 2.4 times as wide as it is high. */
 export const CarDrawing = memo(function CarDrawing({
-  bodyType,
-  make = '',
+  model,
   width,
 }: CarDrawingProps): ReactElement {
   const id = useId();
-  const shape = CAR_SHAPES[bodyType ?? 'neutral'];
-  const paint = selectPaint(make);
+  const shape = CAR_SHAPES[model?.bodyType ?? 'neutral'];
+  const paint = model ? selectPaint(model) : carColors.paints[0];
   return (
     <Svg
       aria-hidden

@@ -16,7 +16,7 @@ export function VehicleDrawing({ model }: { model: VehicleModel | null }): React
   return (
     <View style={styles.panel}>
       <HeaderLandscape />
-      <CarDrawing bodyType={model?.bodyType} make={model?.make} width={width} />
+      <CarDrawing model={model} width={width} />
     </View>
   );
 }

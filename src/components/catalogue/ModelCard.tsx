@@ -67,9 +67,7 @@ export function ModelCard({
           </AppText>
           <AppText variant="headline">{model.model}</AppText>
         </Column>
-        {!isLargeText && (
-          <CarDrawing bodyType={model.bodyType} make={model.make} width={drawingWidth} />
-        )}
+        {!isLargeText && <CarDrawing model={model} width={drawingWidth} />}
       </Row>
       <InsetPanel style={styles.figures}>
         <Column gap="xs" style={styles.range}>

@@ -35,7 +35,7 @@ export function ModelHero({ model }: { model: VehicleModel }): ReactElement {
         </AppText>
       </Column>
       <Column align="center">
-        <CarDrawing bodyType={model.bodyType} make={model.make} width={drawingWidth} />
+        <CarDrawing model={model} width={drawingWidth} />
       </Column>
       <Row gap="xs" align="baseline" justify="space-between" canWrap>
         <AppText variant="figure">{formatMoney(model.priceTry)}</AppText>

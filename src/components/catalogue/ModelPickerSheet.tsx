@@ -50,7 +50,7 @@ function ModelPicker({
       <OptionRow
         label={formatModelName(model)}
         description={`${formatDistance(model.wltpCombinedKm)} · ${formatEnergy(model.batteryKwh)}`}
-        leading={<CarDrawing bodyType={model.bodyType} make={model.make} width={DRAWING_WIDTH} />}
+        leading={<CarDrawing model={model} width={DRAWING_WIDTH} />}
         isSelected={model.id === selectedModelId}
         onPress={() => {
           onClose();

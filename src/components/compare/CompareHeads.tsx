@@ -35,7 +35,7 @@ function ModelHead({ model, otherModelId, onChange }: ModelHeadProps): ReactElem
         onPress={() => setIsPickerOpen(true)}
         style={styles.head}
       >
-        <CarDrawing bodyType={model.bodyType} make={model.make} width={drawingWidth} />
+        <CarDrawing model={model} width={drawingWidth} />
         <Row gap="xxs">
           <AppText
             variant="captionStrong"

@@ -1,4 +1,4 @@
-export type BodyType = 'hatchback' | 'sedan' | 'suv' | 'van';
+import type { Schemas } from '../../services/api/types';
 
 /** A side view facing right, on a 240 × 100 grid with the ground at y = 90. */
 export interface CarShape {
@@ -21,7 +21,7 @@ export interface CarShape {
   sillY: number;
 }
 
-export const CAR_SHAPES: Record<BodyType | 'neutral', CarShape> = {
+export const CAR_SHAPES: Record<Schemas['BodyType'] | 'neutral', CarShape> = {
   sedan: {
     body: 'M22 79C13 77 8 74 8 66L10 49Q9 46 13 46L32 44C56 31 80 26 108 26C134 26 149 31 173 46C197 48 216 52 226 58C231 61 233 65 233 70L232 76Q231 80 226 80H40Z',
     glass:

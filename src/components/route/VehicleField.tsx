@@ -32,7 +32,7 @@ export function VehicleField({ model, isProfileCar, onPress }: VehicleFieldProps
     : t('route.form.vehicleHint');
   return (
     <Touchable label={`${t('route.form.vehicle')}: ${name}`} onPress={onPress} style={styles.field}>
-      <CarDrawing bodyType={model?.bodyType} make={model?.make} width={DRAWING_WIDTH} />
+      <CarDrawing model={model} width={DRAWING_WIDTH} />
       <Column isFlexible>
         <AppText variant="bodyStrong" color={model ? 'heading' : 'accent'} numberOfLines={2}>
           {name}

@@ -3,16 +3,19 @@
 use chrono::{Days, NaiveDate};
 use entity::reminder::{Column, Entity, Model};
 use entity::user;
+use lettre::Address;
 use sea_orm::sea_query::Expr;
 use sea_orm::{
-    ColumnTrait, ConnectionTrait, DbBackend, EntityTrait, QueryFilter, Statement, TransactionTrait,
+    ColumnTrait, DatabaseTransaction, DbBackend, EntityTrait, QueryFilter, Statement,
+    TransactionTrait,
 };
+use uuid::Uuid;
 
 use crate::auth::email_address::parse_email_address;
 use crate::events::LiveEvent;
-use crate::mail::MailError;
 use crate::mail::templates::render_reminder_mail;
-use crate::problem::ApiResult;
+use crate::mail::{Mail, MailError};
+use crate::problem::{ApiResult, Problem};
 use crate::settings::load_settings;
 use crate::state::AppState;
 
@@ -48,7 +51,7 @@ pub async fn notify_due_reminders(state: AppState) -> ApiResult<()> {
 
 async fn claim_reminders(
     state: &AppState,
-    connection: &impl ConnectionTrait,
+    transaction: &DatabaseTransaction,
     sql: &str,
 ) -> ApiResult<Vec<Model>> {
     let today = state.clock.today();
@@ -56,7 +59,7 @@ async fn claim_reminders(
     let statement = Statement::from_sql_and_values(DbBackend::Postgres, sql, date_range);
     Ok(Entity::find()
         .from_raw_sql(statement)
-        .all(connection)
+        .all(transaction)
         .await?)
 }
 
@@ -75,30 +78,45 @@ async fn publish_events(state: &AppState) -> ApiResult<()> {
     Ok(transaction.commit().await?)
 }
 
+struct ClaimedMail {
+    reminder_id: Uuid,
+    recipient: Address,
+    mail: Mail,
+}
+
+/// Claims one reminder and renders its mail. A database error rolls the claim back.
+async fn claim_next_mail(state: &AppState) -> ApiResult<Option<ClaimedMail>> {
+    let transaction = state.database.begin().await?;
+    let Some(reminder) = claim_reminders(state, &transaction, CLAIM_MAIL_SQL)
+        .await?
+        .pop()
+    else {
+        return Ok(None);
+    };
+    let user = user::Entity::find_by_id(reminder.user_id)
+        .one(&transaction)
+        .await?;
+    let (user, due_date) = (user.zip(reminder.due_date))
+        .ok_or_else(|| Problem::internal("a claimed reminder has no user or no due_date"))?;
+    let language = load_settings(&transaction, user.id).await?.language;
+    transaction.commit().await?;
+    Ok(Some(ClaimedMail {
+        reminder_id: reminder.id,
+        recipient: parse_email_address(&user.email)?,
+        mail: render_reminder_mail(language, &reminder.title, due_date, &reminder.note),
+    }))
+}
+
 /// Each claim is committed before sending, so a slow mail server holds no lock, and a crash
 /// between the two loses that mail instead of repeating it.
 async fn send_mails(state: &AppState) -> ApiResult<()> {
-    while let Some(reminder) = claim_reminders(state, &state.database, CLAIM_MAIL_SQL)
-        .await?
-        .pop()
-    {
-        let user = user::Entity::find_by_id(reminder.user_id)
-            .one(&state.database)
-            .await?;
-        let Some((user, due_date)) = user.zip(reminder.due_date) else {
-            continue;
-        };
-        let language = load_settings(&state.database, user.id).await?.language;
-        let mail = render_reminder_mail(language, &reminder.title, due_date, &reminder.note);
-        let result = state
-            .mailer
-            .send_mail(parse_email_address(&user.email)?, mail)
-            .await;
+    while let Some(claim) = claim_next_mail(state).await? {
+        let result = state.mailer.send_mail(claim.recipient, claim.mail).await;
         if let Err(MailError::Unavailable(_)) = result {
             // Releasing the claim lets the next run retry.
             Entity::update_many()
                 .col_expr(Column::MailedDueDate, Expr::value(None::<NaiveDate>))
-                .filter(Column::Id.eq(reminder.id))
+                .filter(Column::Id.eq(claim.reminder_id))
                 .exec(&state.database)
                 .await?;
             break;

@@ -235,6 +235,20 @@ async fn retries_mail_after_smtp_outage() {
 }
 
 #[tokio::test]
+async fn retries_mail_after_database_error() {
+    let app = TestApp::start().await;
+    create_driver_with_due_reminder(&app).await;
+    let execute_sql = async |sql| app.state.database.execute_unprepared(sql).await.unwrap();
+    execute_sql("ALTER TABLE settings RENAME TO renamed_settings").await;
+    notify_due_reminders(app.state.clone()).await.unwrap_err();
+
+    execute_sql("ALTER TABLE renamed_settings RENAME TO settings").await;
+    run_job(&app).await;
+
+    assert_eq!(app.smtp.get_mails().len(), 1);
+}
+
+#[tokio::test]
 async fn does_not_retry_rejected_recipient() {
     let app = TestApp::start().await;
     create_driver_with_due_reminder(&app).await;

@@ -97,9 +97,11 @@ pub async fn verify_code(
     }
     let new_user = create_account(&state, &transaction, &email, None, input.language).await?;
     let user = mark_email_verified(&transaction, &email, claims).await?;
+    PASSWORD_FAILURES
+        .reset_attempts(&transaction, &email)
+        .await?;
     transaction.commit().await?;
 
-    PASSWORD_FAILURES.reset_attempts(&state, &email).await?;
     SignInResponse::issue(&state, user, SignInMethod::Code, new_user.is_some()).map(Json)
 }
 

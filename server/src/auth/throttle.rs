@@ -3,7 +3,7 @@
 use chrono::TimeDelta;
 use entity::throttle_counter::{Column, Entity, Model};
 use sea_orm::sea_query::{Expr, ExprTrait};
-use sea_orm::{ColumnTrait, DbBackend, EntityTrait, QueryFilter, Statement};
+use sea_orm::{ColumnTrait, DatabaseTransaction, DbBackend, EntityTrait, QueryFilter, Statement};
 
 use crate::problem::{ApiResult, ErrorCode, Problem};
 use crate::state::AppState;
@@ -72,9 +72,13 @@ impl Throttle {
         Ok(())
     }
 
-    pub async fn reset_attempts(&self, state: &AppState, email: &str) -> ApiResult<()> {
+    pub async fn reset_attempts(
+        &self,
+        transaction: &DatabaseTransaction,
+        email: &str,
+    ) -> ApiResult<()> {
         Entity::delete_by_id(self.build_key(email))
-            .exec(&state.database)
+            .exec(transaction)
             .await?;
         Ok(())
     }

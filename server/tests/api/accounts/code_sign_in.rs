@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use elektrota_server::jobs::delete_expired_entries;
 use entity::sign_in_code;
 use futures_util::future::join_all;
-use sea_orm::EntityTrait;
+use sea_orm::{ConnectionTrait, EntityTrait};
 use serde_json::json;
 
 use super::*;
@@ -119,6 +119,21 @@ async fn rejects_reused_code() {
     submit_code(&app, &code)
         .await
         .assert_problem(401, "invalid_code");
+}
+
+#[tokio::test]
+async fn keeps_code_when_sign_in_fails_on_database_error() {
+    let app = TestApp::start().await;
+    let code = receive_code(&app).await;
+    let execute_sql = async |sql| app.state.database.execute_unprepared(sql).await.unwrap();
+    execute_sql("ALTER TABLE throttle_counters RENAME TO renamed_counters").await;
+    submit_code(&app, &code)
+        .await
+        .assert_problem(500, "internal_error");
+
+    execute_sql("ALTER TABLE renamed_counters RENAME TO throttle_counters").await;
+
+    submit_code(&app, &code).await.assert_status_ok();
 }
 
 #[tokio::test]

@@ -50,7 +50,10 @@ test('acceptance 11: a dated reminder has a calendar event until it is deleted',
 
   await page.getByRole('button', { name: /^Tyre rotation, / }).click();
   await getButton(page, t('common.delete')).click();
-  await page.getByRole('dialog').getByRole('button', { name: t('common.delete') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.delete') })
+    .click();
   await expect.poll(listEvents).toEqual([]);
 });
 

@@ -2,6 +2,7 @@ import type { VehicleModel } from '../../src/services/api/types';
 import { type FakeAccounts, registerAccountHandlers } from './accounts';
 import { registerBannerHandlers } from './banners';
 import type { FakeServer } from './fakeServer';
+import { registerPhotoHandlers } from './photos';
 import { registerPlaceHandlers } from './places';
 import { registerRecordHandlers } from './records';
 import { registerRouteHandlers } from './routePlans';
@@ -17,6 +18,7 @@ export function registerDefaultHandlers(
   );
   server.handle('get', '/vehicle-models', () => vehicleModels);
   registerBannerHandlers(server, []);
+  registerPhotoHandlers(server, accounts);
   registerPlaceHandlers(server);
   registerRouteHandlers(server);
   return accounts;

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ChargeSession, User, Vehicle, VehicleModel } from '../../src/services/api/types';
+import type {
+  BatteryHealthEntry,
+  ChargeSession,
+  Reminder,
+  User,
+  Vehicle,
+  VehicleModel,
+} from '../../src/services/api/types';
 import { getToday } from '../../src/utils/dates';
 
 const VEHICLE_ID = '0b8f6c52-3d1e-4a7b-9c55-1f2e3d4c5b6a';
@@ -52,6 +59,34 @@ export function buildChargeSession(overrides: Partial<ChargeSession> = {}): Char
     stationId: null,
     stationName: 'ZES Kadıköy',
     odometerKm: null,
+    ...overrides,
+  };
+}
+
+export function buildHealthEntry(overrides: Partial<BatteryHealthEntry> = {}): BatteryHealthEntry {
+  return {
+    id: randomUUID(),
+    vehicleId: VEHICLE_ID,
+    date: getToday(),
+    odometerKm: 10_000,
+    sohPct: 98,
+    ...overrides,
+  };
+}
+
+/** An open reminder without a due date or distance. */
+export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
+  return {
+    id: randomUUID(),
+    vehicleId: VEHICLE_ID,
+    title: 'Cabin filter',
+    dueDate: null,
+    dueKm: null,
+    note: '',
+    calendarEventId: null,
+    state: 'open',
+    repeatMonths: null,
+    repeatKm: null,
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/useTheme';
@@ -22,7 +22,7 @@ export function SettingsGroup({ title, children }: SettingsGroupProps): ReactEle
       {title ? <SectionHeader title={title} /> : null}
       <Card style={styles.card}>
         {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
+          <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <View style={styles.divider} />}
             {row}
           </Fragment>

@@ -1,0 +1,80 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { t } from '../../../dev/testing/appHarness';
+import { type DriverHarness, fillField, setUpDriver } from '../../../dev/testing/carSteps';
+import {
+  buildChargeSession,
+  buildHealthEntry,
+  buildVehicle,
+} from '../../../dev/testing/recordBuilders';
+import type { BatteryHealthEntry } from '../../services/api/types';
+
+const SCREEN_PATH = `/vehicles/${buildVehicle().id}/battery-health`;
+const FORM_PATH = `${SCREEN_PATH}-form`;
+
+async function fillReading(soh: string, odometer: string): Promise<void> {
+  await fillField(t('car.health.form.soh'), soh);
+  await fillField(t('log.form.odometer'), odometer);
+}
+
+function expectServerEntries({ account }: DriverHarness, expected: Partial<BatteryHealthEntry>[]) {
+  return waitFor(() => expect(account.records.batteryHealthEntries).toMatchObject(expected));
+}
+
+it('adds a first reading and summarises the chart for screen readers', async () => {
+  const app = await setUpDriver();
+  await app.open(SCREEN_PATH);
+
+  await app.pressButton(t('car.health.add'));
+  await fillReading('97,5', '12.500');
+  await app.pressButton(t('common.save'));
+
+  const expectedSummary = 'Battery health chart with one reading: 97.5% at 12,500 km.';
+  expect(await screen.findByRole('img', { name: expectedSummary })).toBeOnTheScreen();
+  await expectServerEntries(app, [{ sohPct: 97.5, odometerKm: 12_500 }]);
+});
+
+it.each([
+  ['49,9', 'Must be at least 50.'],
+  ['100,1', 'Must be at most 100.'],
+])('refuses a state of health of %s', async (soh, expectedMessage) => {
+  const app = await setUpDriver();
+  await app.open(FORM_PATH);
+
+  await fillReading(soh, '1000');
+  await app.pressButton(t('common.save'));
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it("warns about a reading below a charge's odometer, and still saves it", async () => {
+  const app = await setUpDriver({ chargeSessions: [buildChargeSession({ odometerKm: 20_000 })] });
+  await app.open(FORM_PATH);
+
+  await fillReading('95', '19000');
+  expect(await screen.findByText(/is 20,000 km. Yours is lower/)).toBeOnTheScreen();
+  await app.pressButton(t('common.save'));
+
+  await expectServerEntries(app, [{ odometerKm: 19_000 }]);
+});
+
+it('edits a reading', async () => {
+  const entry = buildHealthEntry();
+  const app = await setUpDriver({ batteryHealthEntries: [entry] });
+  await app.open(`${FORM_PATH}?entryId=${entry.id}`);
+
+  await fillField(t('car.health.form.soh'), '96');
+  await app.pressButton(t('common.save'));
+
+  await expectServerEntries(app, [{ ...entry, sohPct: 96 }]);
+});
+
+it('deletes a reading after a confirmation', async () => {
+  const entry = buildHealthEntry();
+  const app = await setUpDriver({ batteryHealthEntries: [entry] });
+  await app.open(`${FORM_PATH}?entryId=${entry.id}`);
+
+  await app.deleteOpenRecord();
+
+  await expectServerEntries(app, []);
+});

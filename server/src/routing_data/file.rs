@@ -137,7 +137,7 @@ fn read_file(path: &Path) -> Result<RoutingData, Reason> {
     if format_version != FORMAT_VERSION {
         return Err(Reason::Version(format_version));
     }
-    let road_graph = RoadGraph::from_bytes(&read_section(&mut file)?).map_err(Reason::Decoding)?;
+    let road_graph = RoadGraph::from_bytes(read_section(&mut file)?).map_err(Reason::Decoding)?;
     let place_index =
         PlaceIndex::from_bytes(&read_section(&mut file)?).map_err(Reason::Decoding)?;
     Ok(RoutingData {

@@ -4,6 +4,7 @@ use std::io::{self, BufWriter, Write};
 
 use postcard::SerializerError;
 use postcard::ser_flavors::Flavor;
+use serde::de::DeserializeOwned;
 
 use crate::RoadGraph;
 
@@ -24,11 +25,20 @@ impl RoadGraph {
     }
 
     /// The caller verifies the integrity of `bytes`: indexes in them are not range-checked.
-    pub fn from_bytes(bytes: &[u8]) -> io::Result<Self> {
-        let (topology, chains, hierarchy, has_elevation) =
-            postcard::from_bytes_exact(bytes).map_err(io::Error::other)?;
+    pub fn from_bytes(mut bytes: Vec<u8>) -> io::Result<Self> {
+        let (topology, chains) = take_value(&mut bytes)?;
+        let (hierarchy, has_elevation) = take_value(&mut bytes)?;
         Ok(Self::assemble(topology, chains, hierarchy, has_elevation))
     }
+}
+
+/// Decodes a value from the front of `bytes` and frees what it has read, to limit peak memory.
+fn take_value<T: DeserializeOwned>(bytes: &mut Vec<u8>) -> io::Result<T> {
+    let (value, remaining_bytes) = postcard::take_from_bytes(bytes).map_err(io::Error::other)?;
+    let read_count = bytes.len() - remaining_bytes.len();
+    bytes.drain(..read_count);
+    bytes.shrink_to_fit();
+    Ok(value)
 }
 
 /// Adapts a writer to `postcard`, which has no support for `std::io`.

@@ -123,7 +123,7 @@ fn geometry_follows_the_direction_of_travel() {
 fn deserialized_graph_finds_the_same_path() {
     let graph = build_graph(&[(SQUARE, ONE_WAY)]);
 
-    let copy = RoadGraph::from_bytes(&serialize_graph(&graph)).unwrap();
+    let copy = RoadGraph::from_bytes(serialize_graph(&graph)).unwrap();
 
     let (from, to) = ((0.7, 0.0), (0.2, 1.0));
     assert_eq!(find_path(&copy, from, to), find_path(&graph, from, to));

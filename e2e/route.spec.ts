@@ -86,7 +86,7 @@ test('opens on real conditions when Normal would strand, and returns to Normal',
   await expect(page.getByText('445 km usable: 523 km WLTP × 0.85')).toBeAttached();
 });
 
-test('replans without an excluded stop', async ({ route, page, t }) => {
+test('replans without an excluded stop', async ({ route, t }) => {
   await planBodrumTrip(route);
   const [stationName = ''] = (await route.stops.first().innerText()).split('\n');
   await openFirstStop(route);
@@ -94,8 +94,19 @@ test('replans without an excluded stop', async ({ route, page, t }) => {
   await route.getButton(t('route.stop.excludeStation')).click();
 
   await expect(route.getButton(t('route.stop.excludeStation'))).toBeHidden();
-  await expect(route.stops.first()).toBeAttached();
-  await expect(page.getByRole('button', { name: `Stop 1: ${stationName},` })).toHaveCount(0);
+  await expect(route.stops.first()).not.toContainText(stationName);
+});
+
+test('expands the sheet when it is dragged up', async ({ route, page, t }) => {
+  await planBodrumTrip(route);
+  const handle = route.getButton(t('route.summary.sheet'));
+
+  await page.getByText(t('route.summary.distance'), { exact: true }).hover();
+  await page.mouse.down();
+  await page.mouse.move(60, 200, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(handle).toHaveAttribute('aria-expanded', 'true');
 });
 
 test('opens Station Detail from a stop’s map marker', async ({ route, page, t }) => {

@@ -108,7 +108,7 @@ test('route plan', async ({ route, page, t, capture }) => {
 test('route plan with many stops and long names', async ({ route, page, backend, t, capture }) => {
   await backend.runQuery('UPDATE stations SET name = $1', [LONG_STATION_NAME]);
   await route.choosePlace('origin', 'Edirne');
-  await route.choosePlace('destination', 'Sivas');
+  await route.choosePlace('destination', 'Kars');
   await route.chooseModel(SHORT_RANGE_MODEL);
   await route.planTrip();
   expect(await route.stops.count()).toBeGreaterThanOrEqual(9);

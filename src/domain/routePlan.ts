@@ -16,7 +16,8 @@ export function isDestinationReachable(plan: RoutePlan): boolean {
   return plan.legs.at(-1)?.isReachable ?? true;
 }
 
-export type ModeAdvantage = { kind: 'time'; savedMin: number } | { kind: 'cost'; savedTry: number };
+export type ModeAdvantage =
+  { kind: 'time'; savedMin: number } | { kind: 'cost'; savedTry: number } | { kind: 'knownCost' };
 
 /** What `mode` gains over the standard plan on its own objective, or null if nothing comparable. */
 export function calculateModeAdvantage(plans: PlanSet, mode: PlanMode): ModeAdvantage | null {
@@ -30,8 +31,11 @@ export function calculateModeAdvantage(plans: PlanSet, mode: PlanMode): ModeAdva
       Math.round(plans.standard.totalDurationMin) - Math.round(plan.totalDurationMin);
     return savedMin > 0 ? { kind: 'time', savedMin } : null;
   }
-  const baselineTry = plans.standard.costTry;
-  if (mode === 'cheapest' && plan.costTry !== null && baselineTry !== null) {
+  if (mode === 'cheapest' && plan.costTry !== null) {
+    const baselineTry = plans.standard.costTry;
+    if (baselineTry === null) {
+      return { kind: 'knownCost' };
+    }
     const savedTry = Math.round(baselineTry) - Math.round(plan.costTry);
     return savedTry > 0 ? { kind: 'cost', savedTry } : null;
   }

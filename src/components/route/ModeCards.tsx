@@ -54,12 +54,16 @@ function ModeCard({
       return t('route.modes.chargeTarget', { percent: formatPercent(chargeToPct) });
     }
     const advantage = calculateModeAdvantage(plans, mode);
-    if (advantage?.kind === 'time') {
-      return t('route.modes.shorter', { duration: formatDuration(advantage.savedMin) });
+    switch (advantage?.kind) {
+      case 'time':
+        return t('route.modes.shorter', { duration: formatDuration(advantage.savedMin) });
+      case 'cost':
+        return t('route.modes.cheaper', { amount: formatCost(advantage.savedTry) });
+      case 'knownCost':
+        return t('route.modes.knownCost');
+      default:
+        return undefined;
     }
-    return advantage
-      ? t('route.modes.cheaper', { amount: formatCost(advantage.savedTry) })
-      : undefined;
   }
 
   const duration = formatDuration(plan.totalDurationMin);

@@ -2,6 +2,8 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { type RouteLayout, SHEET_INDEX } from '../../hooks/route/useRouteLayout';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
@@ -23,6 +25,16 @@ export function PlanSheet({ layout, children }: PlanSheetProps): ReactElement {
   const snapPoints = useMemo(
     () => [collapsedHeight, halfHeight, expandedHeight],
     [collapsedHeight, halfHeight, expandedHeight],
+  );
+  // `onChange` is not called when a drag ends at the top, where no animation follows.
+  const animatedIndex = useSharedValue<number>(SHEET_INDEX.half);
+  useAnimatedReaction(
+    () => animatedIndex.get(),
+    (index) => {
+      if (index >= 0 && Number.isInteger(index)) {
+        scheduleOnRN(setSheetIndex, index);
+      }
+    },
   );
   const isExpanded = sheetIndex === SHEET_INDEX.expanded;
   const renderHandle = useCallback(
@@ -56,7 +68,7 @@ export function PlanSheet({ layout, children }: PlanSheetProps): ReactElement {
       animateOnMount={false}
       backgroundComponent={SheetBackground}
       handleComponent={renderHandle}
-      onChange={(index) => index >= 0 && setSheetIndex(index)}
+      animatedIndex={animatedIndex}
     >
       <BottomSheetScrollView
         contentContainerStyle={{

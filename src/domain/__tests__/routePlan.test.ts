@@ -20,7 +20,13 @@ describe('calculateModeAdvantage', () => {
     expect(calculateModeAdvantage({ ...PLANS, fastest: PLANS.standard }, 'fastest')).toBeNull();
   });
 
-  it('returns null when a cost is unknown', () => {
+  it('reports a known cost when only the standard plan has an unpriced stop', () => {
+    const plans = { ...PLANS, standard: buildRoutePlan({ costTry: null }) };
+
+    expect(calculateModeAdvantage(plans, 'cheapest')).toEqual({ kind: 'knownCost' });
+  });
+
+  it('returns null when the cost of cheapest is unknown', () => {
     const plans = { ...PLANS, cheapest: buildRoutePlan({ costTry: null }) };
 
     expect(calculateModeAdvantage(plans, 'cheapest')).toBeNull();

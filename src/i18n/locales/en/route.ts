@@ -86,6 +86,7 @@ export const route: typeof turkish = {
     shorter: '{{duration}} shorter',
     cheaper: '{{amount}} cheaper',
     chargeTarget: 'Charges to {{percent}}',
+    knownCost: 'All prices known',
     hasGap: 'Out of range',
   },
   summary: {

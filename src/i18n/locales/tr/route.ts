@@ -85,6 +85,7 @@ export const route = {
     shorter: '{{duration}} daha kısa',
     cheaper: '{{amount}} daha ucuz',
     chargeTarget: 'Şarj hedefi {{percent}}',
+    knownCost: 'Tüm fiyatlar belli',
     hasGap: 'Şarj yetmiyor',
   },
   summary: {

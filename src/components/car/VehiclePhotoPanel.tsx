@@ -42,7 +42,6 @@ export function VehiclePhotoPanel({ vehicle }: { vehicle: Vehicle }): ReactEleme
         {uri ? (
           <Image
             accessible
-            role="img"
             accessibilityLabel={t('car.photo.label', { name: getVehicleName(vehicle) })}
             source={{ uri }}
             // A copy in the image cache would outlive a sign-out.

@@ -65,6 +65,32 @@ test('my car: guest, offline and no car', async ({ phone, page, backend, t, capt
   await capture('vehicle-form-errors');
 });
 
+test('my car: loading and failures', async ({ phone, page, backend, t, capture }) => {
+  await createVehicle(await signInNewDriver(phone, backend));
+  const vehiclesUrl = `${backend.url}/vehicles`;
+  await page.route(vehiclesUrl, () => {});
+  await phone.open('/my-car');
+  await expect(page.getByText(t('settings.title'))).toBeVisible();
+  await capture('my-car-loading');
+
+  await page.route(vehiclesUrl, (route) => route.abort());
+  await phone.open('/my-car');
+  await expect(getButton(page, t('common.retry'))).toBeVisible();
+  await capture('my-car-error');
+
+  await page.unroute(vehiclesUrl);
+  await page.route(`${vehiclesUrl}/*/photo`, (route) =>
+    route.fulfill({ status: 422, json: { code: 'invalid_photo' } }),
+  );
+  await getButton(page, t('common.retry')).click();
+  await addPhoto(page, t);
+  await expect(page.getByText(t('car.photo.rejected'))).toBeVisible();
+  await capture('my-car-photo-rejected');
+
+  await getButton(page, t('car.photo.chooseAnother')).click();
+  await capture('my-car-photo-menu');
+});
+
 test('my car: new car and photo', async ({ phone, page, backend, t, capture }) => {
   const account = await signInNewDriver(phone, backend);
   await createVehicle(account);

@@ -65,7 +65,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
       <VehiclePhotoPanel vehicle={vehicle} />
       <Row style={styles.heading}>
         <Column isFlexible gap="xxs" align="flex-start">
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="section">
             {getVehicleName(vehicle)}
           </AppText>
           {vehicle.nickname ? (

@@ -68,7 +68,7 @@ export function ReminderRow({ assessment, onToggle }: ReminderRowProps): ReactEl
           ) : null}
           <Row canWrap gap="xs" style={styles.badges}>
             {badge && <Badge label={badge} {...STATUS_BADGES[assessment.status]} />}
-            {calendarWarning && <Badge tone="warning" icon="calendar" label={calendarWarning} />}
+            {calendarWarning && <Badge icon="calendar-outline" label={calendarWarning} />}
           </Row>
         </Column>
         <Icon name="chevron-forward" size="sm" color="muted" />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getVehicleName } from '../../domain/vehicleName';
 import { usePrimaryVehicle } from '../../hooks/data/useRecords';
 import { useDrivingSettingsForm } from '../../hooks/settings/useDrivingSettingsForm';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,7 +20,6 @@ export function DrivingSettingsEditor(): ReactElement {
   const rangeFactor = useWatch({ control: form.control, name: 'rangeFactor' });
   const rangeHint = vehicle
     ? t('settings.trip.vehicleRangeHint', {
-        name: getVehicleName(vehicle),
         wltp: formatDistance(vehicle.model.wltpCombinedKm),
         usable: formatDistance(vehicle.model.wltpCombinedKm * rangeFactor),
       })

@@ -12,10 +12,10 @@ export const settings: typeof turkish = {
   trip: {
     title: 'Route planning',
     hint: 'Charging stops are planned with these values.',
-    summary: 'Factor {{factor}} · reserve {{reserve}} · target {{target}}',
+    summary: 'Factor {{factor}} · reserve\u00a0{{reserve}} · target\u00a0{{target}}',
     rangeFactor: 'Range factor',
     rangeFactorHint: 'The share of the WLTP range that plans rely on.',
-    vehicleRangeHint: '{{usable}} for {{name}} (WLTP: {{wltp}}).',
+    vehicleRangeHint: '{{usable}} for your primary car (WLTP: {{wltp}}).',
     reserve: 'Arrival reserve',
     reserveHint: 'You reach each stop and the destination with at least this charge.',
     target: 'Charge target',

@@ -10,10 +10,10 @@ export const settings = {
   trip: {
     title: 'Rota planlama',
     hint: 'Şarj molaları bu değerlere göre planlanır.',
-    summary: 'Katsayı {{factor}} · rezerv {{reserve}} · hedef {{target}}',
+    summary: 'Katsayı {{factor}} · rezerv\u00a0{{reserve}} · hedef\u00a0{{target}}',
     rangeFactor: 'Menzil katsayısı',
     rangeFactorHint: 'WLTP menzilinin ne kadarına güvenileceği.',
-    vehicleRangeHint: '{{name}} için {{usable}} (WLTP: {{wltp}}).',
+    vehicleRangeHint: 'Ana aracınız için {{usable}} (WLTP: {{wltp}}).',
     reserve: 'Varış rezervi',
     reserveHint: 'Her molaya ve varış noktasına en az bu şarjla ulaşırsınız.',
     target: 'Şarj hedefi',

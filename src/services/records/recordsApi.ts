@@ -63,8 +63,8 @@ async function putRecord(
 /** Sends `mutation`, and resolves to it with the values that the server stored. */
 export async function sendMutation(api: ApiClient, mutation: Mutation): Promise<Mutation> {
   if (mutation.resource === 'settings') {
-    // PUT replaces every setting; reading first keeps those that another phone changed.
-    const body = { ...(await readData(api.GET('/settings'))), ...mutation.changes };
+    // The server keeps omitted settings, so another phone's changes survive.
+    const body = mutation.changes;
     return { resource: 'settings', changes: await readData(api.PUT('/settings', { body })) };
   }
   if (mutation.operation === 'delete') {

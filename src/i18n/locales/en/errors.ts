@@ -15,7 +15,6 @@ export const errors: typeof turkishErrors = {
     not_found: 'The record was not found. It may have been deleted.',
     route_not_found: 'Route not found',
     method_not_allowed: 'This action is not supported. Update the app.',
-    conflict: 'This record conflicts with an existing one.',
     record_limit_reached: 'You have reached the record limit. Delete old records and try again.',
     payload_too_large: 'The file is too large.',
     unsupported_media_type: 'This file type is not supported.',

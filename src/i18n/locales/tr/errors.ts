@@ -15,7 +15,6 @@ export const errors = {
     not_found: 'Kayıt bulunamadı; silinmiş olabilir.',
     route_not_found: 'Rota bulunamadı',
     method_not_allowed: 'Bu işlem desteklenmiyor. Uygulamayı güncelleyin.',
-    conflict: 'Bu kayıt, var olan bir kayıtla çakışıyor.',
     record_limit_reached: 'Kayıt sınırına ulaştınız. Eski kayıtlardan silip tekrar deneyin.',
     payload_too_large: 'Gönderilen dosya çok büyük.',
     unsupported_media_type: 'Bu dosya türü desteklenmiyor.',

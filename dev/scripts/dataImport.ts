@@ -13,13 +13,17 @@ export function getDataDirectory(): string {
   return directory;
 }
 
-export function importRoutingData(installation: ServerInstallation, dataDirectory: string): void {
+/** The options of `import-osm` that add the terrain grid, if `dataDirectory` has one. */
+export function getElevationOptions(dataDirectory: string): string[] {
   const elevationPath = path.join(dataDirectory, 'elevation/turkey_elevation.bil');
-  const options = existsSync(elevationPath) ? ['--elevation', elevationPath] : [];
+  return existsSync(elevationPath) ? ['--elevation', elevationPath] : [];
+}
+
+export function importRoutingData(installation: ServerInstallation, dataDirectory: string): void {
   runServerCommand(
     installation,
     'import-osm',
-    ...options,
+    ...getElevationOptions(dataDirectory),
     path.join(dataDirectory, 'turkey.osm.pbf'),
   );
 }

@@ -77,18 +77,11 @@ impl Span {
 pub struct Path {
     start_point: FixedCoordinate,
     spans: Vec<Span>,
-    length_km: f64,
-    duration_min: f64,
 }
 
 impl Path {
     pub(crate) fn new(start_point: FixedCoordinate, spans: Vec<Span>) -> Self {
-        Self {
-            start_point,
-            length_km: spans.iter().map(Span::length_km).sum(),
-            duration_min: spans.iter().map(Span::duration_min).sum(),
-            spans,
-        }
+        Self { start_point, spans }
     }
 
     #[inline]
@@ -103,14 +96,12 @@ impl Path {
     }
 
     /// Includes ferries.
-    #[inline]
     pub fn length_km(&self) -> f64 {
-        self.length_km
+        self.spans.iter().map(Span::length_km).sum()
     }
 
-    #[inline]
     pub fn duration_min(&self) -> f64 {
-        self.duration_min
+        self.spans.iter().map(Span::duration_min).sum()
     }
 
     /// Appends every point of the path to `points`, omitting an end that repeats its predecessor.

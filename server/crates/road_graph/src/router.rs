@@ -58,7 +58,7 @@ impl Router {
         } else {
             select_connector(&exits, vertices[0]).append_spans(graph, &mut spans);
             for pair in vertices.windows(2) {
-                find_fastest_traversal(graph, pair[0], pair[1]).append_spans(graph, &mut spans);
+                append_chain_spans(graph, pair[0], pair[1], &mut spans);
             }
             select_connector(&entries, vertices[vertices.len() - 1])
                 .append_spans(graph, &mut spans);
@@ -135,8 +135,9 @@ fn select_connector(connectors: &[Option<Connector>], vertex: usize) -> Traversa
     traversal
 }
 
-/// The hierarchy returns only vertices, and has used the cheapest of parallel chains.
-fn find_fastest_traversal(graph: &RoadGraph, from: usize, to: usize) -> Traversal {
+/// Appends the whole chain from vertex `from` to vertex `to`. The hierarchy returns only vertices,
+/// and has used the cheapest of parallel chains.
+fn append_chain_spans(graph: &RoadGraph, from: usize, to: usize, spans: &mut Vec<Span>) {
     let forward_chains =
         (graph.get_chains_starting_at(from).iter()).filter(|chain| chain.end_vertex as usize == to);
     let backward_chains = (graph.get_chains_starting_at(to).iter())
@@ -145,10 +146,11 @@ fn find_fastest_traversal(graph: &RoadGraph, from: usize, to: usize) -> Traversa
         .chain(backward_chains)
         .min_by_key(|chain| chain.cost_ms)
         .expect("consecutive vertices of a path share a chain");
-    let [start, end] = ChainPoint::get_chain_ends(&graph.topology, chain);
+    let edges = &graph.topology.edges[chain.edges.start as usize..chain.edges.end as usize];
+    let ends = (edges.iter()).map(|edge| (edge, EdgePoint::get_edge_ends(&graph.topology, edge)));
     if chain.start_vertex as usize == from {
-        Traversal::new(start, end)
+        spans.extend(ends.map(|(edge, [start, end])| Span::new(edge, start, end)));
     } else {
-        Traversal::new(end, start)
+        spans.extend((ends.rev()).map(|(edge, [start, end])| Span::new(edge, end, start)));
     }
 }

@@ -156,6 +156,7 @@ impl ConsumptionModel {
         total.to_leg_cost(peak_physical_pct)
     }
 
+    #[inline]
     fn advance_usage(&self, mut usage: Usage, from: &LegPoint, to: &LegPoint) -> Usage {
         let length_km = to.at_km - from.at_km;
         let speed_kmh = match to.surface {
@@ -175,6 +176,7 @@ impl ConsumptionModel {
         usage
     }
 
+    #[inline]
     fn estimate_physical_pct(
         &self,
         length_km: f64,

@@ -2,7 +2,7 @@
 
 use crate::leg::Waypoint;
 use crate::request::Availability;
-use crate::rules::LegCost;
+use crate::rules::{EMERGENCY_RESERVE_PCT, LegCost};
 use crate::trip::Trip;
 
 /// Chargers of one operator within this distance are one site, and fail together.
@@ -56,7 +56,7 @@ fn search_by_road(
     is_eligible: impl Fn(usize) -> bool,
 ) -> Option<NearbyCharger> {
     let mut nearest: Option<NearbyCharger> = None;
-    let mut limit_km = trip.consumption.get_flat_range_km(charge_pct);
+    let mut limit_km = (trip.consumption).get_flat_range_km(charge_pct - EMERGENCY_RESERVE_PCT);
     for (charger_index, straight_km) in trip.chargers.iterate_nearest(from.coordinate) {
         if straight_km >= limit_km {
             break;

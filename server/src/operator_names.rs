@@ -1,10 +1,19 @@
 //! Display spelling of operator names, which registers list in arbitrary case.
 
-/// Words that the general rule would misspell: acronyms with a vowel, a conjunction, and words
-/// whose `I` belongs to another language than the rest of the name suggests.
-const FIXED_SPELLINGS: [&str; 12] = [
-    "A.Ş.", "EKA", "ENH", "ERC", "EV", "EVC", "KES", "ZES", "ve", "Fortis", "Hızzlan", "Yakıt",
-];
+use std::collections::HashMap;
+use std::sync::LazyLock;
+
+use text_folding::fold_text;
+
+/// Words that the general rule would misspell: acronyms with a vowel, names that start with an
+/// acronym, particles, and words whose `I` or capitals the register has wrong.
+const FIXED_SPELLINGS: &str = "3A A.Ş. ECON EKA ENH ERC EV EVC GIOEV KES MYZCO RST TÜVTÜRK ZES \
+    AOSTechnology FZYEnergy KRNEnerji Plug&Drive by ve Fortis Hızzlan Power Yakıt";
+
+static SPELLINGS_BY_FOLDED_WORD: LazyLock<HashMap<String, &str>> = LazyLock::new(|| {
+    let spellings = FIXED_SPELLINGS.split_whitespace();
+    spellings.map(|word| (fold_text(word), word)).collect()
+});
 
 /// Capitalises each word of `name` that is entirely in upper or lower case.
 pub fn format_operator_name(name: &str) -> String {
@@ -19,9 +28,8 @@ pub fn format_operator_name(name: &str) -> String {
 }
 
 fn format_word(word: &str, name: &str) -> String {
-    let folded = text_folding::fold_text(word);
-    let mut fixed_spellings = FIXED_SPELLINGS.into_iter();
-    if let Some(spelling) = fixed_spellings.find(|fixed| text_folding::fold_text(fixed) == folded) {
+    let folded = fold_text(word);
+    if let Some(&spelling) = SPELLINGS_BY_FOLDED_WORD.get(&folded) {
         return spelling.to_owned();
     }
     if word.contains(char::is_uppercase) && word.contains(char::is_lowercase) {
@@ -63,6 +71,12 @@ mod tests {
     fn writes_acronyms_in_upper_case() {
         assert_eq!(format_operator_name("zes"), "ZES");
         assert_eq!(format_operator_name("MKS-ŞARJ"), "MKS-Şarj");
+    }
+
+    #[test]
+    fn prefers_fixed_spelling_to_registered_capitals() {
+        assert_eq!(format_operator_name("e-POwer"), "E-Power");
+        assert_eq!(format_operator_name("AOSTECHNOLOGY"), "AOSTechnology");
     }
 
     #[test]

@@ -2,13 +2,9 @@ use std::collections::HashMap;
 
 use axum::extract::State;
 use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
+use entity::station;
 use entity::status_report::{self, Column, ReportedStatus};
-use entity::{station, user};
-use sea_orm::sea_query::LockType;
-use sea_orm::{
-    ColumnTrait, DatabaseTransaction, EntityTrait, QueryFilter, QueryOrder, QuerySelect,
-    TransactionTrait,
-};
+use sea_orm::{ColumnTrait, DatabaseTransaction, EntityTrait, QueryFilter, QueryOrder};
 use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -17,6 +13,7 @@ use super::detail::{StationDetail, load_station_detail, select_reports};
 use crate::auth::AuthenticatedUser;
 use crate::events::LiveEvent;
 use crate::extract::{Json, Path};
+use crate::owned_records::lock_owner;
 use crate::problem::{ApiResult, ErrorCode, Problem};
 use crate::state::AppState;
 use crate::upsert::upsert_rows;
@@ -47,12 +44,7 @@ pub async fn create_status_report(
         .filter(|station| station.active)
         .ok_or_else(|| Problem::not_found("station"))?;
 
-    let transaction = state.database.begin().await?;
-    // The lock on the user row serialises one driver's reports across replicas.
-    (user::Entity::find_by_id(user.id).lock(LockType::NoKeyUpdate))
-        .one(&transaction)
-        .await?
-        .ok_or_else(Problem::unauthorized)?;
+    let transaction = lock_owner(&state, user.id).await?;
     let now = state.clock.now().trunc_subsecs(TIMESTAMP_DIGITS);
     let own_reports = list_latest_own_reports(&transaction, user.id, now).await?;
     let previous_report = own_reports.get(&station.id);

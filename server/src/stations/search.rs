@@ -112,16 +112,26 @@ fn find_nearest_stations(
     let origin = Coordinate::new(query.lat, query.lng);
     let folded_query = fold_text(query.q.as_deref().unwrap_or_default());
     let words: Vec<&str> = folded_query.split_whitespace().collect();
-    let mut matches: Vec<RankedStation> = (stations.iter().enumerate())
-        .filter(|(_, station)| words.iter().all(|word| station.search_text.contains(word)))
-        .map(|(station_index, station)| RankedStation {
-            station_index,
-            distance_km: origin.measure_distance_km(station.coordinate),
-            score: None,
-        })
-        .filter(|entry| !words.is_empty() || entry.distance_km <= SEARCH_RADIUS_KM)
-        .collect();
-    matches.sort_by(|first, second| first.distance_km.total_cmp(&second.distance_km));
+    let measure_station = |station_index: usize| RankedStation {
+        station_index,
+        distance_km: origin.measure_distance_km(stations[station_index].coordinate),
+        score: None,
+    };
+    let mut matches: Vec<RankedStation> = if words.is_empty() {
+        (stations.list_nearest(origin).take(NEARBY_STATION_COUNT))
+            .map(measure_station)
+            .filter(|entry| entry.distance_km <= SEARCH_RADIUS_KM)
+            .collect()
+    } else {
+        (stations.iter().enumerate())
+            .filter(|(_, station)| words.iter().all(|word| station.search_text.contains(word)))
+            .map(|(station_index, _)| measure_station(station_index))
+            .collect()
+    };
+    matches.sort_by(|first, second| {
+        (first.distance_km.total_cmp(&second.distance_km))
+            .then(first.station_index.cmp(&second.station_index))
+    });
     matches.truncate(NEARBY_STATION_COUNT);
     matches
 }

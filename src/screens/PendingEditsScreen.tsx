@@ -11,6 +11,7 @@ import { RecordsPlaceholder } from '../components/sync/RecordsPlaceholder';
 import { RejectedEditCard } from '../components/sync/RejectedEditCard';
 import { useCurrentUser } from '../hooks/account/useCurrentUser';
 import { useRequireSignIn } from '../hooks/account/useRequireSignIn';
+import { useUnsentPhotoCount } from '../hooks/car/useUnsentPhotoCount';
 import { useAccountState } from '../hooks/data/useAccountState';
 import { useIsOnline } from '../hooks/data/useIsOnline';
 import { useRecordsLoadState } from '../hooks/data/useRecords';
@@ -22,7 +23,8 @@ export function PendingEditsScreen(): ReactElement {
   const requireSignIn = useRequireSignIn();
   const { refresh } = useRecordsLoadState();
   const { pending, rejected, unreadableCount } = useAccountState(({ queue }) => queue);
-  const isEmpty = pending.length + rejected.length + unreadableCount === 0;
+  const photoCount = useUnsentPhotoCount();
+  const isEmpty = pending.length + rejected.length + unreadableCount + photoCount === 0;
 
   return (
     <Screen title={t('sync.title')} onRefresh={refresh}>
@@ -38,6 +40,9 @@ export function PendingEditsScreen(): ReactElement {
       )}
       {unreadableCount > 0 && (
         <Notice tone="warning" message={t('sync.status.unreadable', { count: unreadableCount })} />
+      )}
+      {photoCount > 0 && (
+        <Notice icon="image-outline" message={t('car.photo.unsent', { count: photoCount })} />
       )}
       {rejected.length > 0 && (
         <SectionHeader title={t('sync.rejectedTitle')} subtitle={t('sync.rejectedSubtitle')} />

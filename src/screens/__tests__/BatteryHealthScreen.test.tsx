@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { t } from '../../../dev/testing/appHarness';
 import { type DriverHarness, fillField, setUpDriver } from '../../../dev/testing/carSteps';
 import {
@@ -77,4 +78,19 @@ it('deletes a reading after a confirmation', async () => {
   await app.deleteOpenRecord();
 
   await expectServerEntries(app, []);
+});
+
+it('opens a rejected reading with its refused values', async () => {
+  const app = await setUpDriver();
+  app.server.handle('put', '/battery-health-entries/{id}', () =>
+    createProblem(422, 'validation_failed'),
+  );
+  await app.open('/my-car');
+  await app.pressButton(t('car.health.add'));
+  await fillReading('91', '4321');
+  await app.pressButton(t('common.save'));
+
+  await app.openRejectedEdit();
+
+  expect(await screen.findByDisplayValue('4321')).toBeOnTheScreen();
 });

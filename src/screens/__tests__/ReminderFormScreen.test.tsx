@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { t } from '../../../dev/testing/appHarness';
-import { type DriverHarness, setUpDriver } from '../../../dev/testing/carSteps';
+import { type DriverHarness, fillField, setUpDriver } from '../../../dev/testing/carSteps';
 import {
   buildChargeSession,
   buildReminder,
@@ -97,4 +98,17 @@ it("shows the server's due notice on any screen", async () => {
   await app.emitLiveEvent({ type: 'reminderDue', reminderId: 'any', title: 'Muayene' });
 
   expect(await screen.findByText('Due now: Muayene')).toBeOnTheScreen();
+});
+
+it('opens a rejected reminder with its refused values', async () => {
+  const app = await setUpDriver();
+  app.server.handle('put', '/reminders/{id}', () => createProblem(422, 'validation_failed'));
+  await app.open('/my-car');
+  await app.pressButton(t('reminders.add'));
+  await fillField(t('reminders.form.title'), 'Refused');
+  await app.pressButton(t('common.save'));
+
+  await app.openRejectedEdit();
+
+  expect(await screen.findByDisplayValue('Refused')).toBeOnTheScreen();
 });

@@ -24,6 +24,16 @@ it('warns about an unsent photo at sign-out, and then deletes its file', async (
   expect(app.platform.photos.files.size).toBe(0);
 });
 
+it('lists an unsent photo among the unsent edits', async () => {
+  const app = await setUpDriver();
+  app.server.handle('post', '/vehicles/{id}/photo', () => createProblem(503, 'overloaded'));
+  await takePhoto(app);
+
+  await app.pressButton(t('sync.title'));
+
+  expect(await screen.findByText(t('car.photo.unsent', { count: 1 }))).toBeOnTheScreen();
+});
+
 it('sends other edits while an upload stalls', async () => {
   const app = await setUpDriver();
   app.server.handle('post', '/vehicles/{id}/photo', () => new Promise<never>(() => {}));

@@ -37,6 +37,8 @@ export const car: typeof turkish = {
     removeTitle: 'Delete this photo?',
     removeMessage: 'It is removed from the app and from your account.',
     pending: 'Not uploaded yet',
+    unsent_one: '{{count}} photo change has not been sent yet.',
+    unsent_other: '{{count}} photo changes have not been sent yet.',
     notDownloaded: 'Photo not downloaded yet',
     rejected: 'The photo was not uploaded',
     chooseAnother: 'Choose another photo',

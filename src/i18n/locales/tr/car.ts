@@ -36,6 +36,8 @@ export const car = {
     removeTitle: 'Fotoğraf silinsin mi?',
     removeMessage: 'Fotoğraf bu telefondaki uygulamadan ve hesabınızdan kaldırılır.',
     pending: 'Henüz yüklenmedi',
+    unsent_one: '{{count}} fotoğraf değişikliği henüz gönderilmedi.',
+    unsent_other: '{{count}} fotoğraf değişikliği henüz gönderilmedi.',
     notDownloaded: 'Fotoğraf henüz inmedi',
     rejected: 'Fotoğraf yüklenemedi',
     chooseAnother: 'Başka fotoğraf seç',

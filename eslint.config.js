@@ -69,8 +69,12 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright's fixture callback is named `use`, which this rule takes for React's hook.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      // Playwright's fixture callback is named `use`, which this rule takes for React's hook.
+      'react-hooks/rules-of-hooks': 'off',
+      // This code runs in Node, so Metro does not have to inline its variables.
+      'expo/no-dynamic-env-var': 'off',
+    },
   },
 ]);

@@ -25,6 +25,9 @@ pub struct Args {
 }
 
 pub fn run(args: Args) -> anyhow::Result<()> {
+    #[cfg(all(target_os = "linux", target_env = "gnu"))]
+    pin_mmap_threshold();
+
     let output_path = &args.routing_data_path;
     let describe_failure = || format!("cannot write ROUTING_DATA_PATH {}", output_path.display());
     RoutingData::prepare_directory(output_path).with_context(describe_failure)?;
@@ -51,4 +54,14 @@ pub fn run(args: Args) -> anyhow::Result<()> {
         },
     );
     Ok(())
+}
+
+/// By default glibc raises this threshold whenever a large buffer is freed, and then retains later
+/// buffers in per-thread arenas. On the national file that adds a third to the import's peak memory.
+#[cfg(all(target_os = "linux", target_env = "gnu"))]
+#[expect(unsafe_code, reason = "glibc's allocator has no safe interface")]
+fn pin_mmap_threshold() {
+    const INITIAL_THRESHOLD_BYTES: i32 = 128 * 1024;
+    // SAFETY: `mallopt` takes two integers, and changes where later allocations are placed.
+    unsafe { libc::mallopt(libc::M_MMAP_THRESHOLD, INITIAL_THRESHOLD_BYTES) };
 }

@@ -32,7 +32,15 @@ function findTestLoginsOutsideDev(): string[] {
 execFileSync(
   'npx',
   [
-    ...['expo', 'export', '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY],
+    ...[
+      'expo',
+      'export',
+      '--source-maps',
+      '--no-bytecode',
+      '--no-minify',
+      '--output-dir',
+      OUTPUT_DIRECTORY,
+    ],
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
   ],
   {

@@ -7,7 +7,7 @@ use std::time::Duration;
 
 use axum::error_handling::HandleErrorLayer;
 use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
-use axum::http::{Method, header};
+use axum::http::{HeaderValue, Method, header};
 use axum::middleware::from_fn_with_state;
 use axum::response::{IntoResponse, Response};
 use axum::{BoxError, Router};
@@ -38,6 +38,7 @@ pub fn apply_middleware(router: Router<AppState>, state: &AppState) -> Router<Ap
     // Outermost first.
     let layers = ServiceBuilder::new()
         .layer(trace_layer)
+        .map_response(forbid_caching)
         .layer(create_cors_layer(config))
         .layer(CatchPanicLayer::custom(|_| {
             Problem::internal("a handler panicked").into_response()
@@ -69,6 +70,15 @@ fn log_response<B>(response: &Response<B>, latency: Duration, _span: &Span) {
     } else {
         tracing::debug!(status, ?latency, "request finished");
     }
+}
+
+/// Android and iOS otherwise keep responses in a disk cache that outlives a sign-out.
+fn forbid_caching<B>(mut response: Response<B>) -> Response<B> {
+    let directive = HeaderValue::from_static("no-store");
+    response
+        .headers_mut()
+        .insert(header::CACHE_CONTROL, directive);
+    response
 }
 
 fn create_cors_layer(config: &Config) -> CorsLayer {

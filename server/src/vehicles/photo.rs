@@ -63,7 +63,6 @@ async fn get_photo(
         .ok_or_else(|| Problem::not_found("photo"))?;
     let headers = [
         (header::CONTENT_TYPE, "image/jpeg"),
-        (header::CACHE_CONTROL, "private, no-cache"),
         (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
     ];
     Ok((headers, photo.jpeg))

@@ -89,3 +89,18 @@ async fn another_driver_cannot_read_replace_or_delete_photo() {
 
     assert_eq!(owner.get(&path).await.as_bytes(), PHOTO);
 }
+
+#[tokio::test]
+async fn forbids_caching_of_personal_data() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+    let photo_path = driver.get_photo_path();
+    driver.upload_photo(&photo_path, PHOTO).await;
+
+    for path in ["/me", "/charge-sessions", &photo_path] {
+        let response = driver.get(path).await;
+
+        response.assert_status_ok();
+        response.assert_header("cache-control", "no-store");
+    }
+}

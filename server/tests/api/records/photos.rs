@@ -36,6 +36,18 @@ async fn serves_uploaded_photo_at_returned_url() {
 }
 
 #[tokio::test]
+async fn declares_photo_length() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+    driver.upload_photo(&driver.get_photo_path(), PHOTO).await;
+
+    let request = driver.get(&driver.get_photo_path());
+    let response = request.add_header("accept-encoding", "gzip").await;
+
+    response.assert_header("content-length", PHOTO.len().to_string());
+}
+
+#[tokio::test]
 async fn changes_url_with_each_upload() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;

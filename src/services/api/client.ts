@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { ApiError, ConnectionError, hasErrorCode, parseApiError } from './errors';
+import { ConnectionError, hasErrorCode, parseApiError } from './errors';
 import type { paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -16,12 +16,22 @@ interface ApiClientOptions {
   onUnauthorized(token: string): void;
 }
 
+/** On Android, expo/fetch resolves with the bytes received so far when the connection breaks. */
+async function readCompleteBytes(response: Response): Promise<ArrayBuffer> {
+  const bytes = await response.arrayBuffer();
+  const contentLength = Number(response.headers.get('Content-Length'));
+  if (!response.headers.has('Content-Encoding') && bytes.byteLength < contentLength) {
+    throw new Error(`response body has ${bytes.byteLength} bytes, expected ${contentLength}`);
+  }
+  return bytes;
+}
+
 /** Buffers the body, so that the timeout also covers a download that stalls. */
 async function bufferResponse(response: Response): Promise<Response> {
   const contentType = response.headers.get('Content-Type') ?? '';
   // React Native's Response does not decode UTF-8 from an ArrayBuffer, so text is read as text.
   const body = contentType.startsWith('image/')
-    ? await response.arrayBuffer()
+    ? await readCompleteBytes(response)
     : await response.text();
   return new Response(body === '' ? null : body, {
     status: response.status,
@@ -69,12 +79,15 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 }
 
 /** Resolves to the response body of an `ApiClient` call: `await readData(api.GET('/me'))`. */
-export async function readData<Data>(
-  call: Promise<{ data?: Data; response: Response }>,
-): Promise<Data> {
-  const { data, response } = await call;
+export async function readData<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
+  const { data } = await call.catch((cause: unknown) => {
+    // Invalid JSON is a truncated body, or the page of a captive portal.
+    throw cause instanceof SyntaxError
+      ? new ConnectionError('response body is not valid JSON', { cause })
+      : cause;
+  });
   if (data === undefined) {
-    throw new ApiError(response.status, null);
+    throw new ConnectionError('response body is empty');
   }
   return data;
 }

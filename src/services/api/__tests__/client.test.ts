@@ -4,6 +4,7 @@ import {
   startFakeServer,
 } from '../../../../dev/fake-server/fakeServer';
 import { buildVehicleModel } from '../../../../dev/testing/recordBuilders';
+import { downloadPhoto } from '../../photos/photoApi';
 import { createApiClient, readData, REQUEST_TIMEOUT_MS } from '../client';
 import { ConnectionError } from '../errors';
 
@@ -95,4 +96,23 @@ it('times out a response whose body stalls', async () => {
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
 
   expect(await result).toBeInstanceOf(ConnectionError);
+});
+
+describe('when the connection breaks and fetch resolves with part of the body', () => {
+  it('rejects a truncated photo', async () => {
+    const headers = { 'Content-Type': 'image/jpeg', 'Content-Length': '1000' };
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockResolvedValue(new Response(new Uint8Array(400), { headers }));
+
+    await expect(downloadPhoto(createClient(), 'vehicle-1')).rejects.toBeInstanceOf(
+      ConnectionError,
+    );
+  });
+
+  it.each(['[{"id":', ''])('reports the JSON body %j as a connection error', async (body) => {
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(body));
+
+    await expect(readData(createClient().GET('/vehicles'))).rejects.toBeInstanceOf(ConnectionError);
+  });
 });

@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    './plugins/withAsyncStorageSize',
     './plugins/withNavigationAppSchemes',
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',

@@ -56,6 +56,14 @@ it.each(['google.navigation', 'yandexnavi'])('declares the %s scheme on Android'
   expect(JSON.stringify(manifest.queries)).toContain(`"android:scheme":"${scheme}"`);
 });
 
+it("raises Android's AsyncStorage limit", () => {
+  expect(config._internal.modResults.android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '256',
+  });
+});
+
 it('refers only to image files that exist', () => {
   const imagePaths = JSON.stringify(config).match(/\.\/assets\/[\w-]+\.png/g) ?? [];
 

@@ -73,6 +73,16 @@ export function createCacheDocument<Value>(
     return storedValue;
   }
 
+  async function removeUnusedChunks(): Promise<void> {
+    const manifest = await readManifest();
+    const usedKeys = manifest ? listChunkKeys(manifest) : [];
+    for (const storedKey of await storage.getAllKeys()) {
+      if (storedKey.startsWith(`${key}/`) && !usedKeys.includes(storedKey)) {
+        await storage.removeItem(storedKey);
+      }
+    }
+  }
+
   async function writeValue(value: Value): Promise<void> {
     if (value === storedValue) {
       return;
@@ -80,16 +90,15 @@ export function createCacheDocument<Value>(
     const chunks = splitIntoChunks(JSON.stringify(value));
     const generation = ((await readManifest())?.generation ?? 0) + 1;
     const manifest = { version, generation, chunkCount: chunks.length };
-    const chunkKeys = listChunkKeys(manifest);
-    await Promise.all(
-      chunkKeys.map((chunkKey, index) => storage.setItem(chunkKey, chunks[index]!)),
-    );
-    await storage.setItem(key, JSON.stringify(manifest));
-    storedValue = value;
-    for (const storedKey of await storage.getAllKeys()) {
-      if (storedKey.startsWith(`${key}/`) && !chunkKeys.includes(storedKey)) {
-        await storage.removeItem(storedKey);
+    try {
+      for (const [index, chunkKey] of listChunkKeys(manifest).entries()) {
+        await storage.setItem(chunkKey, chunks[index]!);
       }
+      await storage.setItem(key, JSON.stringify(manifest));
+      storedValue = value;
+    } finally {
+      // The chunks of a write that filled the storage would leave no space for queued edits.
+      await removeUnusedChunks();
     }
   }
 

@@ -58,6 +58,21 @@ it('keeps the previous value when a write is interrupted', async () => {
   expect(await openTextDocument(storage).read()).toBe('previous');
 });
 
+it('releases the space of a write that fills the storage', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const storage = createMemoryStorage();
+  await openTextDocument(storage).write('previous');
+  const fullStorage: KeyValueStorage = {
+    ...storage,
+    setItem: (key, value) =>
+      key === 'text/2/2' ? Promise.reject(new Error('disk full')) : storage.setItem(key, value),
+  };
+
+  await openTextDocument(fullStorage).write('a'.repeat(1_200_000));
+
+  expect([...(await storage.getAllKeys())].sort()).toEqual(['text', 'text/1/0']);
+});
+
 it('removes the chunks of the previous value', async () => {
   const storage = createMemoryStorage();
   await openTextDocument(storage).write('a'.repeat(1_200_000));

@@ -79,6 +79,7 @@ const sharing: SharingService = {
     link.download = fileName;
     link.click();
   },
+  async deleteSharedFiles() {},
 };
 
 export const standInServices: PlatformServices = {

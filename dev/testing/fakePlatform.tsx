@@ -101,7 +101,11 @@ export function createFakePlatform(): FakePlatform {
     Map: FakeMap,
     photos: createFakePhotos(),
     secureStorage: createMemoryStorage(),
-    sharing: { shareText: jest.fn(async () => {}), shareCsvFile: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareCsvFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
     storage: createMemoryStorage(),
     system: {
       appVersion: '1.0.0',

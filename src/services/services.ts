@@ -7,6 +7,7 @@ import { type AccountManager, loadAccountManager } from './account/accountManage
 import { restoreCatalogue } from './catalogueCache';
 import { createLiveUpdates, type LiveUpdates } from './liveUpdates';
 import { createQueryClient } from './queryClient';
+import { removeGuestValues } from './storage/guestValues';
 
 export interface Services {
   /** The server's address, without a trailing slash. */
@@ -22,9 +23,9 @@ export interface Services {
 /** Restores the session, the caches and the sync queue from storage. Sends no request. */
 export async function loadServices(
   configuredApiUrl: string,
-  platform: Pick<PlatformServices, 'connectivity' | 'secureStorage' | 'storage'>,
+  platform: Pick<PlatformServices, 'connectivity' | 'secureStorage' | 'sharing' | 'storage'>,
 ): Promise<Services> {
-  const { connectivity, secureStorage, storage } = platform;
+  const { connectivity, secureStorage, sharing, storage } = platform;
   const apiUrl = configuredApiUrl.replace(/\/+$/, '');
   const queryClient = createQueryClient();
   const authStore = await loadAuthStore(secureStorage);
@@ -32,6 +33,9 @@ export async function loadServices(
     loadAccountManager({ apiUrl, authStore, queryClient, secureStorage, storage }),
     restoreCatalogue(queryClient, storage),
   ]);
+  // A driver's places and trips from before the sign-in are as personal as the later ones.
+  accounts.registerParticipant({ clearAccountData: () => removeGuestValues(storage) });
+  accounts.registerParticipant({ clearAccountData: () => sharing.deleteSharedFiles() });
   const liveUpdates = createLiveUpdates(apiUrl);
 
   function updateLiveConditions(): void {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { usePlatform } from '../../platform/PlatformContext';
 import type { KeyValueStorage } from '../../platform/storage';
+import { getGuestKey } from '../../services/storage/guestValues';
 import { parseJson } from '../../services/storage/parseJson';
 import { useAccountState } from './useAccountState';
 
@@ -21,7 +22,8 @@ export interface StoredValue<Value> {
 
 async function readValue<Value>(
   storage: KeyValueStorage | undefined,
-  { key, version, schema }: StoredValueDefinition<Value>,
+  key: string,
+  { version, schema }: StoredValueDefinition<Value>,
 ): Promise<Value | undefined> {
   // An unreadable convenience value must not block its screen.
   const text = await storage?.getItem(key).catch(() => null);
@@ -30,22 +32,22 @@ async function readValue<Value>(
 
 /**
  * A small value that survives a restart. A driver's copy starts from the guest's and is stored
- * with the account, so that signing out removes it.
+ * with the account. Signing out removes both.
  */
 export function useStoredValue<Value>(
   definition: StoredValueDefinition<Value>,
 ): StoredValue<Value> {
   const { key, version, defaultValue } = definition;
   const queryClient = useQueryClient();
-  const guestStorage = usePlatform().storage;
+  const { storage } = usePlatform();
   const account = useAccountState((state) => state.account);
   const queryKey = ['storedValue', key, account?.userId];
 
   const { data: value } = useQuery({
     queryKey,
     queryFn: async () =>
-      (await readValue(account?.storage, definition)) ??
-      (await readValue(guestStorage, definition)) ??
+      (await readValue(account?.storage, key, definition)) ??
+      (await readValue(storage, getGuestKey(key), definition)) ??
       defaultValue,
     networkMode: 'always',
     staleTime: Infinity,
@@ -55,9 +57,11 @@ export function useStoredValue<Value>(
   function updateValue(update: (value: Value) => Value): void {
     const nextValue = update(queryClient.getQueryData<Value>(queryKey) ?? defaultValue);
     queryClient.setQueryData(queryKey, nextValue);
-    (account?.storage ?? guestStorage)
-      .setItem(key, JSON.stringify({ version, value: nextValue }))
-      .catch((error: unknown) => console.warn(`failed to store value ${key}`, error));
+    const text = JSON.stringify({ version, value: nextValue });
+    const write = account
+      ? account.storage.setItem(key, text)
+      : storage.setItem(getGuestKey(key), text);
+    write.catch((error: unknown) => console.warn(`failed to store value ${key}`, error));
   }
 
   return { value, updateValue };

@@ -27,6 +27,14 @@ function getPhotoFile(photoId: string): File {
   return new File(directory, `${photoId}.jpg`);
 }
 
+/** The picker never deletes its copies, which keep their EXIF data and would outlive a sign-out. */
+function deletePickerFiles(): void {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
 /** Re-encoding also drops the EXIF data, which can hold the photo's location. */
 async function encodeJpeg({ uri, width, height }: ImagePickerAsset): Promise<File> {
   const context = ImageManipulator.manipulate(uri);
@@ -58,8 +66,9 @@ export const nativePhotos: PhotoService = {
       return { status: 'cancelled' };
     }
     const photoId = randomUUID();
+    const file = await encodeJpeg(asset).finally(deletePickerFiles);
     // The encoder writes to the cache directory, which the system may purge before the upload.
-    await (await encodeJpeg(asset)).move(getPhotoFile(photoId));
+    await file.move(getPhotoFile(photoId));
     return { status: 'picked', photoId };
   },
 

@@ -1,8 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { SharingService } from '../sharing';
+
+function getExportDirectory(): Directory {
+  const directory = new Directory(Paths.cache, 'exports');
+  directory.create({ idempotent: true });
+  return directory;
+}
 
 export const nativeSharing: SharingService = {
   async shareText(message) {
@@ -10,11 +16,13 @@ export const nativeSharing: SharingService = {
   },
 
   async shareCsvFile(fileName, content) {
-    const file = new File(Paths.cache, fileName);
+    const file = new File(getExportDirectory(), fileName);
     file.write(content);
     await shareAsync(file.uri, {
       mimeType: 'text/csv',
       UTI: 'public.comma-separated-values-text',
     });
   },
+
+  deleteSharedFiles: async () => getExportDirectory().delete(),
 };

@@ -166,7 +166,7 @@ it('restores the last inputs after a restart', async () => {
 
 it('starts from the defaults when the stored inputs are invalid', async () => {
   const app = await setUpRouteApp();
-  await app.platform.storage.setItem('tripInputs', '{"version":1,"value":{"origin":7}}');
+  await app.platform.storage.setItem('guest/tripInputs', '{"version":1,"value":{"origin":7}}');
 
   await app.open('/route');
 
@@ -193,4 +193,20 @@ it('stores a driver’s trip with the account', async () => {
   expect(keys.filter((key) => key.endsWith('tripInputs'))).toEqual([
     `account/${user.id}/tripInputs`,
   ]);
+});
+
+it('removes the trip and places from before the sign-in at sign-out', async () => {
+  const app = await setUpRouteApp();
+  const { storage } = app.platform;
+  await fillTrip(app);
+  await app.signIn();
+  await app.open('/my-car');
+
+  await pressButton(app, t('account.signOut.action'));
+  await screen.findByText(t('account.signOut.title'));
+  await app.user.press(screen.getAllByText(t('account.signOut.action')).at(-1)!);
+  await screen.findByText(t('account.signOut.done'));
+
+  const storedTexts = await Promise.all((await storage.getAllKeys()).map(storage.getItem));
+  expect(storedTexts.join()).not.toContain('Bodrum');
 });

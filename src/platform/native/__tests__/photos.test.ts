@@ -65,6 +65,16 @@ it('stores the photo in the document directory', async () => {
   expect(file.exists).toBe(true);
 });
 
+it("deletes the picker's copy of the original", async () => {
+  arrangeImage();
+  const original = new File(Paths.cache, 'ImagePicker', 'original.jpg');
+  original.create({ intermediates: true });
+
+  await pickPhotoId();
+
+  expect(original.exists).toBe(false);
+});
+
 it('reads a deleted photo as null', async () => {
   const photoId = await nativePhotos.savePhoto(new Uint8Array(3));
 

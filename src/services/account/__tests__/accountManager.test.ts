@@ -133,6 +133,14 @@ describe('signing out', () => {
     expect(app.getState().records.vehicles).toEqual([]);
   });
 
+  it('deletes the exported files', async () => {
+    const app = await setUp();
+
+    await app.accounts.signOut();
+
+    expect(app.platform.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
   it("refuses late changes through the previous sign-in's storage", async () => {
     const app = await setUp();
     const { storage } = app.getState().account!;

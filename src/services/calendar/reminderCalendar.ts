@@ -62,10 +62,22 @@ export function createReminderCalendar(options: ReminderCalendarOptions): Remind
     await events.updateEntry(reminderId, () => undefined);
   }
 
-  /** Without permission the entries stay, so that a later call can still reach their events. */
-  async function listAccessibleEvents(): Promise<[string, LinkedEvent][]> {
+  /**
+   * One event's failure does not stop the others. Without permission the entries stay, so that a
+   * later call can still reach their events.
+   */
+  async function processEvents(
+    processEvent: (reminderId: string, event: LinkedEvent) => Promise<void>,
+  ): Promise<void> {
     const entries = Object.entries(await events.readEntries());
-    return entries.length > 0 && (await calendar.hasPermission()) ? entries : [];
+    if (entries.length === 0 || !(await calendar.hasPermission())) {
+      return;
+    }
+    for (const [reminderId, event] of entries) {
+      await processEvent(reminderId, event).catch((error: unknown) => {
+        console.warn(`failed to change the calendar event of reminder ${reminderId}`, error);
+      });
+    }
   }
 
   async function syncEvent(reminderId: string, event: LinkedEvent): Promise<void> {
@@ -98,22 +110,12 @@ export function createReminderCalendar(options: ReminderCalendarOptions): Remind
         return true;
       }).catch(() => false),
 
-    syncEvents: () =>
-      runSerially(async () => {
-        for (const [reminderId, event] of await listAccessibleEvents()) {
-          await syncEvent(reminderId, event).catch((error: unknown) => {
-            console.warn(`failed to sync the calendar event of reminder ${reminderId}`, error);
-          });
-        }
-      }),
+    syncEvents: () => runSerially(() => processEvents(syncEvent)),
 
-    clearAccountData: (reason) =>
-      runSerially(async () => {
-        if (reason === 'accountDeletion') {
-          for (const [reminderId, event] of await listAccessibleEvents()) {
-            await deleteEvent(reminderId, event);
-          }
-        }
-      }),
+    async clearAccountData(reason) {
+      if (reason === 'accountDeletion') {
+        await runSerially(() => processEvents(deleteEvent));
+      }
+    },
   };
 }

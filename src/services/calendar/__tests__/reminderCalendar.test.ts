@@ -119,3 +119,15 @@ it('reports a phone without a writable calendar as not saved', async () => {
 
   expect(await openCalendar([reminder]).saveEvent(reminder.id)).toBe(false);
 });
+
+it('deletes the remaining events with the account when one deletion fails', async () => {
+  const { calendar, openCalendar, listDates } = await setUp();
+  const laterReminder = buildReminder({ dueDate: '2027-06-01' });
+  await openCalendar([laterReminder]).saveEvent(laterReminder.id);
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(calendar, 'deleteEvent').mockRejectedValueOnce(new Error('read-only calendar'));
+
+  await openCalendar([]).clearAccountData('accountDeletion');
+
+  expect(listDates()).toEqual(['2027-03-15']);
+});

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -41,7 +42,7 @@ export function useDrivingSettingsForm(): Omit<RecordFormState<DrivingSettingsFo
   const showToast = useToast();
   const fields = useFieldSchemas();
   const rejected = useAccountState(({ queue }) => queue.rejected).findLast(isSettingsEntry);
-  const settings = { ...useSettings(), ...rejected?.mutation.changes };
+  const [initialSettings] = useState({ ...useSettings(), ...rejected?.mutation.changes });
 
   const schema = z
     .object({
@@ -58,11 +59,11 @@ export function useDrivingSettingsForm(): Omit<RecordFormState<DrivingSettingsFo
   const form: DrivingSettingsForm = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      rangeFactor: settings.rangeFactor,
-      arrivalReservePct: settings.arrivalReservePct,
-      chargeToPct: settings.chargeToPct,
-      petrolPriceTryPerL: formatNumberInput(settings.petrolPriceTryPerL),
-      petrolLPer100Km: formatNumberInput(settings.petrolLPer100Km),
+      rangeFactor: initialSettings.rangeFactor,
+      arrivalReservePct: initialSettings.arrivalReservePct,
+      chargeToPct: initialSettings.chargeToPct,
+      petrolPriceTryPerL: formatNumberInput(initialSettings.petrolPriceTryPerL),
+      petrolLPer100Km: formatNumberInput(initialSettings.petrolLPer100Km),
     },
   });
   const { errorMessage, storeEdit } = useRecordForm(form, {
@@ -70,7 +71,12 @@ export function useDrivingSettingsForm(): Omit<RecordFormState<DrivingSettingsFo
   });
 
   async function saveSettings(values: SettingsValues): Promise<void> {
-    if (await storeEdit(updateSettings({ ...rejected?.mutation.changes, ...values }))) {
+    // An untouched value must not overwrite another phone's change to it.
+    const changedEntries = Object.entries(values).filter(
+      ([field, value]) => value !== initialSettings[field as keyof SettingsValues],
+    );
+    const changes = { ...rejected?.mutation.changes, ...Object.fromEntries(changedEntries) };
+    if (Object.keys(changes).length === 0 || (await storeEdit(updateSettings(changes)))) {
       showToast(t('settings.saved'));
       navigation.goBack();
     }

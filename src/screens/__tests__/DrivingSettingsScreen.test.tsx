@@ -29,6 +29,19 @@ it('saves the trip and petrol settings', async () => {
   );
 });
 
+it('keeps a setting that another phone changed while the form was open', async () => {
+  const app = await setUpDriver();
+  await app.open('/driving-settings');
+  await fillField(t('settings.petrol.price'), '50');
+  const { records } = app.account;
+  app.account.records = { ...records, settings: { ...records.settings, rangeFactor: 0.7 } };
+
+  await app.pressButton(t('common.save'));
+
+  await waitFor(() => expect(app.account.records.settings.petrolPriceTryPerL).toBe(50));
+  expect(app.account.records.settings.rangeFactor).toBe(0.7);
+});
+
 it('refuses a charge target that is not above the reserve', async () => {
   const app = await setUpDriver();
   await app.open('/driving-settings');

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/Screen';
 import { DrivingSettingsEditor } from '../components/settings/DrivingSettingsEditor';
 import { RecordsPlaceholder } from '../components/sync/RecordsPlaceholder';
+import { useCurrentUser } from '../hooks/account/useCurrentUser';
 import { useRecordsLoadState } from '../hooks/data/useRecords';
 
 export function DrivingSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  // Saving the defaults before the first read would overwrite the driver's own settings.
+  const user = useCurrentUser();
+  // Before the first read, the form would show the defaults as the driver's own settings.
   if (useRecordsLoadState().status === 'ready') {
-    return <DrivingSettingsEditor />;
+    return <DrivingSettingsEditor key={user?.id} />;
   }
   return (
     <Screen isModal title={t('settings.drivingTitle')}>

@@ -64,7 +64,7 @@ export function AccountSection(): ReactElement | null {
           icon="trash-outline"
           tone="error"
           title={t('account.deletion.action')}
-          onPress={() => void deleteAccount(user.email)}
+          onPress={deleteAccount}
         />
       </SettingsGroup>
       <Button

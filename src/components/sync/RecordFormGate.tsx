@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useAccountState } from '../../hooks/data/useAccountState';
 import type { RecordFormOptions } from '../../hooks/data/useRecordForm';
 import { useRecordsLoadState, useVehicles } from '../../hooks/data/useRecords';
@@ -20,8 +21,7 @@ interface RecordFormGateProps<Name extends CollectionName> {
   renderForm(options: RecordFormOptions<RecordOf<Name>>, title: string): ReactElement;
 }
 
-/** Renders a record's form once its data is on the phone, and until then says what is missing. */
-export function RecordFormGate<Name extends CollectionName>({
+function AccountFormGate<Name extends CollectionName>({
   resource,
   recordId,
   rejectedId,
@@ -63,4 +63,12 @@ export function RecordFormGate<Name extends CollectionName>({
       {isReady && !isMissing && <AddCarPrompt />}
     </Screen>
   );
+}
+
+/** Renders a record's form once its data is on the phone, and until then says what is missing. */
+export function RecordFormGate<Name extends CollectionName>(
+  props: RecordFormGateProps<Name>,
+): ReactElement {
+  // After a 401 another driver may sign in above the open form, and must not see or save it.
+  return <AccountFormGate key={useCurrentUser()?.id} {...props} />;
 }

@@ -4,16 +4,19 @@ import { useServices } from '../../services/ServicesProvider';
 import { useErrorMessage } from '../data/useErrorMessage';
 import { useConfirm } from '../useConfirm';
 import { useToast } from '../useToast';
+import { useRequireSignIn } from './useRequireSignIn';
 
 /** Each action asks for confirmation and reports its result in a toast. */
 export interface AccountActions {
   signOut(): Promise<void>;
-  deleteAccount(email: string): Promise<void>;
+  /** Asks a driver whose session expired to sign in first. */
+  deleteAccount(): void;
 }
 
 export function useAccountActions(): AccountActions {
   const { t } = useTranslation();
-  const { accounts } = useServices();
+  const { accounts, authStore } = useServices();
+  const requireSignIn = useRequireSignIn();
   const confirm = useConfirm();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -46,23 +49,27 @@ export function useAccountActions(): AccountActions {
     });
   }
 
+  async function confirmAndDeleteAccount(): Promise<void> {
+    // The address is read now, because Sign In may have changed the account.
+    const email = authStore.getState().session?.user.email ?? '';
+    const isConfirmed = await confirm({
+      title: t('account.deletion.title'),
+      message: t('account.deletion.message', { email }),
+      confirmLabel: t('account.deletion.confirm'),
+      icon: 'trash-outline',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runAction(accounts.deleteAccount, t('account.deletion.done'));
+    }
+  }
+
   return {
     async signOut() {
       if (await confirmSignOut()) {
         await runAction(accounts.signOut, t('account.signOut.done'));
       }
     },
-    async deleteAccount(email) {
-      const isConfirmed = await confirm({
-        title: t('account.deletion.title'),
-        message: t('account.deletion.message', { email }),
-        confirmLabel: t('account.deletion.confirm'),
-        icon: 'trash-outline',
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        await runAction(accounts.deleteAccount, t('account.deletion.done'));
-      }
-    },
+    deleteAccount: () => requireSignIn(() => void confirmAndDeleteAccount()),
   };
 }

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FAKE_SIGN_IN_CODE } from '../../../dev/fake-server/accounts';
 import { type AppHarness, setUpApp, t } from '../../../dev/testing/appHarness';
 import { buildVehicle } from '../../../dev/testing/recordBuilders';
+import { writeSession } from '../../stores/authStore';
 
 const EMAIL = 'driver@example.com';
 const PASSWORD = 'correct password';
@@ -133,6 +134,53 @@ describe('with a code', () => {
     await app.user.press(await screen.findByRole('button', { name: t('account.code.resend') }));
 
     expect(await screen.findByText(t('account.code.resent'))).toBeOnTheScreen();
+  });
+});
+
+describe('after a 401', () => {
+  /** Revokes the token of a driver who has typed a title into the reminder form. */
+  async function expireSessionInForm(): Promise<AppHarness> {
+    const app = await setUpApp();
+    const vehicle = buildVehicle();
+    const account = await app.signIn({ password: PASSWORD, vehicles: [vehicle] });
+    await app.open(`/vehicles/${vehicle.id}/reminder-form`);
+    fireEvent.changeText(await screen.findByLabelText(t('reminders.form.title')), 'Typed title');
+    account.token = 'replacement-token';
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    await act(async () => app.platform.connectivity.setOnline(false));
+    await act(async () => app.platform.connectivity.setOnline(true));
+    jest.restoreAllMocks();
+    return app;
+  }
+
+  it('returns the same driver to the form with its text', async () => {
+    await expireSessionInForm();
+
+    await submitPassword(EMAIL, PASSWORD);
+
+    expect(await screen.findByDisplayValue('Typed title')).toBeOnTheScreen();
+  });
+
+  it("does not show the form's text to another driver", async () => {
+    const app = await expireSessionInForm();
+    const email = 'other@example.com';
+    app.accounts.createAccount({ email, password: PASSWORD, vehicles: [buildVehicle()] });
+
+    await submitPassword(email, PASSWORD);
+
+    expect(await screen.findByLabelText(t('reminders.form.title'))).toHaveDisplayValue('');
+  });
+
+  it('opens before the account is deleted', async () => {
+    const app = await setUpApp();
+    const { user } = app.accounts.createAccount({ password: PASSWORD });
+    await writeSession(app.platform.secureStorage, { user, token: null });
+    await app.open('/my-car');
+    await app.user.press(await screen.findByRole('button', { name: t('account.deletion.action') }));
+
+    await submitPassword(EMAIL, PASSWORD);
+
+    expect(await screen.findByText(t('account.deletion.title'))).toBeOnTheScreen();
   });
 });
 

@@ -5,7 +5,7 @@ import { assessChargeRisk } from '../../domain/planSelection';
 import { hasUnreachableLeg, isDestinationReachable } from '../../domain/routePlan';
 import { countStationFilters } from '../../domain/tripInputs';
 import { useSettings } from '../../hooks/data/useRecords';
-import { useFaultyReports } from '../../hooks/route/useFaultyReports';
+import { useFaultyStop } from '../../hooks/route/useFaultyStop';
 import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
 import type { ShownPlans } from '../../hooks/route/useTripPlans';
 import { useFormat } from '../../hooks/useFormat';
@@ -143,10 +143,7 @@ function DestinationChargerNotice({ trip, shown }: PlanNoticesProps): ReactEleme
 /** The plan does not change by itself, because the driver may already be following it. */
 function FaultyStopNotice({ trip, shown }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation();
-  const faultyStationIds = useFaultyReports();
-  const stop = shown.plans[shown.mode].stops.find(({ stationId }) =>
-    faultyStationIds.includes(stationId),
-  );
+  const stop = useFaultyStop(shown.plans[shown.mode].stops);
   return stop ? (
     <Notice
       tone="error"

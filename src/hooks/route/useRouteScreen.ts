@@ -25,6 +25,8 @@ export type RouteOverlay = EndpointRole | 'model' | 'options' | 'replan';
 /** One request to plan, with the driver's choices among its plans. */
 interface Submission {
   id: number;
+  /** The submission that read the current location, which is when `startPct` was true. */
+  locationRequestId: number;
   isModePinned: boolean;
   pinnedBasis: ConditionsBasis | null;
 }
@@ -54,7 +56,7 @@ export function useRouteScreen(): RouteScreenState {
   const [submission, setSubmission] = useState<Submission | null>(null);
   const [overlay, setOverlay] = useState<RouteOverlay | null>(null);
 
-  const endpoints = useTripEndpoints(inputs, submission?.id ?? null);
+  const endpoints = useTripEndpoints(inputs, submission?.locationRequestId ?? null);
   const { from, to, locationFailure } = endpoints;
   const { startPct, options, preferredMode } = inputs;
   const plans = useTripPlans(
@@ -79,6 +81,11 @@ export function useRouteScreen(): RouteScreenState {
     return model ? null : 'model';
   }
 
+  // A sign-out removes the trip's inputs. The next trip must not inherit the start position.
+  if (submission && tripInputs.isRestored && findMissingInput()) {
+    setSubmission(null);
+  }
+
   function selectView(): RouteView {
     if (!submission || findMissingInput()) {
       return { status: 'editing' };
@@ -86,11 +93,16 @@ export function useRouteScreen(): RouteScreenState {
     return locationFailure ? { status: 'locationFailure', failure: locationFailure } : plans;
   }
 
-  /** A replan keeps the expected conditions. A return to the requested ones is checked afresh. */
-  function submitTrip(): void {
+  /**
+   * A replan keeps the expected conditions; a return to the requested ones is checked afresh. It
+   * also keeps the start position unless `isNewStart`: further along, `startPct` would be too high.
+   */
+  function submitTrip({ isNewStart }: { isNewStart: boolean }): void {
     submissionCount.current += 1;
+    const id = submissionCount.current;
     setSubmission({
-      id: submissionCount.current,
+      id,
+      locationRequestId: submission && !isNewStart ? submission.locationRequestId : id,
       isModePinned: false,
       pinnedBasis: isShowingExpected ? 'expected' : null,
     });
@@ -112,7 +124,7 @@ export function useRouteScreen(): RouteScreenState {
       const missingInput = findMissingInput();
       setOverlay(missingInput);
       if (!missingInput) {
-        submitTrip();
+        submitTrip({ isNewStart: locationFailure !== null });
       }
     },
     editTrip: () => setSubmission(null),
@@ -128,12 +140,12 @@ export function useRouteScreen(): RouteScreenState {
     applyOptions(nextOptions) {
       updateInputs({ options: nextOptions });
       if (submission) {
-        submitTrip();
+        submitTrip({ isNewStart: false });
       }
     },
     replanFromHere(currentPct) {
       updateInputs({ origin: CURRENT_LOCATION, startPct: currentPct });
-      submitTrip();
+      submitTrip({ isNewStart: true });
     },
   };
 }

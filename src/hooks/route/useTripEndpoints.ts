@@ -11,14 +11,14 @@ export interface TripEndpoints {
   locationFailure: LocationFailure | null;
 }
 
-/** Reads the current location once for each `submissionId`, and only if an endpoint needs it. */
-export function useTripEndpoints(inputs: TripInputs, submissionId: number | null): TripEndpoints {
+/** Reads the current location once for each `requestId`, and only if an endpoint needs it. */
+export function useTripEndpoints(inputs: TripInputs, requestId: number | null): TripEndpoints {
   const { location } = usePlatform();
   const needsLocation = [inputs.origin, inputs.destination].includes(CURRENT_LOCATION);
   const { data: result } = useQuery({
-    queryKey: ['tripLocation', submissionId],
+    queryKey: ['tripLocation', requestId],
     queryFn: () => location.getCurrentLocation(),
-    enabled: submissionId !== null && needsLocation,
+    enabled: requestId !== null && needsLocation,
     networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,

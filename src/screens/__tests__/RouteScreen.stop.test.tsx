@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildStation, registerStationHandlers } from '../../../dev/fake-server/stations';
 import { type AppHarness, t } from '../../../dev/testing/appHarness';
 import {
   getLastRouteQuery,
@@ -109,4 +110,27 @@ it('warns when a planned stop is reported faulty', async () => {
   });
 
   expect(screen.getByText(t('route.notices.faultyStopTitle'))).toBeOnTheScreen();
+});
+
+it('warns of a report that arrived while the app was in the background', async () => {
+  const app = await setUpRouteApp();
+  await planTrip(app);
+  registerStationHandlers(app.server, [buildStation({ id: 'ŞRJ/1000', status: 'faulty' })]);
+
+  await app.emitLiveEvent({ type: 'resync' });
+
+  expect(await screen.findByText(t('route.notices.faultyStopTitle'))).toBeOnTheScreen();
+});
+
+it('replans from the position that the starting charge belongs to', async () => {
+  const app = await setUpRouteApp();
+  await openStopSheet(app);
+  const { from: expectedFrom } = getLastRouteQuery(app);
+  const coordinate = { lat: 40.2, lng: 29.06 };
+  app.platform.location.getCurrentLocation = async () => ({ status: 'located', coordinate });
+
+  await pressButton(app, 'Replan without ZES');
+
+  await waitFor(() => expect(getLastRouteQuery(app).excludeOperator).toBe('ZES'));
+  expect(getLastRouteQuery(app).from).toBe(expectedFrom);
 });

@@ -12,6 +12,8 @@ export interface DeviceState {
   isCalendarAllowed: boolean;
   calendarEvents: Record<string, CalendarEventDetails>;
   installedNavigationApps: NavigationApp[];
+  /** The phone's text size, read when the app starts. */
+  fontScale: number;
   isOffline: boolean;
   mapUnavailable: boolean;
   openedUrls: string[];
@@ -27,6 +29,7 @@ const DEFAULT_STATE: DeviceState = {
   isCalendarAllowed: true,
   calendarEvents: {},
   installedNavigationApps: ['googleMaps'],
+  fontScale: 1,
   isOffline: false,
   mapUnavailable: false,
   openedUrls: [],

@@ -1,16 +1,13 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import type { ConsoleMessage, Page } from '@playwright/test';
+import type { ConsoleMessage, Page, ViewportSize } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
 import { expect, test as base } from './fixtures';
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
-const COLOR_SCHEMES = ['dark', 'light'] as const;
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+export const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const LAYOUT_SETTLE_MS = 350;
 
 /** Messages of the browser and of libraries, which the app's code does not cause. */
@@ -41,21 +38,36 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)} ${nodes[0]?.failureSummary}`);
 }
 
-export const test = base.extend<{ capture: (name: string) => Promise<void> }>({
+export interface CaptureOptions {
+  appearance: { viewports: ViewportSize[]; colorSchemes: ('dark' | 'light')[]; fontScale: number };
+}
+
+export const test = base.extend<CaptureOptions & { capture: (name: string) => Promise<void> }>({
+  appearance: [
+    {
+      viewports: [SMALL_VIEWPORT, REGULAR_VIEWPORT],
+      colorSchemes: ['dark', 'light'],
+      fontScale: 1,
+    },
+    { option: true },
+  ],
+
   /**
    * Saves the current screen in each size and colour scheme as
-   * captures/<language>-<scheme>-<width>/<name>.png. Fails on a serious accessibility violation,
+   * captures/<project>-<scheme>-<width>/<name>.png. Fails on a serious accessibility violation,
    * and on a console error or warning.
    */
-  capture: async ({ page }, use, { project }) => {
+  capture: async ({ page, phone, appearance }, use, { project }) => {
+    const { viewports, colorSchemes, fontScale } = appearance;
+    await phone.setDeviceState({ fontScale });
     const consoleProblems: string[] = [];
     page.on('console', (message) => isAppProblem(message) && consoleProblems.push(message.text()));
     page.on('pageerror', (error) => consoleProblems.push(error.message));
 
     await use(async (name) => {
-      for (const colorScheme of COLOR_SCHEMES) {
+      for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
-        for (const viewport of VIEWPORTS) {
+        for (const viewport of viewports) {
           await page.setViewportSize(viewport);
           await page.waitForTimeout(LAYOUT_SETTLE_MS);
           await expect(

@@ -3,9 +3,15 @@ import { z } from 'zod';
 
 import { isFutureDate } from './dates';
 import type { Formatters } from './formatters';
-import { parseDecimalInput, parseWholeNumberInput, type NumberInputResult } from './numberInput';
+import {
+  parseDecimalInput,
+  parseWholeNumberInput,
+  type NumberInputResult,
+  type NumberReadings,
+} from './numberInput';
 
 const MAX_LIMIT_DECIMALS = 4;
+const THOUSANDTH = 0.001;
 
 /** The keywords of one field in the generated limits file. */
 export interface FieldLimits {
@@ -73,6 +79,25 @@ export function createFieldSchemas(t: TFunction, { formatNumber }: Formatters): 
     });
   }
 
+  function selectReading(
+    { text, decimal, whole }: NumberReadings,
+    { maximum = Infinity, multipleOf = 0 }: FieldLimits,
+  ): number | null {
+    if (whole > maximum) {
+      return decimal;
+    }
+    // `45,500` lira in Turkish may be 45,50 with a stray zero, so the separator must agree too.
+    const allowsThreeDecimals = multipleOf <= THOUSANDTH;
+    return !allowsThreeDecimals && formatNumber(whole) === text ? whole : null;
+  }
+
+  function createDecimalSchema(limits: FieldLimits): z.ZodType<number, string> {
+    return createNumberSchema(
+      (text) => parseDecimalInput(text, (readings) => selectReading(readings, limits)),
+      limits,
+    );
+  }
+
   function allowEmpty(schema: z.ZodType<number, string>): z.ZodType<number | null, string> {
     return z
       .string()
@@ -93,8 +118,8 @@ export function createFieldSchemas(t: TFunction, { formatNumber }: Formatters): 
   }
 
   return {
-    decimal: (limits) => createNumberSchema(parseDecimalInput, limits),
-    optionalDecimal: (limits) => allowEmpty(createNumberSchema(parseDecimalInput, limits)),
+    decimal: createDecimalSchema,
+    optionalDecimal: (limits) => allowEmpty(createDecimalSchema(limits)),
     wholeNumber: (limits) => createNumberSchema(parseWholeNumberInput, limits),
     optionalWholeNumber: (limits) => allowEmpty(createNumberSchema(parseWholeNumberInput, limits)),
     text: (limits) => createTextSchema(limits, true),

@@ -11,6 +11,13 @@ export type NumberInputFailure =
 export type NumberInputResult =
   { isValid: true; value: number } | { isValid: false; cause: NumberInputFailure };
 
+/** The two values that `text` can mean: 1.5 and 1500 for `1.500`. */
+export interface NumberReadings {
+  text: string;
+  decimal: number;
+  whole: number;
+}
+
 const MAX_DIGIT_COUNT = 15;
 const DIGITS = /^\d+$/;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})*$/;
@@ -59,13 +66,22 @@ function parseSignedInput(
   return { isValid: true, value: magnitudeText === text ? magnitude : 0 - magnitude };
 }
 
-/** Accepts `42,5`, `42.5`, `1.234,56` and `1,234.56`; rejects `1.500` as ambiguous. */
-export function parseDecimalInput(input: string): NumberInputResult {
-  return parseSignedInput(input, (text) =>
-    SINGLE_GROUP.test(text)
-      ? 'ambiguousSeparator'
-      : (parseInteger(text) ?? parseDecimal(text) ?? 'misplacedSeparator'),
-  );
+/**
+ * Accepts `42,5`, `42.5`, `1.234,56` and `1,234.56`. Text such as `1.500` has two readings, and is
+ * rejected as ambiguous unless `selectReading` returns one.
+ */
+export function parseDecimalInput(
+  input: string,
+  selectReading?: (readings: NumberReadings) => number | null,
+): NumberInputResult {
+  return parseSignedInput(input, (text) => {
+    if (!SINGLE_GROUP.test(text)) {
+      return parseInteger(text) ?? parseDecimal(text) ?? 'misplacedSeparator';
+    }
+    const decimal = Number(text.replace(',', '.'));
+    const whole = Number(text.replace(/\D/, ''));
+    return selectReading?.({ text, decimal, whole }) ?? 'ambiguousSeparator';
+  });
 }
 
 /** Accepts `1500000`, `1.500.000`, `1,500,000` and `12 500`. */
@@ -77,10 +93,8 @@ export function parseWholeNumberInput(input: string): NumberInputResult {
   );
 }
 
-/** The text of an input field holding `value`, which the parsers read back unchanged. */
+/** The text of an input field holding `value`, without thousands separators. */
 export function formatNumberInput(value: number | null | undefined, language: Language): string {
   const text = String(value ?? '');
-  // A fourth decimal place keeps a value such as 42.125 from being ambiguous.
-  const unambiguousText = SINGLE_GROUP.test(text.replace('-', '')) ? `${text}0` : text;
-  return language === 'tr' ? unambiguousText.replace('.', ',') : unambiguousText;
+  return language === 'tr' ? text.replace('.', ',') : text;
 }

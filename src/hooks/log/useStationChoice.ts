@@ -8,10 +8,11 @@ import {
   type StationChoice,
   suggestAmount,
 } from '../../domain/stationChoices';
+import { schemaLimits } from '../../services/api/limits';
 import { foldText } from '../../utils/foldText';
-import { parseDecimalInput } from '../../utils/numberInput';
 import { useChargeSessions } from '../data/useRecords';
 import { useStation } from '../data/useStation';
+import { useFieldSchemas } from '../useFieldSchemas';
 import type { SessionForm } from './sessionFormSchema';
 
 const MAX_EARLIER_STATION_COUNT = 8;
@@ -30,6 +31,7 @@ export function useStationChoice(
   form: SessionForm,
   initialStationId: string | undefined,
 ): StationChoiceState {
+  const fields = useFieldSchemas();
   const sessions = useChargeSessions();
   const allEarlierStations = useMemo(() => listEarlierStations(sessions), [sessions]);
   const initialStation = useStation(initialStationId).data;
@@ -62,12 +64,12 @@ export function useStationChoice(
   const matchingStations = allEarlierStations.filter(({ name }) =>
     foldText(name).includes(typedName),
   );
-  const kwh = parseDecimalInput(kwhText);
-  const canSuggest = station && kwh.isValid && kwh.value > 0 && amountText.trim() === '';
+  const kwh = fields.decimal(schemaLimits.ChargeSessionInput.kwh).safeParse(kwhText);
+  const canSuggest = station && kwh.success && amountText.trim() === '';
 
   return {
     earlierStations: chosenStation ? [] : matchingStations.slice(0, MAX_EARLIER_STATION_COUNT),
-    amountSuggestion: canSuggest ? suggestAmount(station, kind, kwh.value) : null,
+    amountSuggestion: canSuggest ? suggestAmount(station, kind, kwh.data) : null,
     chooseStation(choice) {
       setChosenStation(choice);
       fillFields(choice, true);

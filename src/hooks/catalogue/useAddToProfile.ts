@@ -1,7 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { VehicleModel } from '../../services/api/types';
+import type { Vehicle, VehicleModel } from '../../services/api/types';
+import { useServices } from '../../services/ServicesProvider';
 import { formatModelName } from '../../utils/vehicleModel';
 import { useRequireSignIn } from '../account/useRequireSignIn';
 import { useAddVehicle } from '../data/useAddVehicle';
@@ -17,17 +19,34 @@ interface AddToProfileState {
 
 export function useAddToProfile(model: VehicleModel): AddToProfileState {
   const { t } = useTranslation();
+  const { accounts } = useServices();
   const showToast = useToast();
   const requireSignIn = useRequireSignIn();
   const addVehicle = useAddVehicle();
-  const isInProfile = useVehicles().some(({ modelId }) => modelId === model.id);
+  const isOfModel = ({ modelId }: Vehicle): boolean => modelId === model.id;
+  const isInProfile = useVehicles().some(isOfModel);
   const [isAdding, setIsAdding] = useState(false);
+
+  /** After Sign In, the driver's cars are not on the phone yet and `isInProfile` is the guest's. */
+  async function fetchIsInProfile(): Promise<boolean> {
+    const { account } = accounts.store.getState();
+    if (onlineManager.isOnline()) {
+      // A failed read must not prevent the edit, which the queue sends later.
+      await account?.cache.ensureRecords().catch(() => undefined);
+    }
+    return account?.getSnapshot().records.vehicles.some(isOfModel) ?? false;
+  }
 
   async function addModel(): Promise<void> {
     setIsAdding(true);
     try {
-      await addVehicle(model);
-      showToast(t('catalogue.detail.added', { name: formatModelName(model) }));
+      const name = formatModelName(model);
+      if (await fetchIsInProfile()) {
+        showToast(t('catalogue.detail.alreadyAdded', { name }), 'info');
+      } else {
+        await addVehicle(model);
+        showToast(t('catalogue.detail.added', { name }));
+      }
     } catch {
       showToast(t('catalogue.detail.addFailed'), 'error');
     } finally {

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setUpApp, t } from '../../../dev/testing/appHarness';
-import { buildVehicleModel } from '../../../dev/testing/recordBuilders';
+import { fillField } from '../../../dev/testing/carSteps';
+import { buildVehicle, buildVehicleModel } from '../../../dev/testing/recordBuilders';
 
 const MODEL = buildVehicleModel({ dcChargeFromPct: 20 });
 const SPARSE_MODEL = buildVehicleModel({ id: 'kia', make: 'Kia', model: 'EV3', wltpCityKm: null });
@@ -60,6 +61,23 @@ describe('Model Detail', () => {
     await user.press(await screen.findByRole('button', { name: 'Add to my profile' }));
 
     expect(await screen.findByRole('heading', { name: t('common.signIn') })).toBeOnTheScreen();
+  });
+
+  it('adds no second car when a guest signs in to an account that has the model', async () => {
+    const { user, accounts } = await openModel(MODEL.id);
+    const credentials = { email: 'driver@example.com', password: 'correct password' };
+    const account = accounts.createAccount({
+      ...credentials,
+      vehicles: [buildVehicle({ modelId: MODEL.id })],
+    });
+    await user.press(await screen.findByRole('button', { name: 'Add to my profile' }));
+
+    await fillField(t('account.signIn.email'), credentials.email);
+    await fillField(t('account.signIn.password'), credentials.password);
+    fireEvent(screen.getByLabelText(t('account.signIn.password')), 'submitEditing');
+
+    expect(await screen.findByText(/is already in your profile/)).toBeOnTheScreen();
+    expect(account.records.vehicles).toHaveLength(1);
   });
 
   it('compares the model with another one', async () => {

@@ -49,6 +49,7 @@ export const catalogue: typeof turkish = {
     priceDate: 'List price on {{date}}',
     addToProfile: 'Add to my profile',
     added: '{{name}} was added to your profile.',
+    alreadyAdded: '{{name}} is already in your profile.',
     addFailed: 'The car could not be added. Try again.',
     inProfile: 'In my profile',
     planTrip: 'Plan a trip with this model',

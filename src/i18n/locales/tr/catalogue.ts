@@ -47,6 +47,7 @@ export const catalogue = {
     priceDate: '{{date}} tarihli liste fiyatı',
     addToProfile: 'Profilime ekle',
     added: '{{name}} profilinize eklendi.',
+    alreadyAdded: '{{name}} zaten profilinizde.',
     addFailed: 'Araç eklenemedi. Tekrar deneyin.',
     inProfile: 'Profilimde',
     planTrip: 'Bu modelle rota planla',

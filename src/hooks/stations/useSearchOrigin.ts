@@ -4,6 +4,9 @@ import type { SelectedPlace } from '../../domain/places';
 import type { Coordinate, LocationFailure } from '../../platform/location';
 import { usePlatform } from '../../platform/PlatformContext';
 
+/** About 100 m, the accuracy of a position fix in a city. */
+const POSITION_TOLERANCE_DEGREES = 0.001;
+
 /** `placeName` is null for the phone's own position. */
 export type SearchOrigin =
   | { status: 'checkingPermission' | 'needsPermission' | 'locating' | LocationFailure }
@@ -16,6 +19,10 @@ interface SearchOriginState {
   /** Reads the phone's position again, and keeps the current origin if that fails. */
   refreshPosition(): Promise<void>;
   selectPlace(place: SelectedPlace): void;
+}
+
+function isSamePosition(first: Coordinate, second: Coordinate): boolean {
+  return Math.hypot(first.lat - second.lat, first.lng - second.lng) < POSITION_TOLERANCE_DEGREES;
 }
 
 /** The point that stations are ranked from. It never prompts for permission by itself. */
@@ -33,7 +40,12 @@ export function useSearchOrigin(): SearchOriginState {
         return;
       }
       if (result.status === 'located') {
-        setOrigin({ ...result, placeName: null });
+        // Each fix differs slightly, and a new coordinate would reload the list and the map.
+        setOrigin((current) =>
+          current.status === 'located' && isSamePosition(current.coordinate, result.coordinate)
+            ? current
+            : { ...result, placeName: null },
+        );
       } else if (shouldReportFailure) {
         setOrigin(result);
       }

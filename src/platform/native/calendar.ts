@@ -11,6 +11,7 @@ import { Platform } from 'react-native';
 
 import type { CalendarEventDetails, CalendarService } from '../calendar';
 import { toLocalNoon } from './localDate';
+import { ensurePermission } from './permissions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -56,7 +57,8 @@ async function findEvent(eventId: string): Promise<ExpoCalendarEvent | null> {
 
 export const nativeCalendar: CalendarService = {
   hasPermission: async () => (await getCalendarPermissions()).granted,
-  requestPermission: async () => (await requestCalendarPermissions()).granted,
+  requestPermission: async () =>
+    (await ensurePermission(getCalendarPermissions, requestCalendarPermissions)).granted,
 
   async saveEvent(eventId, details) {
     const properties = toEventProperties(details);

@@ -7,15 +7,25 @@ import {
   PermissionStatus,
   requestForegroundPermissionsAsync,
   type LocationObject,
+  type LocationOptions,
   type PermissionResponse,
 } from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LocationResult, LocationService, PermissionState } from '../location';
+import { ensurePermission } from './permissions';
 
 export const POSITION_TIMEOUT_MS = 10_000;
 
 /** A cached fix within these bounds is used without waiting for a new one. */
 const LAST_KNOWN_POSITION_LIMITS = { maxAge: 30_000, requiredAccuracy: 200 };
+
+// Android's accuracy dialog pauses the app, and Stations reads the position on each return, so a
+// refusal would reopen it. Without the dialog, only high accuracy falls back to GPS.
+const POSITION_OPTIONS: LocationOptions =
+  Platform.OS === 'android'
+    ? { accuracy: Accuracy.High, mayShowUserSettingsDialog: false }
+    : { accuracy: Accuracy.Balanced };
 
 function toPermissionState({ status, canAskAgain }: PermissionResponse): PermissionState {
   if (status === PermissionStatus.DENIED) {
@@ -31,7 +41,7 @@ function getPositionWithTimeout(): Promise<LocationObject> {
       () => reject(new Error(`no position within ${POSITION_TIMEOUT_MS} ms`)),
       POSITION_TIMEOUT_MS,
     );
-    getCurrentPositionAsync({ accuracy: Accuracy.Balanced })
+    getCurrentPositionAsync(POSITION_OPTIONS)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
@@ -41,7 +51,9 @@ async function requestLocation(): Promise<LocationResult> {
   if (!(await hasServicesEnabledAsync())) {
     return { status: 'servicesDisabled' };
   }
-  const permission = toPermissionState(await requestForegroundPermissionsAsync());
+  const permission = toPermissionState(
+    await ensurePermission(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
+  );
   if (permission !== 'granted') {
     return { status: permission === 'blocked' ? 'blocked' : 'denied' };
   }

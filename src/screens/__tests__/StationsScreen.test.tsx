@@ -112,3 +112,32 @@ it('refetches statuses after a gap in live updates', async () => {
 
   expect(await screen.findByText('Busy · just now')).toBeOnTheScreen();
 });
+
+describe('on returning to the tab', () => {
+  async function listRankedLatitudes(nextLat: number): Promise<Set<string | null>> {
+    const app = await setUpStations();
+    const setLatitude = (lat: number): void => {
+      app.platform.location.getCurrentLocation = async () => ({
+        status: 'located',
+        coordinate: { lat, lng: 29 },
+      });
+    };
+    setLatitude(41);
+    await app.open('/stations');
+    await screen.findByText(buildStation().name);
+    await app.user.press(screen.getByRole('tab', { name: 'Catalogue' }));
+    setLatitude(nextLat);
+    await app.user.press(screen.getByRole('tab', { name: 'Stations' }));
+    await screen.findByText(buildStation().name);
+    const rankingRequests = app.server.requests.filter(({ query }) => query.has('kind'));
+    return new Set(rankingRequests.map(({ query }) => query.get('lat')));
+  }
+
+  it('keeps the ranking after a position fix 20 m away', async () => {
+    expect(await listRankedLatitudes(41.0002)).toEqual(new Set(['41']));
+  });
+
+  it('ranks again after a position fix 1 km away', async () => {
+    expect(await listRankedLatitudes(41.01)).toEqual(new Set(['41', '41.01']));
+  });
+});

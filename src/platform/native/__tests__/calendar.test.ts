@@ -32,6 +32,7 @@ replaceNativeModules({
     ExpoCalendarEvent,
     ExpoCalendarAttendee: class {},
     ExpoCalendarReminder: class {},
+    getCalendarPermissions: async () => ({ granted: false }),
     requestCalendarPermissions: async () => ({ granted: false }),
     getDefaultCalendarSync: () => ({ id: 'personal' }),
     getCalendars: async () => [

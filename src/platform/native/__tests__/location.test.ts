@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { replaceNativeModules } from '../../../../dev/testing/nativeModules';
 
 const nativeModule: Record<string, () => Promise<unknown>> = {};
@@ -9,6 +11,7 @@ const { nativeLocation, POSITION_TIMEOUT_MS } =
 beforeEach(() => {
   Object.assign(nativeModule, {
     hasServicesEnabledAsync: async () => true,
+    getForegroundPermissionsAsync: async () => ({ status: 'undetermined', granted: false }),
     requestForegroundPermissionsAsync: async () => ({ status: 'granted' }),
     getLastKnownPositionAsync: async () => null,
     getCurrentPositionAsync: async () => ({ coords: { latitude: 41, longitude: 29 } }),
@@ -58,7 +61,26 @@ it('reports unavailable after the position timeout', async () => {
 });
 
 it('reads an undetermined permission', async () => {
-  nativeModule.getForegroundPermissionsAsync = async () => ({ status: 'undetermined' });
-
   expect(await nativeLocation.getPermission()).toBe('undetermined');
 });
+
+it('does not request a permission that is already granted', async () => {
+  nativeModule.getForegroundPermissionsAsync = async () => ({ status: 'granted', granted: true });
+  const requestPermission = jest.spyOn(nativeModule, 'requestForegroundPermissionsAsync');
+
+  await nativeLocation.getCurrentLocation();
+
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
+if (Platform.OS === 'android') {
+  it('reads the position without the accuracy dialog', async () => {
+    const getPosition = jest.spyOn(nativeModule, 'getCurrentPositionAsync');
+
+    await nativeLocation.getCurrentLocation();
+
+    expect(getPosition).toHaveBeenCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    );
+  });
+}

@@ -30,10 +30,10 @@ const config: ExpoConfig = {
     },
     // The calendar event map and the sync queue are valid only on the phone that wrote them.
     allowBackup: false,
-    // The system photo picker needs no storage permission.
+    // The system photo picker needs no storage permission. WRITE_EXTERNAL_STORAGE stays, because
+    // expo-image-picker does not open the camera without it on Android 9 and earlier.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },

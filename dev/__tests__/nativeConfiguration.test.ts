@@ -45,6 +45,7 @@ it('declares only the Android permissions in use', () => {
     'READ_CALENDAR',
     'VIBRATE',
     'WRITE_CALENDAR',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 

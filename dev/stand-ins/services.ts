@@ -104,6 +104,7 @@ export const standInServices: PlatformServices = {
     generateUuid: () => crypto.randomUUID(),
     openSettings: () => recordOpenedUrl('app-settings:'),
     openUrl: recordOpenedUrl,
+    setColorScheme() {},
     hideSplashScreen() {},
   },
 };

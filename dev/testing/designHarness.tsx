@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 
 import { DesignProvider } from '../../src/components/DesignProvider';
 import { PlatformContext } from '../../src/platform/PlatformContext';
-import { createFakePlatform } from './fakePlatform';
+import { createFakePlatform, type FakePlatform } from './fakePlatform';
 
 /** Renders `element` with the theme, translations and dialogs, and without the app's services. */
-export async function renderWithDesign(element: ReactElement, languageCode = 'en'): Promise<void> {
+export async function renderWithDesign(
+  element: ReactElement,
+  languageCode = 'en',
+): Promise<FakePlatform> {
   const platform = createFakePlatform();
   platform.system.getLanguageCode = () => languageCode;
   await renderAsync(
@@ -14,6 +17,7 @@ export async function renderWithDesign(element: ReactElement, languageCode = 'en
       <DesignProvider>{element}</DesignProvider>
     </PlatformContext>,
   );
+  return platform;
 }
 
 export async function pressButton(name: string): Promise<void> {

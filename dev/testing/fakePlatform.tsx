@@ -113,6 +113,7 @@ export function createFakePlatform(): FakePlatform {
       generateUuid: randomUUID,
       openSettings: jest.fn(async () => {}),
       openUrl: jest.fn(async () => {}),
+      setColorScheme: jest.fn(),
       hideSplashScreen: jest.fn(),
     },
   };

@@ -23,10 +23,13 @@ import { RecoveryScreen } from './RecoveryScreen';
 import { ToastProvider } from './ToastProvider';
 
 function ThemedRoot({ children }: { children: ReactNode }): ReactElement {
+  const { system } = usePlatform();
   const language = useLanguage();
   const themePreference = usePreferences((state) => state.themePreference);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[themePreference === 'system' ? systemScheme : themePreference];
+
+  useEffect(() => system.setColorScheme(themePreference), [system, themePreference]);
 
   return (
     <I18nextProvider i18n={translators[language]}>

@@ -6,5 +6,7 @@ export interface SystemService {
   /** Opens this app's page in the phone's settings. */
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
+  /** Themes the native dialogs and the share sheet. `system` follows the phone's setting. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
   hideSplashScreen(): void;
 }

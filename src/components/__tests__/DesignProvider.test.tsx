@@ -51,6 +51,14 @@ describe('DesignProvider', () => {
     expect(screen.getByText('Save')).toHaveStyle({ color: darkColors.body });
   });
 
+  it('applies a chosen theme to native dialogs', async () => {
+    const { system } = await renderWithDesign(<PreferenceControls />);
+
+    await pressButton('Use dark');
+
+    expect(system.setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
   it.each([
     ['Confirm', true],
     ['Cancel', false],

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import type { SystemService } from '../system';
 
@@ -12,5 +12,7 @@ export const nativeSystem: SystemService = {
   generateUuid: randomUUID,
   openSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
+  setColorScheme: (colorScheme) =>
+    Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme),
   hideSplashScreen: hide,
 };

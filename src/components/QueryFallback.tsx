@@ -9,13 +9,16 @@ import { ErrorState, OfflineState } from './StateViews';
 
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching' | 'refetch'>;
+  /** For a query that fills only a part of its screen. */
+  isCompact?: boolean;
   skeleton?: ReactElement;
 }
 
 /** The offline, error or loading state of a query that has no data. */
 export function QueryFallback({
   query,
-  skeleton = <SkeletonCards />,
+  isCompact = false,
+  skeleton = <SkeletonCards count={isCompact ? 1 : undefined} />,
 }: QueryFallbackProps): ReactElement {
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
@@ -23,14 +26,14 @@ export function QueryFallback({
 
   if (!isOnline) {
     // A paused query resumes by itself when the connection returns.
-    return <OfflineState />;
+    return <OfflineState isCompact={isCompact} />;
   }
   if (!query.error || query.isFetching) {
     return skeleton;
   }
   return query.error instanceof ConnectionError ? (
-    <OfflineState onRetry={retry} />
+    <OfflineState isCompact={isCompact} onRetry={retry} />
   ) : (
-    <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />
+    <ErrorState isCompact={isCompact} message={getErrorMessage(query.error)} onRetry={retry} />
   );
 }

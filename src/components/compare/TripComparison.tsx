@@ -6,15 +6,15 @@ import type { SelectedPlace } from '../../domain/places';
 import type { EndpointRole } from '../../domain/tripInputs';
 import { useTripComparison } from '../../hooks/catalogue/useTripComparison';
 import { useTripPrices, type TripPrices } from '../../hooks/catalogue/useTripPrices';
-import { useErrorMessage } from '../../hooks/data/useErrorMessage';
+import { hasErrorCode } from '../../services/api/errors';
 import type { VehicleModel } from '../../services/api/types';
 import { spacing } from '../../theme/tokens';
 import { Card } from '../Card';
 import { PlaceSearchModal } from '../places/PlaceSearchModal';
+import { QueryFallback } from '../QueryFallback';
 import { SectionHeader } from '../SectionHeader';
 import { SelectField } from '../SelectField';
-import { SkeletonCards } from '../Skeleton';
-import { EmptyState, ErrorState, OfflineState } from '../StateViews';
+import { EmptyState } from '../StateViews';
 import { TripFigures } from './TripFigures';
 
 interface PlaceFieldProps {
@@ -55,27 +55,21 @@ interface TripResultProps {
 
 function TripResult({ models, origin, destination, prices }: TripResultProps): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const trip = useTripComparison(models, origin, destination);
-  switch (trip.status) {
-    case 'loading':
-      return <SkeletonCards count={1} />;
-    case 'offline':
-      return <OfflineState isCompact />;
-    case 'routeNotFound':
-      return (
-        <EmptyState
-          isCompact
-          drawing="route"
-          title={t('catalogue.trip.routeNotFound')}
-          message={t('catalogue.trip.routeNotFoundMessage')}
-        />
-      );
-    case 'error':
-      return <ErrorState isCompact message={getErrorMessage(trip.error)} onRetry={trip.retry} />;
-    case 'ready':
-      return <TripFigures models={models} plans={trip.plans} prices={prices} />;
+  const query = useTripComparison(models, origin, destination);
+  if (query.data) {
+    return <TripFigures models={models} plans={query.data} prices={prices} />;
   }
+  if (hasErrorCode(query.error, 'route_not_found')) {
+    return (
+      <EmptyState
+        isCompact
+        drawing="route"
+        title={t('catalogue.trip.routeNotFound')}
+        message={t('catalogue.trip.routeNotFoundMessage')}
+      />
+    );
+  }
+  return <QueryFallback isCompact query={query} />;
 }
 
 export function TripComparison({ models }: { models: Pair<VehicleModel> }): ReactElement {

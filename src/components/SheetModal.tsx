@@ -4,6 +4,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import {
   useContext,
   useEffect,
@@ -69,6 +70,7 @@ export function SheetModal({
 }: SheetModalProps): ReactElement {
   const insets = useSafeAreaInsets();
   const registerOpenSheet = useContext(SheetRegistryContext);
+  const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   // dismiss() on a modal that is not presented blocks the next present().
   const isPresentedRef = useRef(false);
@@ -100,6 +102,13 @@ export function SheetModal({
       }
     };
   }, [isOpen, registerOpenSheet]);
+
+  // Sheets render above the navigator, and would cover a screen that a link or a 401 opens.
+  const closeOnBlur = useEffectEvent(onClose);
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => closeOnBlur()) : undefined),
+    [isOpen, navigation],
+  );
 
   function handleDismiss(): void {
     if (isPresentedRef.current) {

@@ -3,7 +3,10 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '../theme/useTheme';
 
-/** The `refreshControl` of a list. It spins only for a pull, never for a background refetch. */
+/**
+ * The `refreshControl` of a list. It spins only for a pull, never for a background refetch.
+ * Android remounts the list's content when `onRefresh` changes between a function and undefined.
+ */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {

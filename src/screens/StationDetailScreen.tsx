@@ -13,7 +13,7 @@ import { ReportTiles } from '../components/stationDetail/ReportTiles';
 import { StationOverview } from '../components/stationDetail/StationOverview';
 import { StationPlaceholder } from '../components/stationDetail/StationPlaceholder';
 import { TariffCard } from '../components/stationDetail/TariffCard';
-import { useIsOnline } from '../hooks/data/useIsOnline';
+import { refreshQuery } from '../hooks/data/refreshQuery';
 import { useStationDetailScreen } from '../hooks/stationDetail/useStationDetailScreen';
 import { useFormat } from '../hooks/useFormat';
 import type { StackScreenProps } from '../navigation/types';
@@ -21,7 +21,6 @@ import type { StackScreenProps } from '../navigation/types';
 export function StationDetailScreen({ route }: StackScreenProps<'StationDetail'>): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const isOnline = useIsOnline();
   const [isNavigationOpen, setIsNavigationOpen] = useState(false);
   const { query, station, nowMs, reportStatus, logCharge } = useStationDetailScreen(
     route.params.stationId,
@@ -37,7 +36,7 @@ export function StationDetailScreen({ route }: StackScreenProps<'StationDetail'>
   return (
     <Screen
       title={t('stations.detail.title')}
-      onRefresh={isOnline ? query.refetch : undefined}
+      onRefresh={() => refreshQuery(query)}
       footer={
         <Row align="stretch">
           <Button

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/data/useIsOnline';
+import { refreshQuery } from '../../hooks/data/refreshQuery';
 import {
   EDITOR_SECTION_NAMES,
   useEditorSections,
@@ -32,11 +32,10 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 export function EditorLists(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const [sectionName, setSectionName] = useState<EditorSectionName>('models');
   const [searchText, setSearchText] = useState('');
   const { query, rows, openNewForm } = useEditorSections()[sectionName];
-  const refreshControl = useRefreshControl(isOnline ? query.refetch : undefined);
+  const refreshControl = useRefreshControl(() => refreshQuery(query));
 
   return (
     <Screen

@@ -11,6 +11,7 @@ import {
   type SortOrder,
 } from '../../domain/catalogue';
 import type { VehicleModel } from '../../services/api/types';
+import { refreshQuery } from '../data/refreshQuery';
 import { useIsOnline } from '../data/useIsOnline';
 import { useVehicleModels } from '../data/useVehicleModels';
 
@@ -52,13 +53,6 @@ export function useCatalogueScreen(): CatalogueScreenState {
     return modelsQuery.isError ? 'stale' : null;
   }
 
-  async function refresh(): Promise<void> {
-    // Offline, a refetch stays pending until the connection returns.
-    if (isOnline) {
-      await modelsQuery.refetch();
-    }
-  }
-
   return {
     modelsQuery,
     allModels,
@@ -70,6 +64,6 @@ export function useCatalogueScreen(): CatalogueScreenState {
     updateFilter: (changes) => setFilter((current) => ({ ...current, ...changes })),
     sortOrder,
     setSortOrder,
-    refresh,
+    refresh: () => refreshQuery(modelsQuery),
   };
 }

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import type { SelectedPlace } from '../../domain/places';
 import type { Station } from '../../domain/stations';
 import type { ChargeKind } from '../../services/api/types';
+import { refreshQuery } from '../data/refreshQuery';
 import { useIsOnline } from '../data/useIsOnline';
 import { useNowMs } from '../useNowMs';
 import { useBestStations, type BestStations } from './useBestStations';
@@ -92,7 +93,6 @@ export function useStationsScreen(): StationsScreenState {
     query,
     isOnline,
     nowMs,
-    // Offline, a refetch stays paused and would keep the spinner running.
-    refresh: () => Promise.all([refreshPosition(), isOnline && query.refetch()]),
+    refresh: () => Promise.all([refreshPosition(), refreshQuery(query)]),
   };
 }

@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { buildStation, registerStationHandlers } from '../../../dev/fake-server/stations';
@@ -72,4 +73,29 @@ it('says when the station does not exist', async () => {
   await app.open('/stations/missing');
 
   expect(await screen.findByText(t('stations.detail.notFoundTitle'))).toBeOnTheScreen();
+});
+
+it('keeps its refresh control offline, without which Android remounts the content', async () => {
+  const app = await setUpStation();
+  await app.open(STATION_PATH);
+  const countControls = (): number => screen.UNSAFE_getAllByType(RefreshControl).length;
+  await screen.findByLabelText('Report: Faulty');
+  const expectedCount = countControls();
+
+  await act(async () => app.platform.connectivity.setOnline(false));
+
+  expect(countControls()).toBe(expectedCount);
+});
+
+it('closes the navigation sheet when another screen opens', async () => {
+  const app = await setUpStation();
+  await app.open(STATION_PATH);
+  const reportButton = await screen.findByLabelText('Report: Faulty');
+  await app.user.press(screen.getByRole('button', { name: t('stations.directions') }));
+  await screen.findByText(t('route.navigation.share'));
+
+  await app.user.press(reportButton);
+
+  // An open sheet hides the screens below it from queries, as from screen readers.
+  expect(await screen.findByText(t('account.signIn.heading'))).toBeOnTheScreen();
 });

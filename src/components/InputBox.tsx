@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../theme/useTheme';
@@ -28,6 +29,7 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps): ReactElement {
   const styles = useInputStyles();
+  const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -38,6 +40,10 @@ export function InputBox({
         placeholderTextColor={colors.muted}
         selectionColor={colors.accentGraphic}
         keyboardAppearance={colorScheme}
+        // iOS number pads have no return key, and React Native labels its substitute in English.
+        inputAccessoryViewButtonLabel={t(
+          inputProps.returnKeyType === 'next' ? 'common.next' : 'common.done',
+        )}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
@@ -35,6 +35,14 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   const { background } = useTheme().colors.tones[tone];
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios' && tone === 'error') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, tone]);
+
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

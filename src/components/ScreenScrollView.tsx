@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme/tokens';
 
@@ -19,11 +20,13 @@ export function ScreenScrollView({
   children,
 }: ScreenContentProps & { bottomInset: number }): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollProps = useFocusedInputScroll();
   if (!isScrollable) {
     return <>{children}</>;
   }
   return (
     <ScrollView
+      {...scrollProps}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}

@@ -56,6 +56,7 @@ export function Sheet({
       <BottomSheetScrollView
         stickyHeaderIndices={STICKY_HEADER_INDICES}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets
       >
         <SheetHeader {...headerProps} />

@@ -47,6 +47,9 @@ export function Slider({
         aria-valuemax={maximum}
         aria-valuenow={value}
         aria-valuetext={valueText}
+        // The native slider is not a `View`, which is what translates `aria-*` on a phone.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         value={value}
         minimumValue={minimum}
         maximumValue={maximum}

@@ -81,7 +81,11 @@ export function RootNavigator({ initialState, children }: RootNavigatorProps): R
           <Stack.Screen name="Editor" component={EditorScreen} />
           {/* Forms only slide up: a native iOS modal would cover sheets and toasts. */}
           <Stack.Group
-            screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+            screenOptions={{
+              animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+              // From iOS 26 a swipe anywhere goes back, which competes with dragging a slider.
+              fullScreenGestureEnabled: false,
+            }}
           >
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SetPassword" component={SetPasswordScreen} />

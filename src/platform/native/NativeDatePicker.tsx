@@ -28,6 +28,7 @@ function AndroidDatePicker(props: DatePickerProps): null {
       negativeButton: { label: props.cancelLabel },
       onValueChange: (_event, date) => props.onConfirm(toLocalDateString(date)),
       onDismiss: props.onCancel,
+      onError: props.onCancel,
     }),
   );
   useEffect(() => {

@@ -10,6 +10,7 @@ export const common: typeof turkish = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  next: 'Next',
   retry: 'Try again',
   save: 'Save',
   search: 'Search',

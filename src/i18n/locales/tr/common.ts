@@ -8,6 +8,7 @@ export const common = {
   delete: 'Sil',
   done: 'Tamam',
   edit: 'Düzenle',
+  next: 'İleri',
   retry: 'Tekrar dene',
   save: 'Kaydet',
   search: 'Ara',

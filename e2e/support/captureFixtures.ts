@@ -52,14 +52,17 @@ export const test = base.extend<CaptureOptions & { capture: (name: string) => Pr
     { option: true },
   ],
 
+  phone: async ({ phone, appearance }, use) => {
+    await phone.setDeviceState({ fontScale: appearance.fontScale });
+    await use(phone);
+  },
   /**
    * Saves the current screen in each size and colour scheme as
    * captures/<project>-<scheme>-<width>/<name>.png. Fails on a serious accessibility violation,
    * and on a console error or warning.
    */
-  capture: async ({ page, phone, appearance }, use, { project }) => {
-    const { viewports, colorSchemes, fontScale } = appearance;
-    await phone.setDeviceState({ fontScale });
+  capture: async ({ page, appearance }, use, { project }) => {
+    const { viewports, colorSchemes } = appearance;
     const consoleProblems: string[] = [];
     page.on('console', (message) => isAppProblem(message) && consoleProblems.push(message.text()));
     page.on('pageerror', (error) => consoleProblems.push(error.message));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName, Tone } from '../theme/colors';
-import { typography, type TextVariant } from '../theme/tokens';
+import { maxFontScales, typography, type TextVariant } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -30,5 +30,13 @@ export function AppText({
     fontVariant: ['tabular-nums'],
     textAlign: align,
   };
-  return <Text {...textProps} style={[variantStyle, style]} />;
+  // A long amount in a large variant would otherwise break in the middle of the number.
+  const isLargeVariant = typography[variant].fontSize >= typography.title.fontSize;
+  return (
+    <Text
+      maxFontSizeMultiplier={isLargeVariant ? maxFontScales.largeVariant : maxFontScales.content}
+      {...textProps}
+      style={[variantStyle, style]}
+    />
+  );
 }

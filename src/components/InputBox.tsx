@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { maxFontScales } from '../theme/tokens';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -39,6 +40,7 @@ export function InputBox({
         aria-label={label}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accentGraphic}
+        maxFontSizeMultiplier={maxFontScales.content}
         keyboardAppearance={colorScheme}
         // iOS number pads have no return key, and React Native labels its substitute in English.
         inputAccessoryViewButtonLabel={t(

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import type { Tone } from '../theme/colors';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -30,7 +31,7 @@ interface MetricPanelProps {
 
 export function MetricPanel({ metrics, style }: MetricPanelProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <InsetPanel style={[styles.panel, style]}>
       {metrics.map(({ icon, label, value, unit, note, tone, isMissing }, index) => (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { maxFontScales } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -23,6 +24,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactEl
       returnKeyType="search"
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={maxFontScales.chrome}
       {...inputProps}
       style={[styles.pill, style]}
       trailing={

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
 
 interface SettingsRowProps {
@@ -15,7 +16,7 @@ interface SettingsRowProps {
   subtitle?: string;
   /** Colours the icon; `error` also colours the title. */
   tone?: Tone;
-  /** Shown before the chevron, such as a badge. */
+  /** Such as a badge. Shown before the chevron, or below the text at large text sizes. */
   trailing?: ReactNode;
   /** Makes the row a button named `title`, with `subtitle` as its hint. */
   onPress?(): void;
@@ -29,6 +30,7 @@ export function SettingsRow({
   trailing,
   onPress,
 }: SettingsRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       <IconTile icon={icon} tone={tone} shape="square" />
@@ -41,8 +43,9 @@ export function SettingsRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isLargeText && trailing ? <Row>{trailing}</Row> : null}
       </Column>
-      {trailing}
+      {!isLargeText && trailing}
     </>
   );
   if (!onPress) {

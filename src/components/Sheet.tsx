@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { IconButton } from './IconButton';
@@ -51,10 +52,12 @@ export function Sheet({
 }: SheetModalProps & SheetHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A long title in large text would cover most of the sheet.
+  const isHeaderFixed = !useIsLargeText();
   return (
     <SheetModal isOpen={isOpen} isFullHeight={isFullHeight} onClose={headerProps.onClose}>
       <BottomSheetScrollView
-        stickyHeaderIndices={STICKY_HEADER_INDICES}
+        stickyHeaderIndices={isHeaderFixed ? STICKY_HEADER_INDICES : undefined}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets

@@ -33,8 +33,13 @@ export const motion = {
 /** From this font scale, rows that cannot hold large text become columns. */
 export const LARGE_FONT_SCALE = 1.3;
 
-/** Limits for text in fixed chrome; all other text follows the phone's text size without limit. */
-export const maxFontScales = { tabLabel: 1.15, chrome: 1.4 } as const;
+/** Limits on the phone's text size, which reaches about 3.5 on iOS. `chrome` is for fixed bars. */
+export const maxFontScales = {
+  tabLabel: 1.15,
+  chrome: 1.4,
+  largeVariant: 1.6,
+  content: 2,
+} as const;
 
 export const typography = {
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600' },

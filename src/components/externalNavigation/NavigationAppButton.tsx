@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import type { NavigationApp } from '../../platform/externalNavigation';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -28,7 +28,7 @@ export function NavigationAppButton({
 }: NavigationAppButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const name = t(`route.navigation.${app}`);
   const note = t(isMissing ? 'route.navigation.notInstalled' : 'route.navigation.start');
   const color = isMissing ? 'heading' : 'onAccent';

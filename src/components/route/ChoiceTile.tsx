@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -31,7 +32,8 @@ export function ChoiceTile({
   children,
 }: ChoiceTileProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const color = isSelected ? 'accent' : 'body';
   return (
     <Touchable

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { isDestinationReachable, type RoutePlan } from '../../domain/routePlan';
 import { useRouteText } from '../../hooks/route/useRouteText';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -20,7 +21,7 @@ interface FigureProps {
 }
 
 function Figure({ label, value, isError }: FigureProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View accessible style={{ flexGrow: 1, minWidth: MIN_FIGURE_WIDTH * fontScale }}>
       <AppText variant="caption" color="onHighlightMuted">

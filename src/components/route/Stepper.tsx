@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -29,7 +29,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Row style={[styles.stepper, { flexBasis: MIN_STEPPER_WIDTH * fontScale }]}>
       <IconButton

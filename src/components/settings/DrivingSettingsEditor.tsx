@@ -6,10 +6,11 @@ import { usePrimaryVehicle } from '../../hooks/data/useRecords';
 import { useDrivingSettingsForm } from '../../hooks/settings/useDrivingSettingsForm';
 import { useFormat } from '../../hooks/useFormat';
 import { Card } from '../Card';
+import { FieldRow } from '../FieldRow';
 import { FormNumberField } from '../form/FormNumberField';
 import { FormScreen } from '../FormScreen';
 import { SectionHeader } from '../SectionHeader';
-import { Column, Row } from '../Stack';
+import { Column } from '../Stack';
 import { TripSettingSlider } from './TripSettingSlider';
 
 export function DrivingSettingsEditor(): ReactElement {
@@ -33,25 +34,21 @@ export function DrivingSettingsEditor(): ReactElement {
       onSubmit={submit}
     >
       <SectionHeader title={t('settings.petrol.title')} subtitle={t('settings.petrol.hint')} />
-      <Row align="flex-start" gap="md">
-        <Column isFlexible>
-          <FormNumberField
-            form={form}
-            name="petrolPriceTryPerL"
-            nextField="petrolLPer100Km"
-            label={t('settings.petrol.price')}
-            unit="₺/L"
-          />
-        </Column>
-        <Column isFlexible>
-          <FormNumberField
-            form={form}
-            name="petrolLPer100Km"
-            label={t('settings.petrol.consumption')}
-            unit="L/100 km"
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <FormNumberField
+          form={form}
+          name="petrolPriceTryPerL"
+          nextField="petrolLPer100Km"
+          label={t('settings.petrol.price')}
+          unit="₺/L"
+        />
+        <FormNumberField
+          form={form}
+          name="petrolLPer100Km"
+          label={t('settings.petrol.consumption')}
+          unit="L/100 km"
+        />
+      </FieldRow>
       <SectionHeader title={t('settings.trip.title')} subtitle={t('settings.trip.hint')} />
       <Card>
         <Column gap="xl">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getStationPower, getStationPrice, type Station } from '../../domain/stations';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ChargeKind } from '../../services/api/types';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -23,9 +24,10 @@ function PriceColumn({ station, kind, isScored }: PriceColumnProps): ReactElemen
   const { formatPower, formatPricePerKwh } = useFormat();
   const powerKw = getStationPower(station, kind);
   const priceTry = getStationPrice(station, kind);
+  const isStacked = useIsLargeText();
   const tone = powerKw === null ? undefined : KIND_TONES[kind];
   return (
-    <Column isFlexible accessible gap="xxs">
+    <Column isFlexible={!isStacked} accessible gap="xxs">
       <Row gap="xs">
         <Icon
           name={kind === 'DC' ? 'flash' : 'flash-outline'}
@@ -56,8 +58,9 @@ interface PricePanelProps {
 
 export function PricePanel({ station, scoredKind }: PricePanelProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   return (
-    <InsetPanel style={styles.panel}>
+    <InsetPanel style={[styles.panel, !isStacked && styles.columns]}>
       <PriceColumn station={station} kind={scoredKind} isScored />
       <PriceColumn station={station} kind={scoredKind === 'DC' ? 'AC' : 'DC'} isScored={false} />
     </InsetPanel>
@@ -65,5 +68,6 @@ export function PricePanel({ station, scoredKind }: PricePanelProps): ReactEleme
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  panel: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
+  panel: { gap: spacing.md, paddingVertical: spacing.sm },
+  columns: { flexDirection: 'row' },
 }));

@@ -53,7 +53,6 @@ export const typography = {
   title: { fontSize: 21, lineHeight: 28, fontWeight: '800' },
   figure: { fontSize: 24, lineHeight: 32, fontWeight: '700' },
   largeFigure: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
-  display: { fontSize: 34, lineHeight: 40, fontWeight: '800' },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -36,8 +36,6 @@ export interface Formatters {
   formatDuration(durationMin: number): string;
   /** `10 Oca 2027`, from a date or an instant. */
   formatDate(value: Instant): string;
-  /** `10 Oca 2027 14:05`, in UTC+3. */
-  formatDateTime(instant: Instant): string;
   /** `Ocak 2027`, from a month or a date. */
   formatMonth(month: string): string;
   /** `Oca` */
@@ -117,7 +115,6 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     formatSpeed: (speedKmh) => t('common.units.speed', { value: formatNumber(speedKmh) }),
     formatSeconds: (seconds) => t('common.units.seconds', { value: formatNumber(seconds, 1, 1) }),
     formatDate: (value) => formatTurkeyTime(value, 'D MMM YYYY', language),
-    formatDateTime: (instant) => formatTurkeyTime(instant, 'D MMM YYYY HH:mm', language),
     formatMonth: (month) => formatTurkeyTime(month, 'MMMM YYYY', language),
     formatShortMonth: (month) => formatTurkeyTime(month, 'MMM', language),
   };

@@ -4,12 +4,10 @@ import { readData } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { useApi } from './useApi';
 
-export const TARIFFS_QUERY_KEY = ['tariffs'];
-
 export function useTariffs(): UseQueryResult<Schemas['Tariff'][]> {
   const api = useApi();
   return useQuery({
-    queryKey: TARIFFS_QUERY_KEY,
+    queryKey: ['tariffs'],
     queryFn: ({ signal }) => readData(api.GET('/tariffs', { signal })),
   });
 }

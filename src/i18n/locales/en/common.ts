@@ -2,18 +2,15 @@ import type { common as turkish } from '../tr/common';
 
 export const common: typeof turkish = {
   appName: 'Elektrota',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   next: 'Next',
   retry: 'Try again',
   save: 'Save',
-  search: 'Search',
   signIn: 'Sign in',
   loading: 'Loading',
   notAvailable: 'Not available',

@@ -77,6 +77,8 @@ test('route plan', async ({ route, page, t, capture }) => {
   await route.planTrip();
   await capture('route-plan');
 
+  // Scrolling to a control in a half-open sheet would displace the sheet's clipped container.
+  await route.expandSheet();
   await route
     .getButton(t('route.notices.returnToPreset', { preset: t('route.conditions.normal') }))
     .click();
@@ -84,7 +86,6 @@ test('route plan', async ({ route, page, t, capture }) => {
 
   await route.getButton(t('route.notices.useExpected')).click();
   await page.getByRole('radio', { name: t('route.modes.fastest') }).click();
-  await route.expandSheet();
   await capture('route-plan-expanded');
 
   await scrollToTop(page.getByRole('heading', { name: t('route.timeline.title') }));

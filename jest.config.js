@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // jest-expo replaces global fetch with a mock unless this is set; tests call a loopback server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -28,5 +30,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // With a cold cache, Babel transforms run inside the first test of a file.
   testTimeout: 120_000,
+  // Jest's default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
 };

@@ -11,7 +11,7 @@ fn main() -> Result<(), Box<dyn Error>> {
     let index = place_index::import_places(&PbfFile::open(Path::new(&path), &|_, _| ())?)?;
     let mut output = BufWriter::new(stdout().lock());
     for place in index.list_places() {
-        writeln!(output, "{}", place.name)?;
+        writeln!(output, "{}", place.name.replace('\n', " "))?;
     }
     Ok(output.flush()?)
 }

@@ -79,6 +79,8 @@ export function buildNextOccurrence(
     return null;
   }
   const startDate = dueDate !== null && dueDate > today ? dueDate : today;
+  // Counting from 0 km would make a used car due at its first reading.
+  const hasStartKm = dueKm !== null || odometerKm !== null;
   const startKm = Math.max(dueKm ?? 0, odometerKm ?? 0);
   return {
     ...values,
@@ -88,7 +90,7 @@ export function buildNextOccurrence(
     calendarEventId: null,
     dueDate: repeatMonths === null ? null : addMonthsToDate(startDate, repeatMonths),
     dueKm:
-      repeatKm === null
+      repeatKm === null || !hasStartKm
         ? null
         : Math.min(startKm + repeatKm, schemaLimits.ReminderInput.dueKm.maximum),
   };

@@ -75,6 +75,12 @@ describe('buildNextOccurrence', () => {
     });
   });
 
+  it('sets no due distance when no reading or due distance is known', () => {
+    const reminder = buildReminder({ ...intervals, dueDate: '2027-03-20' });
+
+    expect(buildNextOccurrence(reminder, { ...PROGRESS, odometerKm: null })?.dueKm).toBeNull();
+  });
+
   it('drops a due point that does not repeat', () => {
     const reminder = buildReminder({ repeatKm: 10_000, dueDate: '2027-01-01' });
 

@@ -42,10 +42,6 @@ export function getMonthOf(date: string): string {
   return toTurkeyTime(date).format(MONTH_PATTERN);
 }
 
-export function getCurrentMonth(): string {
-  return getMonthOf(getToday());
-}
-
 /** From 1 (January) to 12. */
 export function getCurrentMonthNumber(): number {
   return toTurkeyTime(Date.now()).month() + 1;

@@ -11,7 +11,7 @@ import {
 import { calculateSavings, type Savings } from '../../domain/savings';
 import type { TabScreenProps } from '../../navigation/types';
 import type { ChargeSession } from '../../services/api/types';
-import { getCurrentMonth } from '../../utils/dates';
+import { getDateOf, getMonthOf } from '../../utils/dates';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useRequireSignIn } from '../account/useRequireSignIn';
 import {
@@ -20,6 +20,7 @@ import {
   useSettings,
   useVehicles,
 } from '../data/useRecords';
+import { useNowMs } from '../useNowMs';
 
 const MONTH_PATTERN = /^[12]\d{3}-(0[1-9]|1[0-2])$/;
 
@@ -49,7 +50,7 @@ export function useLog(): LogState {
   const vehicles = useVehicles();
   const settings = useSettings();
 
-  const currentMonth = getCurrentMonth();
+  const currentMonth = getMonthOf(getDateOf(useNowMs()));
   const isPastMonth = MONTH_PATTERN.test(requestedMonth) && requestedMonth < currentMonth;
   const month = isPastMonth ? requestedMonth : currentMonth;
   const sessionsByMonth = useMemo(() => groupSessionsByMonth(sessions), [sessions]);

@@ -21,6 +21,8 @@ async function openLog(options: FakeAccountOptions) {
 
 const findTotals = async () => within(await screen.findByTestId('log-totals'));
 
+afterEach(() => jest.restoreAllMocks());
+
 it('invites a guest to sign in', async () => {
   await (await setUpApp()).open('/log');
 
@@ -64,6 +66,16 @@ it('steps back a month, and not past the current one', async () => {
   await app.user.press(screen.getByRole('button', { name: t('log.previousMonth') }));
 
   expect((await findTotals()).getByText('₺1,200')).toBeOnTheScreen();
+});
+
+it('moves to the new month while it stays open', async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-31T20:59:00Z'));
+  await openLog({ chargeSessions: [buildChargeSession({ date: '2027-01-31' })] });
+  await screen.findByText('January 2027');
+
+  clock.mockReturnValue(Date.parse('2027-01-31T21:00:00Z'));
+
+  expect(await screen.findByText('February 2027')).toBeOnTheScreen();
 });
 
 it('replaces the petrol price prompt with the savings', async () => {

@@ -2,7 +2,7 @@ import {
   addMonthsToDate,
   addMonthsToMonth,
   countDaysBetween,
-  getCurrentMonth,
+  getMonthOf,
   getToday,
   isFutureDate,
 } from '../dates';
@@ -16,7 +16,7 @@ describe('at 00:30 on 1 February in Türkiye, while it is January in UTC', () =>
   });
 
   it('takes February as the current month', () => {
-    expect(getCurrentMonth()).toBe('2027-02');
+    expect(getMonthOf(getToday())).toBe('2027-02');
   });
 
   it('takes 2 February as the first future date', () => {

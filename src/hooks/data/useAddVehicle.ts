@@ -2,22 +2,18 @@ import { usePlatform } from '../../platform/PlatformContext';
 import type { VehicleModel } from '../../services/api/types';
 import { useRecordMutations } from './useRecordMutations';
 
-/** Returns a function that adds a model to the driver's cars and resolves to the new car's id. */
-export function useAddVehicle(): (model: VehicleModel, nickname?: string) => Promise<string> {
+/** Returns a function that adds a model to the driver's cars. */
+export function useAddVehicle(): (model: VehicleModel) => Promise<void> {
   const { system } = usePlatform();
   const { saveRecord } = useRecordMutations();
-  return async (model, nickname = '') => {
-    const id = system.generateUuid();
-    // A driver's first car becomes primary by itself; a further one must not displace it.
-    const isPrimary = false;
-    await saveRecord('vehicles', {
-      id,
+  return (model) =>
+    saveRecord('vehicles', {
+      id: system.generateUuid(),
       modelId: model.id,
       model,
-      nickname,
-      isPrimary,
+      nickname: '',
+      // A driver's first car becomes primary by itself; a further one must not displace it.
+      isPrimary: false,
       photoUrl: null,
     });
-    return id;
-  };
 }

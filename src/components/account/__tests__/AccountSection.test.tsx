@@ -1,24 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import type { FakeAccountOptions } from '../../../../dev/fake-server/accounts';
-import { type AppHarness, setUpApp, t } from '../../../../dev/testing/appHarness';
-import { buildChargeSession, buildVehicle } from '../../../../dev/testing/recordBuilders';
 import { createProblem } from '../../../../dev/fake-server/fakeServer';
+import { t } from '../../../../dev/testing/appHarness';
+import { setUpDriver } from '../../../../dev/testing/carSteps';
+import { buildChargeSession } from '../../../../dev/testing/recordBuilders';
 import { createAccountStorage } from '../../../services/storage/accountStorage';
 import { writeEntry } from '../../../services/sync/queueStorage';
 
-async function setUp(options?: FakeAccountOptions) {
-  const app = await setUpApp();
-  const account = await app.signIn({ vehicles: [buildVehicle()], ...options });
-  return { ...app, account };
-}
-
-async function pressButton({ user }: AppHarness, name: string): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 it('warns about unsent edits before signing out, and keeps them on cancel', async () => {
-  const app = await setUp();
+  const app = await setUpDriver();
   app.server.handle('put', '/charge-sessions/{id}', () => createProblem(503, 'overloaded'));
   const storage = createAccountStorage(app.platform.storage, app.account.user.id);
   await writeEntry(storage, {
@@ -28,28 +18,28 @@ it('warns about unsent edits before signing out, and keeps them on cancel', asyn
   });
   await app.open('/my-car');
 
-  await pressButton(app, t('account.signOut.action'));
+  await app.pressButton(t('account.signOut.action'));
   expect(
     await screen.findByText(t('account.signOut.unsentMessage', { count: 1 })),
   ).toBeOnTheScreen();
-  await pressButton(app, t('common.cancel'));
+  await app.pressButton(t('common.cancel'));
 
   expect(await storage.getAllKeys()).toContain('queue/1');
 });
 
 it('deletes the account after a confirmation', async () => {
-  const app = await setUp();
+  const app = await setUpDriver();
   await app.open('/my-car');
 
-  await pressButton(app, t('account.deletion.action'));
-  await pressButton(app, t('account.deletion.confirm'));
+  await app.pressButton(t('account.deletion.action'));
+  await app.pressButton(t('account.deletion.confirm'));
 
   await screen.findByText(t('account.deletion.done'));
   expect(app.accounts.findAccount(app.account.user.email)).toBeUndefined();
 });
 
 it('has no Editor entry for a driver', async () => {
-  const app = await setUp();
+  const app = await setUpDriver();
 
   await app.open('/my-car');
 
@@ -58,7 +48,7 @@ it('has no Editor entry for a driver', async () => {
 });
 
 it('gains the Editor entry when the server grants the role after sign-in', async () => {
-  const app = await setUp();
+  const app = await setUpDriver();
   app.account.user = { ...app.account.user, isEditor: true };
 
   await app.open('/my-car');

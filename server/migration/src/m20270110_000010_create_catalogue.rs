@@ -50,7 +50,7 @@ INSERT INTO banners (id, title_tr, title_en, body_tr, body_en, target, active, u
     gen_random_uuid(),
     'Uzun yola mı çıkıyorsunuz?',
     'Going on a long trip?',
-    'Şarj duraklarınızı ve maliyetini yola çıkmadan görün.',
+    'Şarj molalarınızı ve maliyeti yola çıkmadan görün.',
     'See your charging stops and their cost before you leave.',
     'route',
     true,

@@ -11,7 +11,7 @@ export const car: typeof turkish = {
   madePrimary: 'Routes now use this car',
   usableRange: 'Usable range',
   battery: 'Battery',
-  odometer: 'Odometer',
+  odometer: 'Odometer (km)',
   noOdometer: 'None yet',
   form: {
     addTitle: 'Add a car',
@@ -45,7 +45,7 @@ export const car: typeof turkish = {
     pickFailed: 'The photo could not be added. Try another one.',
     cameraDeniedTitle: 'Camera access is off',
     cameraDeniedMessage: 'Allow the camera in Settings, or choose a photo from your library.',
-    openSettings: 'Open Settings',
+    openSettings: 'Open settings',
   },
   health: {
     title: 'Battery health',
@@ -82,7 +82,7 @@ export const car: typeof turkish = {
     basis_other:
       'From {{count}} charges over {{distance}}, less a charging loss of {{acLoss}} on AC and {{dcLoss}} on DC.',
     incompleteLog: 'This is very low. Some charges, such as those at home, may not be logged.',
-    suggestion: 'Your car uses more than your route plans assume.',
+    suggestion: 'Your car uses more energy than your route plans assume.',
     useFactor: 'Set range factor to {{factor}}',
   },
 };

@@ -43,7 +43,7 @@ export const common: typeof turkish = {
   states: {
     errorTitle: 'Something went wrong',
     offlineTitle: 'Needs connection',
-    offlineMessage: 'Check your internet connection and try again.',
+    offlineMessage: 'Check your internet connection.',
     recoveryTitle: 'This screen could not open',
     recoveryMessage: 'An unexpected error occurred. Everything you saved is still there.',
     recoveryAction: 'Restart',

@@ -18,7 +18,7 @@ export const errors: typeof turkishErrors = {
     record_limit_reached: 'You have reached the record limit. Delete old records and try again.',
     payload_too_large: 'The file is too large.',
     unsupported_media_type: 'This file type is not supported.',
-    invalid_photo: 'The photo could not be read. Choose another one.',
+    invalid_photo: 'The file is damaged or its format is not supported.',
     rate_limited: 'Too many requests in a short time. Wait a moment and try again.',
     too_many_attempts: 'Too many attempts. Try again in a few minutes.',
     report_limit_reached: 'You have reached the hourly limit for reports. Try again later.',

@@ -22,7 +22,8 @@ export const log: typeof turkish = {
     title: 'Savings against petrol',
     negative: 'Charging cost more than petrol this month.',
     comparison: 'About {{distance}}, which would cost {{petrolCost}} in petrol.',
-    assumption: 'Assumes WLTP consumption, {{price}}/L and {{consumption}} L/100 km.',
+    assumption:
+      'Based on your car’s WLTP consumption. Petrol: {{price}}, {{consumption}}\u00a0L/100\u00a0km.',
     edit: 'Edit petrol settings',
     prompt: 'Enter the current petrol price to see your savings.',
     price: 'Petrol price',
@@ -69,7 +70,7 @@ export const log: typeof turkish = {
     deleteMessage: 'It is removed from your log and from the monthly total.',
     noCarTitle: 'Add your car first',
     noCarMessage: 'Each charge belongs to a car, and your savings follow its consumption.',
-    chooseCar: 'Choose my car',
+    chooseCar: 'Add a car',
   },
   station: {
     label: 'Station',

@@ -4,7 +4,7 @@ export const reminders: typeof turkish = {
   title: 'Reminders',
   add: 'Add a reminder',
   emptyTitle: 'No open reminders',
-  emptyMessage: 'Set a date or a distance for a tyre rotation or a cabin filter.',
+  emptyMessage: 'Set a date or a distance for servicing, inspection and insurance.',
   showDone: 'Show completed ({{doneCount}})',
   hideDone: 'Hide completed',
   markDone: 'Done: {{title}}',
@@ -17,7 +17,7 @@ export const reminders: typeof turkish = {
   months_one: '{{count}} month',
   months_other: '{{count}} months',
   completed: 'Reminder completed',
-  repeated: 'Completed, and the next one is added',
+  repeated: 'Completed; the next one was added',
   reopened: 'Reminder reopened',
   dueToast: 'Due now: {{title}}',
   calendar: {

@@ -7,7 +7,7 @@ export const settings: typeof turkish = {
   saved: 'Settings saved',
   language: 'Language',
   theme: 'Appearance',
-  themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  themes: { system: 'System default', light: 'Light', dark: 'Dark' },
   about: 'About Elektrota',
   trip: {
     title: 'Route planning',
@@ -24,7 +24,7 @@ export const settings: typeof turkish = {
   },
   petrol: {
     title: 'Petrol comparison',
-    hint: 'Your savings are measured against this petrol car.',
+    hint: 'Your savings are calculated with these values.',
     noPrice: 'No price yet',
     price: 'Petrol price',
     consumption: 'Petrol use',

@@ -1,9 +1,9 @@
 export const car = {
   guestTitle: 'Aracınızı tek yerden takip edin',
   guestMessage:
-    'Batarya sağlığı, bakım hatırlatıcıları ve aracınıza göre rotalar için giriş yapın.',
-  emptyTitle: 'Henüz aracınız yok',
-  emptyMessage: 'Modelinizi seçin; rotalar menziline göre planlansın, şarjlarınız kaydedilsin.',
+    'Batarya sağlığı, bakım hatırlatıcıları ve aracınıza özel rotalar için giriş yapın.',
+  emptyTitle: 'Henüz araç eklemediniz',
+  emptyMessage: 'Menzilinize göre rota planlamak ve şarjlarınızı kaydetmek için aracınızı ekleyin.',
   vehicles: 'Araçlarınız',
   primary: 'Ana araç',
   makePrimary: 'Ana araç yap',
@@ -34,11 +34,11 @@ export const car = {
     library: 'Galeriden seç',
     remove: 'Fotoğrafı sil',
     removeTitle: 'Fotoğraf silinsin mi?',
-    removeMessage: 'Fotoğraf bu telefondaki uygulamadan ve hesabınızdan kaldırılır.',
+    removeMessage: 'Fotoğraf uygulamadan ve hesabınızdan kaldırılır.',
     pending: 'Henüz yüklenmedi',
     unsent_one: '{{count}} fotoğraf değişikliği henüz gönderilmedi.',
     unsent_other: '{{count}} fotoğraf değişikliği henüz gönderilmedi.',
-    notDownloaded: 'Fotoğraf henüz inmedi',
+    notDownloaded: 'Fotoğraf henüz indirilmedi',
     rejected: 'Fotoğraf yüklenemedi',
     chooseAnother: 'Başka fotoğraf seç',
     pickFailed: 'Fotoğraf eklenemedi. Başka bir fotoğraf deneyin.',
@@ -54,8 +54,8 @@ export const car = {
     emptyTitle: 'Henüz ölçüm yok',
     emptyMessage: 'Batarya sağlığını (SoH) girin, kilometreyle nasıl değiştiğini görün.',
     latest: 'Son ölçüm: {{date}} · {{distance}}',
-    change: '{{change}} puan / {{distance}}',
-    singleEntryHint: 'İkinci ölçümle birlikte değişimi de göreceksiniz.',
+    change: '{{distance}}’de {{change}} puan',
+    singleEntryHint: 'Değişimi görmek için bir ölçüm daha ekleyin.',
     point: '{{distance}} için {{soh}}',
     chartSummary_one: 'Batarya sağlığı grafiği, tek ölçüm: {{latest}}.',
     chartSummary_other:
@@ -75,13 +75,14 @@ export const car = {
   consumption: {
     title: 'Gerçek tüketim',
     emptyTitle: 'Henüz yeterli kayıt yok',
-    emptyMessage: 'Şarjlarınızı kilometreyle birlikte kaydedin; {{distance}} sonra hesaplanır.',
+    emptyMessage: 'Şarj eklerken kilometreyi de girin; tüketiminiz {{distance}} sonra hesaplanır.',
     basis_one:
-      '{{distance}} boyunca kaydettiğiniz {{count}} şarja göre. Şarj kaybı için AC’de {{acLoss}}, DC’de {{dcLoss}} düşüldü.',
+      '{{distance}} boyunca kaydettiğiniz {{count}} şarja göre hesaplandı. Şarj kaybı olarak AC’de {{acLoss}}, DC’de {{dcLoss}} düşüldü.',
     basis_other:
-      '{{distance}} boyunca kaydettiğiniz {{count}} şarja göre. Şarj kaybı için AC’de {{acLoss}}, DC’de {{dcLoss}} düşüldü.',
-    incompleteLog: 'Bu değer çok düşük. Evdekiler gibi bazı şarjlar kaydedilmemiş olabilir.',
-    suggestion: 'Aracınız, rota planlarının varsaydığından daha çok tüketiyor.',
+      '{{distance}} boyunca kaydettiğiniz {{count}} şarja göre hesaplandı. Şarj kaybı olarak AC’de {{acLoss}}, DC’de {{dcLoss}} düşüldü.',
+    incompleteLog:
+      'Bu değer çok düşük. Bazı şarjları (örneğin evdekileri) kaydetmemiş olabilirsiniz.',
+    suggestion: 'Gerçek tüketiminiz, rota planlarında kullanılan değerden yüksek.',
     useFactor: 'Menzil katsayısını {{factor}} yap',
   },
 };

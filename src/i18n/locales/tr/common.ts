@@ -41,13 +41,13 @@ export const common = {
   states: {
     errorTitle: 'Bir sorun oluştu',
     offlineTitle: 'Bağlantı gerekli',
-    offlineMessage: 'İnternet bağlantınızı kontrol edip tekrar deneyin.',
+    offlineMessage: 'İnternet bağlantınızı kontrol edin.',
     recoveryTitle: 'Bu ekran açılamadı',
-    recoveryMessage: 'Beklenmeyen bir hata oluştu. Kaydettiğiniz veriler yerinde duruyor.',
+    recoveryMessage: 'Beklenmeyen bir hata oluştu. Kayıtlarınız güvende.',
     recoveryAction: 'Yeniden başlat',
   },
   discard: {
-    title: 'Değişiklikler silinsin mi?',
+    title: 'Kaydetmeden çıkılsın mı?',
     message: 'Girdiğiniz bilgiler henüz kaydedilmedi.',
     confirm: 'Kaydetmeden çık',
     cancel: 'Düzenlemeye devam et',
@@ -65,6 +65,6 @@ export const common = {
     maximum: 'En fazla {{limit}} olabilir.',
     minLength: 'En az {{limit}} karakter girin.',
     maxLength: 'En fazla {{limit}} karakter girebilirsiniz.',
-    futureDate: 'Tarih ileri bir gün olamaz.',
+    futureDate: 'İleri bir tarih seçilemez.',
   },
 };

@@ -28,7 +28,8 @@ export const sync = {
   deletion: 'Silme',
   dependants_one: 'Bu araca ait {{count}} kayıt da onunla birlikte bekliyor.',
   dependants_other: 'Bu araca ait {{count}} kayıt da onunla birlikte bekliyor.',
-  vehicleDeleted: 'Bu kaydın aracı silinmiş. Düzelterek başka bir araca taşıyabilirsiniz.',
+  vehicleDeleted:
+    'Bu kaydın ait olduğu araç silinmiş. Kaydı düzeltip başka bir araca taşıyabilirsiniz.',
   correct: 'Düzelt',
   discard: {
     action: 'Sil',
@@ -47,7 +48,7 @@ export const sync = {
   },
   fields: {
     modelId: 'Model',
-    nickname: 'Ad',
+    nickname: 'Aracın adı',
     vehicleId: 'Araç',
     date: 'Tarih',
     stationName: 'İstasyon',

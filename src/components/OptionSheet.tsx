@@ -32,7 +32,7 @@ export function OptionSheet<Value>({
             key={option.label}
             label={option.label}
             description={option.description}
-            leading={option.icon && <IconTile icon={option.icon} size="sm" />}
+            leading={option.icon && <IconTile icon={option.icon} tone={option.tone} size="sm" />}
             isSelected={isMenu ? undefined : option.value === value}
             onPress={() => {
               sheetProps.onClose();

@@ -1,3 +1,4 @@
+import type { Tone } from '../theme/colors';
 import type { IconName } from './Icon';
 
 /** One choice of a segmented control, an option sheet or a choice field. */
@@ -6,4 +7,6 @@ export interface Option<Value> {
   label: string;
   description?: string;
   icon?: IconName;
+  /** The tone of `icon` in an option sheet. */
+  tone?: Tone;
 }

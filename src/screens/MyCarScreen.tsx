@@ -55,7 +55,7 @@ export function MyCarScreen({ navigation, route }: TabScreenProps<'MyCar'>): Rea
     }
     const guestText = { title: t('car.guestTitle'), message: t('car.guestMessage') };
     const placeholder = (
-      <RecordsPlaceholder guestState={{ ...guestText, drawing: 'car', isCompact: true }} />
+      <RecordsPlaceholder isCompact guestState={{ ...guestText, drawing: 'car' }} />
     );
     return status === 'loading' ? placeholder : <Card>{placeholder}</Card>;
   }

@@ -20,6 +20,8 @@ export interface Formatters {
   formatMoney(amountTry: number): string;
   /** `12,99 ₺/kWh` */
   formatPricePerKwh(priceTry: number): string;
+  /** `54,90 ₺/L` */
+  formatPricePerLitre(priceTry: number): string;
   /** `%80` */
   formatPercent(percent: number, maxDecimals?: number): string;
   /** `4,2 km` below 100 km, `712 km` above. */
@@ -104,6 +106,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     formatAge,
     formatNumberInput: (value) => formatNumberInput(value, language),
     formatPricePerKwh: (priceTry) => `${formatNumber(priceTry, 2, 2)} ₺/kWh`,
+    formatPricePerLitre: (priceTry) => `${formatNumber(priceTry, 2, 2)}\u00a0₺/L`,
     formatPercent: (percent, maxDecimals) =>
       attachUnit(formatNumber(percent, maxDecimals), (value) =>
         t('common.units.percent', { value }),

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getVehicleName } from '../../domain/vehicleName';
 import type { Vehicle } from '../../services/api/types';
+import { spacing } from '../../theme/tokens';
 import { Chip, ChipRow } from '../Chip';
-
-/** Truncates long model names, so that two cars fit on the screen. */
-const MAX_CHIP_WIDTH = 172;
 
 interface VehicleChipsProps {
   vehicles: Vehicle[];
@@ -17,11 +15,13 @@ interface VehicleChipsProps {
 
 export function VehicleChips({ vehicles, selectedId, onSelect }: VehicleChipsProps): ReactElement {
   const { t } = useTranslation();
+  // Truncates long model names, so that two chips fit between the screen margins.
+  const maxChipWidth = (useWindowDimensions().width - 2 * spacing.lg - spacing.sm) / 2;
   return (
     <View role="radiogroup" aria-label={t('car.vehicles')}>
       <ChipRow>
         {vehicles.map((vehicle) => (
-          <View key={vehicle.id} style={styles.chip}>
+          <View key={vehicle.id} style={{ maxWidth: maxChipWidth }}>
             <Chip
               role="radio"
               icon={vehicle.isPrimary ? 'star' : undefined}
@@ -35,5 +35,3 @@ export function VehicleChips({ vehicles, selectedId, onSelect }: VehicleChipsPro
     </View>
   );
 }
-
-const styles = StyleSheet.create({ chip: { maxWidth: MAX_CHIP_WIDTH } });

@@ -33,7 +33,12 @@ export function VehiclePhotoPanel({ vehicle }: { vehicle: Vehicle }): ReactEleme
     { value: 'library', icon: 'images-outline', label: t('car.photo.library') },
   ];
   if (hasPhoto) {
-    options.push({ value: 'remove', icon: 'trash-outline', label: t('car.photo.remove') });
+    options.push({
+      value: 'remove',
+      icon: 'trash-outline',
+      tone: 'error',
+      label: t('car.photo.remove'),
+    });
   }
 
   return (

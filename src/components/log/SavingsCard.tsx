@@ -12,7 +12,7 @@ import { Column, Row } from '../Stack';
 export function SavingsCard({ savings }: { savings: Savings }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDistance, formatMoney, formatNumber } = useFormat();
+  const { formatDistance, formatMoney, formatNumber, formatPricePerLitre } = useFormat();
   const isNegative = savings.savingsTry < 0;
   return (
     <HighlightCard testID="log-savings">
@@ -45,7 +45,7 @@ export function SavingsCard({ savings }: { savings: Savings }): ReactElement {
         )}
         <AppText variant="caption" color="onHighlightMuted">
           {t('log.savings.assumption', {
-            price: formatMoney(savings.petrolPriceTryPerL),
+            price: formatPricePerLitre(savings.petrolPriceTryPerL),
             consumption: formatNumber(savings.petrolLPer100Km, 1),
           })}
         </AppText>

@@ -42,12 +42,12 @@ function TripSettingsRow(): ReactElement {
 function PetrolSettingsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatNumber, formatPricePerLitre } = useFormat();
   const { petrolPriceTryPerL, petrolLPer100Km } = useSettings();
   const price =
     petrolPriceTryPerL === null
       ? t('settings.petrol.noPrice')
-      : `${formatMoney(petrolPriceTryPerL)}/L`;
+      : formatPricePerLitre(petrolPriceTryPerL);
   return (
     <SettingsRow
       icon="leaf-outline"

@@ -7,21 +7,37 @@ import { SkeletonCards } from '../Skeleton';
 import { ErrorState, GuestState, OfflineState } from '../StateViews';
 
 interface RecordsPlaceholderProps {
-  guestState: Omit<ComponentProps<typeof GuestState>, 'onSignIn'>;
+  guestState: Omit<ComponentProps<typeof GuestState>, 'onSignIn' | 'isCompact'>;
+  isCompact?: boolean;
 }
 
 /** What a personal screen shows until `useRecordsLoadState` is `ready`. */
-export function RecordsPlaceholder({ guestState }: RecordsPlaceholderProps): ReactElement {
+export function RecordsPlaceholder({
+  guestState,
+  isCompact,
+}: RecordsPlaceholderProps): ReactElement {
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const { status, error, refresh } = useRecordsLoadState();
   switch (status) {
     case 'guest':
-      return <GuestState {...guestState} onSignIn={() => navigation.navigate('SignIn')} />;
+      return (
+        <GuestState
+          {...guestState}
+          isCompact={isCompact}
+          onSignIn={() => navigation.navigate('SignIn')}
+        />
+      );
     case 'offline':
-      return <OfflineState />;
+      return <OfflineState isCompact={isCompact} />;
     case 'error':
-      return <ErrorState message={getErrorMessage(error)} onRetry={() => void refresh()} />;
+      return (
+        <ErrorState
+          isCompact={isCompact}
+          message={getErrorMessage(error)}
+          onRetry={() => void refresh()}
+        />
+      );
     default:
       return <SkeletonCards />;
   }

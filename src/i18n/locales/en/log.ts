@@ -23,7 +23,7 @@ export const log: typeof turkish = {
     negative: 'Charging cost more than petrol this month.',
     comparison: 'About {{distance}}, which would cost {{petrolCost}} in petrol.',
     assumption:
-      'Based on your car’s WLTP consumption. Petrol: {{price}}, {{consumption}}\u00a0L/100\u00a0km.',
+      'Based on your car’s WLTP consumption.\nPetrol: {{price}}, {{consumption}}\u00a0L/100\u00a0km.',
     edit: 'Edit petrol settings',
     prompt: 'Enter the current petrol price to see your savings.',
     price: 'Petrol price',

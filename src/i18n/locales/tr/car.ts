@@ -3,7 +3,7 @@ export const car = {
   guestMessage:
     'Batarya sağlığı, bakım hatırlatıcıları ve aracınıza özel rotalar için giriş yapın.',
   emptyTitle: 'Henüz araç eklemediniz',
-  emptyMessage: 'Menzilinize göre rota planlamak ve şarjlarınızı kaydetmek için aracınızı ekleyin.',
+  emptyMessage: 'Aracınızı ekleyin; menziline göre rota planlayın, şarjlarınızı kaydedin.',
   vehicles: 'Araçlarınız',
   primary: 'Ana araç',
   makePrimary: 'Ana araç yap',

@@ -21,7 +21,7 @@ export const log = {
     negative: 'Bu ay şarj, benzinden pahalıya geldi.',
     comparison: 'Yaklaşık {{distance}} yol benzinle {{petrolCost}} tutardı.',
     assumption:
-      'Aracınızın WLTP tüketimine göre. Benzin: {{price}}, {{consumption}}\u00a0L/100\u00a0km.',
+      'Aracınızın WLTP tüketimine göre.\nBenzin: {{price}}, {{consumption}}\u00a0L/100\u00a0km.',
     edit: 'Benzin ayarlarını düzenle',
     prompt: 'Tasarrufunuzu hesaplamak için güncel benzin fiyatını girin.',
     price: 'Benzin fiyatı',

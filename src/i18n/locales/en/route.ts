@@ -93,7 +93,7 @@ export const route: typeof turkish = {
     edit: 'Edit trip',
     sheet: 'Full plan',
     drivingTime: '{{duration}} driving',
-    stopTime: '{{duration}} at chargers',
+    stopTime: '{{duration}} at stops',
     stopCount_one: '{{count}} stop',
     stopCount_other: '{{count}} stops',
     noStops: 'No stops',
@@ -128,7 +128,7 @@ export const route: typeof turkish = {
     nearestChargerTitle: 'Charge first',
     nearestChargerMessage:
       'You start at or below your reserve. Nearest fast charger: {{name}} ({{distance}}).',
-    destinationChargerTitle: 'You may not be able to leave again',
+    destinationChargerTitle: 'Charge may run short after arrival',
     destinationChargerMessage:
       'The nearest fast charger is {{distance}} from your destination: {{name}}. The charge left does not reach it.',
     raiseArrivalCharge: 'Raise arrival charge',
@@ -157,7 +157,7 @@ export const route: typeof turkish = {
     residential: 'Access may be restricted',
     backup: 'Backup: {{name}} ({{distance}})',
     noBackup: 'No backup station in range',
-    faultyStations: 'Passed over because reported faulty:',
+    faultyStations: 'Skipped because reported faulty:',
     originGap: 'The nearest road is {{distance}} away; this is counted.',
     destinationGap: 'The road ends {{distance}} earlier; this is counted.',
     destinationCharger: 'Nearest fast charger: {{name}} ({{distance}})',
@@ -165,7 +165,7 @@ export const route: typeof turkish = {
   },
   stop: {
     chargeTarget: 'Charge to',
-    arrival: 'Arrive at {{percent}}',
+    arrival: 'From {{percent}}',
     duration: 'Time',
     backupTitle: 'Backup station',
     residentialMessage: 'This station is in a residential complex. Access may be restricted.',

@@ -47,10 +47,10 @@ export const stations: typeof turkish = {
   detail: {
     title: 'Station',
     notFoundTitle: 'Station not found',
-    notFoundMessage: 'This station is not in our records.',
+    notFoundMessage: 'This station is not in our records. Go back and choose another.',
     inactive: 'This station is no longer listed, and may have closed.',
     residential:
-      'The station may be inside a gated estate. Check that you can get in before you go.',
+      'The station may be inside a residential complex. Check that you can get in before you go.',
     mapSummary: 'Location of {{name}}',
     maxPower: 'Max power',
     price: '{{kind}}, per kWh',

@@ -1,10 +1,10 @@
 export const about = {
   title: 'Hakkında',
-  tagline: 'Türkiye’de elektrikli araç sürenlerin yol arkadaşı',
+  tagline: 'Türkiye’deki elektrikli araç sürücülerinin yol arkadaşı',
   version: 'Sürüm {{version}}',
   creditsTitle: 'Veri kaynakları',
   credits: {
-    roads: { title: 'Yollar ve adresler', text: '© OpenStreetMap katkıda bulunanlar, ODbL' },
+    roads: { title: 'Yollar ve adresler', text: '© OpenStreetMap’e katkıda bulunanlar, ODbL' },
     places: { title: 'Yer adları', text: 'GeoNames, CC BY 4.0' },
     stations: { title: 'Şarj istasyonları', text: 'EPDK şarj istasyonları listesi' },
     terrain: {
@@ -41,7 +41,7 @@ export const about = {
     },
     advertising: {
       title: 'Reklamlar',
-      text: 'Kendi sunucumuzdan gelir ve herkese aynı gösterilir. Uygulamada reklam ya da izleme kitaplığı yoktur.',
+      text: 'Kendi sunucumuzdan gelir ve herkese aynı gösterilir. Uygulamada reklam ya da takip kütüphanesi yoktur.',
     },
     deletion: {
       title: 'Hesabı silme',

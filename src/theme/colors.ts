@@ -37,7 +37,13 @@ export const lightColors = {
     info: { foreground: '#0369A1', background: '#E0F2FE' },
     neutral: { foreground: '#34403B', background: '#EDF2F0' },
   },
-  pins: { free: '#087A54', busy: '#B45309', faulty: '#DC2626', unknown: '#64748B' },
+  pins: {
+    free: '#087A54',
+    busy: '#B45309',
+    faulty: '#DC2626',
+    unknown: '#64748B',
+    destination: '#111827',
+  },
   onPin: '#FFFFFF',
 };
 
@@ -82,6 +88,6 @@ export const darkColors: Colors = {
     info: { foreground: '#38BDF8', background: '#182938' },
     neutral: { foreground: '#C4CECA', background: '#212B28' },
   },
-  pins: lightColors.pins,
+  pins: { ...lightColors.pins, destination: '#52637A' },
   onPin: lightColors.onPin,
 };

@@ -16,6 +16,8 @@ import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 
 const DRAWING_WIDTH_RATIO = 0.36;
+/** Smaller, so that the checkbox takes no width from the model's name. */
+const SELECTABLE_DRAWING_WIDTH_RATIO = 0.26;
 const MAX_DRAWING_WIDTH = 168;
 
 interface ModelCardProps {
@@ -35,12 +37,10 @@ export function ModelCard({
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDistance, formatMoney } = useFormat();
-  const drawingWidth = Math.min(
-    useWindowDimensions().width * DRAWING_WIDTH_RATIO,
-    MAX_DRAWING_WIDTH,
-  );
   const isLargeText = useIsLargeText();
   const isSelectable = isSelected !== undefined;
+  const widthRatio = isSelectable ? SELECTABLE_DRAWING_WIDTH_RATIO : DRAWING_WIDTH_RATIO;
+  const drawingWidth = Math.min(useWindowDimensions().width * widthRatio, MAX_DRAWING_WIDTH);
   const range = formatDistance(model.wltpCombinedKm);
   const price = formatMoney(model.priceTry);
 

@@ -63,7 +63,7 @@ function useEndpointMarkers({ inputs, endpoints }: RouteScreenState): MapMarker[
       id: 'destination',
       coordinate: endpoints.to,
       anchor: 'bottom',
-      content: <MapPin color={colors.highlight} icon="flag" />,
+      content: <MapPin color={colors.pins.destination} icon="flag" />,
       accessibilityLabel: t('route.map.destination', { name: formatEndpoint(inputs.destination) }),
     });
   }

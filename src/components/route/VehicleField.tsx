@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import type { VehicleModel } from '../../services/api/types';
+import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { formatModelName } from '../../utils/vehicleModel';
 import { AppText } from '../AppText';
@@ -23,6 +25,7 @@ export function VehicleField({ model, isProfileCar, onPress }: VehicleFieldProps
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDistance, formatEnergy } = useFormat();
+  const isCompact = useWindowDimensions().width < sizes.compactWidth;
   const name = model ? formatModelName(model) : t('route.form.vehiclePlaceholder');
   const figures = model
     ? t('route.form.vehicleFigures', {
@@ -32,7 +35,7 @@ export function VehicleField({ model, isProfileCar, onPress }: VehicleFieldProps
     : t('route.form.vehicleHint');
   return (
     <Touchable label={`${t('route.form.vehicle')}: ${name}`} onPress={onPress} style={styles.field}>
-      <CarDrawing model={model} width={DRAWING_WIDTH} />
+      {!isCompact && <CarDrawing model={model} width={DRAWING_WIDTH} />}
       <Column isFlexible>
         <AppText variant="bodyStrong" color={model ? 'heading' : 'accent'} numberOfLines={2}>
           {name}
@@ -46,7 +49,7 @@ export function VehicleField({ model, isProfileCar, onPress }: VehicleFieldProps
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -16,7 +16,7 @@ const SIGNATURE: [u8; 8] = *b"ELKROUTE";
 const SECTION_HEADER_SIZE: i64 = (size_of::<u64>() + size_of::<u32>()) as i64;
 
 /// Increment this whenever a serialized type of `road_graph` or `place_index` changes.
-pub const FORMAT_VERSION: u32 = 3;
+pub const FORMAT_VERSION: u32 = 4;
 
 #[derive(Debug, thiserror::Error)]
 #[error("cannot load routing data file {}: {reason}", path.display())]

@@ -20,8 +20,6 @@ pub struct RoadGraph {
     pub(crate) chains: Vec<Chain>,
     pub(crate) hierarchy: Hierarchy,
     pub(crate) edge_index: EdgeIndex,
-    /// The chains that start at vertex `v` are `first_chains[v]..first_chains[v + 1]`.
-    first_chains: Vec<u32>,
     has_elevation: bool,
 }
 
@@ -37,7 +35,7 @@ impl RoadGraph {
         {
             return Err(BuildError::TerrainOutsideRoads);
         }
-        let hierarchy = Hierarchy::build(&chains);
+        let hierarchy = Hierarchy::build(&topology, &chains);
         Ok(Self::assemble(
             topology,
             chains,
@@ -59,29 +57,17 @@ impl RoadGraph {
         self.topology.edges.len()
     }
 
-    pub(crate) fn get_chains_starting_at(&self, vertex: usize) -> &[Chain] {
-        &self.chains[self.first_chains[vertex] as usize..self.first_chains[vertex + 1] as usize]
-    }
-
     pub(crate) fn assemble(
         topology: Topology,
         chains: Vec<Chain>,
         hierarchy: Hierarchy,
         has_elevation: bool,
     ) -> Self {
-        let mut first_chains = vec![0; hierarchy.vertex_count() + 1];
-        for chain in &chains {
-            first_chains[chain.start_vertex as usize + 1] += 1;
-        }
-        for vertex in 0..hierarchy.vertex_count() {
-            first_chains[vertex + 1] += first_chains[vertex];
-        }
         Self {
             edge_index: EdgeIndex::build(&topology),
             topology,
             chains,
             hierarchy,
-            first_chains,
             has_elevation,
         }
     }

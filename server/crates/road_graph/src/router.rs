@@ -1,14 +1,20 @@
+use std::ops::Range;
+
 use crate::chains::Chain;
 use crate::hierarchy::{HierarchySearch, Terminal};
 use crate::location::{ChainPoint, EdgePoint};
+use crate::topology::Topology;
 use crate::{Path, RoadGraph, RoadPosition, Span};
 
 /// Enough for most paths to need one allocation.
-const EXPECTED_SPANS_PER_CHAIN: usize = 3;
+const EXPECTED_SPANS_PER_KM: f64 = 1.5;
+
+/// Covers the rounding of the hierarchy's lengths, which are sums in `f32`.
+const LENGTH_TOLERANCE_KM: f64 = 0.01;
 
 /// Finds fastest paths on one graph.
 ///
-/// It holds up to 72 bytes of scratch memory per junction, so keep one per worker and reuse it.
+/// It holds up to 24 bytes of scratch memory per junction, so keep one per worker and reuse it.
 pub struct Router {
     search: HierarchySearch,
 }
@@ -36,34 +42,60 @@ impl Router {
     ///
     /// If the router or a position belongs to another graph.
     pub fn find_path(&mut self, graph: &RoadGraph, from: RoadPosition, to: RoadPosition) -> Path {
+        self.find_path_within(graph, from, to, f64::INFINITY)
+            .expect("every path is shorter than infinity")
+    }
+
+    /// The fastest path, or `None` if it is over `max_road_km` long without its ferries. `None`
+    /// costs much less than a path. The limit has a tolerance of 10 m.
+    pub fn find_path_within(
+        &mut self,
+        graph: &RoadGraph,
+        from: RoadPosition,
+        to: RoadPosition,
+        max_road_km: f64,
+    ) -> Option<Path> {
         let exits = list_connectors(graph, from, |end| Traversal::new(from.chain_point, end));
         let entries = list_connectors(graph, to, |end| Traversal::new(end, to.chain_point));
-        let vertex_path = self
+        let [sources, targets] = [&exits, &entries].map(|connectors| {
+            (connectors.iter().flatten().map(|&(terminal, _)| terminal)).collect()
+        });
+        let arc_path = (self
             .search
-            .find_vertex_path(
-                &graph.hierarchy,
-                exits.iter().flatten().map(|&(terminal, _)| terminal),
-                entries.iter().flatten().map(|&(terminal, _)| terminal),
-            )
-            .expect("the graph is strongly connected");
-        let vertices = vertex_path.vertices();
-        let mut spans = Vec::with_capacity(vertices.len() * EXPECTED_SPANS_PER_CHAIN);
+            .find_arc_path(&graph.hierarchy, sources, targets))
+        .expect("the graph is strongly connected");
 
         let direct = Traversal::new(from.chain_point, to.chain_point);
         let is_direct_fastest = from.chain_index == to.chain_index
             && (direct.calculate_cost_ms(&graph.chains[from.chain_index as usize]))
-                .is_some_and(|cost_ms| cost_ms as usize <= vertex_path.cost_ms());
-        if is_direct_fastest {
+                .is_some_and(|cost_ms| cost_ms <= arc_path.cost_ms);
+        let (mut spans, mut last_spans) = (Vec::new(), Vec::new());
+        let content_indexes = if is_direct_fastest {
             direct.append_spans(graph, &mut spans);
+            Vec::new()
         } else {
-            select_connector(&exits, vertices[0]).append_spans(graph, &mut spans);
-            for pair in vertices.windows(2) {
-                append_chain_spans(graph, pair[0], pair[1], &mut spans);
-            }
-            select_connector(&entries, vertices[vertices.len() - 1])
-                .append_spans(graph, &mut spans);
+            select_connector(&exits, arc_path.first_vertex).append_spans(graph, &mut spans);
+            select_connector(&entries, arc_path.last_vertex).append_spans(graph, &mut last_spans);
+            arc_path.content_indexes
+        };
+
+        let road_km: f64 = (spans.iter().chain(&last_spans))
+            .filter(|span| !span.is_ferry())
+            .map(Span::length_km)
+            .chain((content_indexes.iter()).map(|&index| graph.hierarchy.get_road_km(index).into()))
+            .sum();
+        if road_km > max_road_km + LENGTH_TOLERANCE_KM {
+            return None;
         }
-        Path::new(from.point(), spans)
+
+        spans.reserve((road_km * EXPECTED_SPANS_PER_KM) as usize);
+        for content_index in content_indexes {
+            (graph.hierarchy).visit_chains(content_index, &mut |edges, is_reversed| {
+                append_chain_spans(&graph.topology, edges, is_reversed, &mut spans);
+            });
+        }
+        spans.extend(last_spans);
+        Some(Path::new(from.point(), spans))
     }
 }
 
@@ -127,30 +159,25 @@ fn list_connectors(
 }
 
 /// On a loop both connectors lead to one vertex, and the search has used the cheaper.
-fn select_connector(connectors: &[Option<Connector>], vertex: usize) -> Traversal {
+fn select_connector(connectors: &[Option<Connector>], vertex: u32) -> Traversal {
     let &(_, traversal) = (connectors.iter().flatten())
-        .filter(|(terminal, _)| terminal.vertex as usize == vertex)
+        .filter(|(terminal, _)| terminal.vertex == vertex)
         .min_by_key(|(terminal, _)| terminal.cost_ms)
         .expect("a vertex path starts and ends at its terminals");
     traversal
 }
 
-/// Appends the whole chain from vertex `from` to vertex `to`. The hierarchy returns only vertices,
-/// and has used the cheapest of parallel chains.
-fn append_chain_spans(graph: &RoadGraph, from: usize, to: usize, spans: &mut Vec<Span>) {
-    let forward_chains =
-        (graph.get_chains_starting_at(from).iter()).filter(|chain| chain.end_vertex as usize == to);
-    let backward_chains = (graph.get_chains_starting_at(to).iter())
-        .filter(|chain| chain.end_vertex as usize == from && !chain.is_oneway);
-    let chain = forward_chains
-        .chain(backward_chains)
-        .min_by_key(|chain| chain.cost_ms)
-        .expect("consecutive vertices of a path share a chain");
-    let edges = &graph.topology.edges[chain.edges.start as usize..chain.edges.end as usize];
-    let ends = (edges.iter()).map(|edge| (edge, EdgePoint::get_edge_ends(&graph.topology, edge)));
-    if chain.start_vertex as usize == from {
-        spans.extend(ends.map(|(edge, [start, end])| Span::new(edge, start, end)));
-    } else {
+fn append_chain_spans(
+    topology: &Topology,
+    edges: &Range<u32>,
+    is_reversed: bool,
+    spans: &mut Vec<Span>,
+) {
+    let ends = (topology.get_edges(edges).iter())
+        .map(|edge| (edge, EdgePoint::get_edge_ends(topology, edge)));
+    if is_reversed {
         spans.extend((ends.rev()).map(|(edge, [start, end])| Span::new(edge, end, start)));
+    } else {
+        spans.extend(ends.map(|(edge, [start, end])| Span::new(edge, start, end)));
     }
 }

@@ -59,6 +59,10 @@ impl Topology {
         self.junctions[junction as usize]
     }
 
+    pub fn get_edges(&self, indexes: &Range<u32>) -> &[Edge] {
+        &self.edges[indexes.start as usize..indexes.end as usize]
+    }
+
     pub fn get_shape_points(&self, shape: &Range<u32>) -> &[FixedCoordinate] {
         &self.shape_points[shape.start as usize..shape.end as usize]
     }

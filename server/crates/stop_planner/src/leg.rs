@@ -1,7 +1,7 @@
 //! One drive between two points, including the gaps between them and the road.
 
 use geodesy::Coordinate;
-use road_graph::{FixedCoordinate, Path, RoadClass, RoadGraph, RoadPosition, Router};
+use road_graph::{FixedCoordinate, Path, RoadClass, RoadGraph, RoadPosition};
 
 use crate::consumption::ConsumptionModel;
 use crate::rules::LegCost;
@@ -66,14 +66,8 @@ pub(crate) struct Leg {
 }
 
 impl Leg {
-    pub fn find(
-        graph: &RoadGraph,
-        router: &mut Router,
-        consumption: &ConsumptionModel,
-        from: &Waypoint,
-        to: &Waypoint,
-    ) -> Self {
-        let path = router.find_path(graph, from.road, to.road);
+    /// `path` joins the road positions of `from` and `to`.
+    pub fn new(path: Path, consumption: &ConsumptionModel, from: &Waypoint, to: &Waypoint) -> Self {
         let create_gap_point = |coordinate, at_km, waypoint: &Waypoint| LegPoint {
             coordinate,
             at_km,

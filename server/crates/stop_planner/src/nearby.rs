@@ -56,7 +56,8 @@ fn search_by_road(
     is_eligible: impl Fn(usize) -> bool,
 ) -> Option<NearbyCharger> {
     let mut nearest: Option<NearbyCharger> = None;
-    let mut limit_km = (trip.consumption).get_flat_range_km(charge_pct - EMERGENCY_RESERVE_PCT);
+    let range_km = (trip.consumption).get_flat_range_km(charge_pct - EMERGENCY_RESERVE_PCT);
+    let mut limit_km = range_km;
     for (charger_index, straight_km) in trip.chargers.iterate_nearest(from.coordinate) {
         if straight_km >= limit_km {
             break;
@@ -68,7 +69,13 @@ fn search_by_road(
         {
             continue;
         }
-        let cost = trip.find_leg(from, waypoint).cost;
+        let max_km = nearest.map_or(range_km, |best| best.cost.distance_km);
+        let Some(cost) = trip
+            .find_leg_within(from, waypoint, max_km)
+            .map(|leg| leg.cost)
+        else {
+            continue;
+        };
         let is_nearest = nearest.is_none_or(|best| cost.distance_km < best.cost.distance_km);
         if is_nearest && cost.get_emergency_departure_pct() <= charge_pct {
             limit_km = cost.distance_km / tolerance;

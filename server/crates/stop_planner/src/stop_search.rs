@@ -47,10 +47,9 @@ impl StopSearch<'_> {
                 {
                     continue;
                 }
-                let approach = self.find_approach(candidate);
-                if !self.is_reachable(&approach) {
+                let Some(approach) = self.find_reachable_approach(candidate) else {
                     continue;
-                }
+                };
                 let Some(diversion) = self.complete_diversion(candidate, approach, charge_to_pct)
                 else {
                     continue;
@@ -125,6 +124,14 @@ impl StopSearch<'_> {
     fn find_approach(&self, candidate: &CorridorCharger) -> Rc<Leg> {
         self.trip
             .find_leg(self.position, self.trip.get_waypoint(candidate.index))
+    }
+
+    fn find_reachable_approach(&self, candidate: &CorridorCharger) -> Option<Rc<Leg>> {
+        let trip = self.trip;
+        let max_km =
+            (trip.consumption).get_flat_range_km(self.departure_pct - trip.limits.reserve_pct);
+        trip.find_leg_within(self.position, trip.get_waypoint(candidate.index), max_km)
+            .filter(|approach| self.is_reachable(approach))
     }
 
     fn is_reachable(&self, approach: &Leg) -> bool {

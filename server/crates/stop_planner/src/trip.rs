@@ -28,14 +28,16 @@ pub(crate) struct Trip<'a> {
 impl Trip<'_> {
     /// The fastest drive between two waypoints. Each call is one path query.
     pub fn find_leg(&self, from: &Waypoint, to: &Waypoint) -> Rc<Leg> {
+        let path = (self.router.borrow_mut()).find_path(self.graph, from.road, to.road);
+        Rc::new(Leg::new(path, &self.consumption, from, to))
+    }
+
+    /// As [`Self::find_leg`], but quickly `None` if the drive is over `max_km` without its ferries.
+    pub fn find_leg_within(&self, from: &Waypoint, to: &Waypoint, max_km: f64) -> Option<Rc<Leg>> {
+        let max_road_km = max_km - from.road.gap_km() - to.road.gap_km();
         let mut router = self.router.borrow_mut();
-        Rc::new(Leg::find(
-            self.graph,
-            &mut router,
-            &self.consumption,
-            from,
-            to,
-        ))
+        let path = router.find_path_within(self.graph, from.road, to.road, max_road_km)?;
+        Some(Rc::new(Leg::new(path, &self.consumption, from, to)))
     }
 
     pub fn measure_usage(&self, from: &Waypoint, to: &Waypoint) -> Usage {

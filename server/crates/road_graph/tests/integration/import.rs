@@ -4,7 +4,7 @@ use std::path::Path;
 
 use geodesy::Coordinate;
 use pbf_reader::PbfFile;
-use road_graph::{RoadGraph, RoadNetwork, Span};
+use road_graph::{RoadGraph, RoadNetwork, Router, Span};
 
 use crate::support::*;
 
@@ -25,6 +25,17 @@ fn ferry_takes_its_tagged_duration() {
     let ferry_spans = path.spans().iter().filter(|span| span.is_ferry());
     assert_close(ferry_spans.clone().map(Span::length_km).sum(), 20.0, 0.01);
     assert_close(ferry_spans.map(Span::duration_min).sum(), 60.0, 0.01);
+}
+
+#[test]
+fn length_limit_excludes_ferry() {
+    let graph = import_fixture("roads.osm.pbf");
+    let [from, to] = [SOUTH_WEST_CORNER, Coordinate::new(40.2, 29.0)]
+        .map(|point| graph.snap_to_road(point, 15.0).unwrap());
+
+    let path = Router::new(&graph).find_path_within(&graph, from, to, 10.0);
+
+    assert!(path.is_some_and(|path| path.length_km() > 20.0));
 }
 
 #[test]

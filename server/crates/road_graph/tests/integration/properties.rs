@@ -5,7 +5,7 @@ use petgraph::algo::dijkstra;
 use petgraph::graph::{DiGraph, NodeIndex};
 use proptest::prelude::*;
 use proptest::test_runner::RngSeed;
-use road_graph::{Direction, FixedCoordinate, RoadAttributes, RoadGraph, RoadGraphBuilder};
+use road_graph::{Direction, FixedCoordinate, RoadAttributes, RoadGraph, RoadGraphBuilder, Router};
 
 use crate::support::*;
 
@@ -116,6 +116,39 @@ proptest! {
 
         // The hierarchy's weights are whole milliseconds.
         assert_close(path.duration_min(), network.run_dijkstra_min(from, to), 0.001);
+    }
+
+    #[test]
+    fn resumed_search_equals_new_search(
+        network in generate_network(),
+        from in generate_point(),
+        destinations in prop::collection::vec(generate_point(), 5),
+    ) {
+        let graph = network.build_graph();
+        let snap_point = |point| graph.snap_to_road(point, 15.0).unwrap();
+        let mut router = Router::new(&graph);
+
+        for to in destinations {
+            let path = router.find_path(&graph, snap_point(from), snap_point(to));
+
+            let expected_min = find_path_between(&graph, from, to).duration_min();
+            assert_close(path.duration_min(), expected_min, 0.001);
+        }
+    }
+
+    #[test]
+    fn length_limit_rejects_only_longer_paths(
+        network in generate_network(),
+        from in generate_point(),
+        to in generate_point(),
+    ) {
+        let graph = network.build_graph();
+        let length_km = find_path_between(&graph, from, to).length_km();
+        let [from, to] = [from, to].map(|point| graph.snap_to_road(point, 15.0).unwrap());
+        let mut router = Router::new(&graph);
+
+        prop_assert!(router.find_path_within(&graph, from, to, length_km).is_some());
+        prop_assert!(router.find_path_within(&graph, from, to, length_km - 0.02).is_none());
     }
 
     #[test]

@@ -63,9 +63,9 @@ impl AppContext {
             routing_pool: BlockingPool::new(
                 config.routing_workers.get(),
                 config.max_concurrent_requests.get(),
-            ),
-            password_pool: BlockingPool::new(worker_count, PASSWORD_QUEUE_CAPACITY),
-            photo_pool: BlockingPool::new(worker_count, PHOTO_QUEUE_CAPACITY),
+            )?,
+            password_pool: BlockingPool::new(worker_count, PASSWORD_QUEUE_CAPACITY)?,
+            photo_pool: BlockingPool::new(worker_count, PHOTO_QUEUE_CAPACITY)?,
             config,
         }))
     }

@@ -6,6 +6,8 @@ mod presenter;
 mod query;
 mod response;
 
+use std::sync::Arc;
+
 use axum::extract::State;
 use entity::vehicle_model;
 use serde::Serialize;
@@ -45,10 +47,29 @@ async fn plan_route(
     State(state): State<AppState>,
     Query(query): Query<RouteQuery>,
 ) -> ApiResult<Json<RoutePlan>> {
-    let snapshot = state.snapshots.get_current().await?;
+    let query = Arc::new(query);
+    // The cached snapshot is nearly always current, so planning overlaps the query that checks it.
+    let cached = state.snapshots.get_cached();
+    let (plan, current) = tokio::join!(
+        plan_on_worker(&state, cached.clone(), query.clone()),
+        state.snapshots.get_current(),
+    );
+    let current = current?;
+    if Arc::ptr_eq(&cached, &current) {
+        plan.map(Json)
+    } else {
+        plan_on_worker(&state, current, query).await.map(Json)
+    }
+}
+
+async fn plan_on_worker(
+    state: &AppState,
+    snapshot: Arc<Snapshot>,
+    query: Arc<RouteQuery>,
+) -> ApiResult<RoutePlan> {
     let worker_state = state.clone();
     let task = move || compute_plan(&worker_state, &snapshot, &query);
-    state.routing_pool.run(task).await?.map(Json)
+    state.routing_pool.run(task).await?
 }
 
 fn compute_plan(

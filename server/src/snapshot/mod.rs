@@ -9,12 +9,12 @@ mod reports;
 mod stations;
 mod tariffs;
 mod vehicle_models;
+mod versions;
 
-use std::collections::BTreeMap;
 use std::sync::{Arc, PoisonError, RwLock};
 
-use entity::{data_version, station, status_report, tariff, vehicle_model};
-use sea_orm::{DatabaseConnection, EntityName, EntityTrait};
+use entity::{station, status_report, tariff, vehicle_model};
+use sea_orm::{DatabaseConnection, EntityName};
 use stop_planner::ChargerIndex;
 use tokio::sync::Mutex;
 
@@ -24,12 +24,10 @@ pub use stations::{ChargeKind, Station, StationIndex};
 pub use tariffs::TariffIndex;
 pub use vehicle_models::VehicleModelIndex;
 
+use self::versions::{DataVersions, VersionReader};
 use crate::clock::Clock;
 use crate::problem::{ApiResult, Problem};
 use crate::routing_data::RoutingData;
-
-/// Versions by table name.
-type DataVersions = BTreeMap<String, i64>;
 
 /// A part keeps its `Arc` for as long as its table is unchanged.
 #[derive(Clone, Default)]
@@ -48,6 +46,7 @@ pub struct SnapshotCache {
     database: DatabaseConnection,
     clock: Arc<dyn Clock>,
     routing_data: Option<Arc<RoutingData>>,
+    version_reader: VersionReader,
     current: RwLock<Arc<Snapshot>>,
     /// Held during a reload, so that concurrent requests share it.
     reload_lock: Mutex<()>,
@@ -64,15 +63,16 @@ impl SnapshotCache {
             database,
             clock,
             routing_data,
+            version_reader: VersionReader::default(),
             current: RwLock::default(),
             reload_lock: Mutex::default(),
         })
     }
 
-    /// Returns a snapshot with every write committed before the call. Makes one query when nothing
-    /// has changed.
+    /// Returns a snapshot with every write committed before the call. Makes at most one query
+    /// when nothing has changed.
     pub async fn get_current(self: &Arc<Self>) -> ApiResult<Arc<Snapshot>> {
-        let versions = self.query_versions().await?;
+        let versions = self.version_reader.read_versions(&self.database).await?;
         let cached = self.get_cached();
         if cached.versions == versions {
             return Ok(cached);
@@ -82,19 +82,12 @@ impl SnapshotCache {
         reload.await.map_err(Problem::internal)?
     }
 
-    fn get_cached(&self) -> Arc<Snapshot> {
+    /// The snapshot of the latest reload, which may lack later writes.
+    pub fn get_cached(&self) -> Arc<Snapshot> {
         self.current
             .read()
             .unwrap_or_else(PoisonError::into_inner)
             .clone()
-    }
-
-    async fn query_versions(&self) -> ApiResult<DataVersions> {
-        let rows = data_version::Entity::find().all(&self.database).await?;
-        Ok(rows
-            .into_iter()
-            .map(|row| (row.table_name, row.version))
-            .collect())
     }
 
     async fn reload_snapshot(self: Arc<Self>, required: DataVersions) -> ApiResult<Arc<Snapshot>> {
@@ -110,7 +103,7 @@ impl SnapshotCache {
 
     async fn load_changed_parts(&self, cached: &Snapshot) -> ApiResult<Snapshot> {
         // Versions are read before rows, so a write in between causes one more reload, not a loss.
-        let versions = self.query_versions().await?;
+        let versions = self.version_reader.read_versions(&self.database).await?;
         let has_changed = |table: &str| versions.get(table) != cached.versions.get(table);
         let have_stations_changed = has_changed(station::Entity.table_name());
         let have_tariffs_changed = has_changed(tariff::Entity.table_name());

@@ -18,6 +18,8 @@ export interface Formatters {
   formatNumberInput(value: number | null | undefined): string;
   /** `₺1.500.000` or `₺572,69`: kuruş are shown only when there are any. */
   formatMoney(amountTry: number): string;
+  /** `₺12,00`: a price per kWh where the unit is shown elsewhere. */
+  formatUnitPrice(priceTry: number): string;
   /** `12,99 ₺/kWh` */
   formatPricePerKwh(priceTry: number): string;
   /** `54,90 ₺/L` */
@@ -105,6 +107,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     formatDuration,
     formatAge,
     formatNumberInput: (value) => formatNumberInput(value, language),
+    formatUnitPrice: (priceTry) => `₺${formatNumber(priceTry, 2, 2)}`,
     formatPricePerKwh: (priceTry) => `${formatNumber(priceTry, 2, 2)} ₺/kWh`,
     formatPricePerLitre: (priceTry) => `${formatNumber(priceTry, 2, 2)}\u00a0₺/L`,
     formatPercent: (percent, maxDecimals) =>

@@ -28,7 +28,7 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatUnitPrice, formatNumber } = useFormat();
   const mapSummary = t('stations.detail.mapSummary', { name: station.name });
 
   function createPriceMetric(kind: ChargeKind): Metric {
@@ -41,7 +41,7 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
     if (priceTry !== null) {
       return {
         ...metric,
-        value: formatMoney(priceTry),
+        value: formatUnitPrice(priceTry),
       };
     }
     const hasConnector = getStationPower(station, kind) !== null;

@@ -32,7 +32,7 @@ export function StationMap({
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatMoney } = useFormat();
+  const { formatUnitPrice } = useFormat();
   const tabBarInset = useTabBarInset();
   const { height, fontScale } = useWindowDimensions();
   const [selectedId, setSelectedId] = useState<string>();
@@ -43,7 +43,7 @@ export function StationMap({
 
   const stationMarkers = rankedStations.map((station, index): MapMarker => {
     const color = colors.pins[station.status];
-    const price = formatMoney(getStationPrice(station, kind) ?? 0);
+    const price = formatUnitPrice(getStationPrice(station, kind) ?? 0);
     const stemHeight = (levels[index] ?? 0) * PIN_LEVEL_HEIGHT;
     return {
       id: station.id,

@@ -53,7 +53,7 @@ function useModelSection(): EditorSection {
 function useTariffSection(): EditorSection {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatMoney } = useFormat();
+  const { formatDate, formatUnitPrice } = useFormat();
   const tariffs = useTariffs();
   const operators = useOperators();
 
@@ -69,8 +69,8 @@ function useTariffSection(): EditorSection {
       };
     }
     const prices = [
-      tariff.acTryPerKwh !== null && `AC ${formatMoney(tariff.acTryPerKwh)}`,
-      tariff.dcTryPerKwh !== null && `DC ${formatMoney(tariff.dcTryPerKwh)}`,
+      tariff.acTryPerKwh !== null && `AC ${formatUnitPrice(tariff.acTryPerKwh)}`,
+      tariff.dcTryPerKwh !== null && `DC ${formatUnitPrice(tariff.dcTryPerKwh)}`,
     ];
     return {
       key: tariff.id,

@@ -12,6 +12,7 @@ describe('formatters', () => {
     ['-₺40', '-₺40', ({ formatMoney }) => formatMoney(-40)],
     ['₺0', '₺0', ({ formatMoney }) => formatMoney(-0.001)],
     ['12,90 ₺/kWh', '12.90 ₺/kWh', ({ formatPricePerKwh }) => formatPricePerKwh(12.9)],
+    ['₺12,00', '₺12.00', ({ formatUnitPrice }) => formatUnitPrice(12)],
     ['54,90\u00a0₺/L', '54.90\u00a0₺/L', ({ formatPricePerLitre }) => formatPricePerLitre(54.9)],
     ['%80', '80%', ({ formatPercent }) => formatPercent(80.2)],
     ['-%5', '-5%', ({ formatPercent }) => formatPercent(-5)],

@@ -9,8 +9,9 @@ const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const MS_PER_MINUTE = 60_000;
 const DECIMAL_DISTANCE_LIMIT_KM = 100;
+const NO_BREAK_SPACE = '\u00a0';
 
-/** The examples are Turkish. */
+/** The examples are Turkish. A line never breaks inside a date, or between a number and its unit. */
 export interface Formatters {
   /** `1.234,5`: up to `maxDecimals` (default 0) places, and at least `minDecimals`. */
   formatNumber(value: number, maxDecimals?: number, minDecimals?: number): string;
@@ -48,6 +49,10 @@ export interface Formatters {
   formatAge(instant: Instant, nowMs: number): string;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 export function createFormatters(language: Language, t: TFunction): Formatters {
   // Constructing an Intl.NumberFormat is slow on Hermes.
   const numberFormats = new Map<string, Intl.NumberFormat>();
@@ -79,8 +84,8 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     const totalMinutes = Math.round(durationMin);
     const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
     const minutes = totalMinutes % MINUTES_PER_HOUR;
-    const hoursText = t('common.units.hours', { value: hours });
-    const minutesText = t('common.units.minutes', { value: minutes });
+    const hoursText = preventLineBreaks(t('common.units.hours', { value: hours }));
+    const minutesText = preventLineBreaks(t('common.units.minutes', { value: minutes }));
     if (hours === 0) {
       return minutesText;
     }
@@ -108,19 +113,24 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     formatAge,
     formatNumberInput: (value) => formatNumberInput(value, language),
     formatUnitPrice: (priceTry) => `₺${formatNumber(priceTry, 2, 2)}`,
-    formatPricePerKwh: (priceTry) => `${formatNumber(priceTry, 2, 2)} ₺/kWh`,
-    formatPricePerLitre: (priceTry) => `${formatNumber(priceTry, 2, 2)}\u00a0₺/L`,
+    formatPricePerKwh: (priceTry) => preventLineBreaks(`${formatNumber(priceTry, 2, 2)} ₺/kWh`),
+    formatPricePerLitre: (priceTry) => preventLineBreaks(`${formatNumber(priceTry, 2, 2)} ₺/L`),
     formatPercent: (percent, maxDecimals) =>
       attachUnit(formatNumber(percent, maxDecimals), (value) =>
         t('common.units.percent', { value }),
       ),
     formatDistance: (distanceKm) =>
-      `${formatNumber(distanceKm, distanceKm < DECIMAL_DISTANCE_LIMIT_KM ? 1 : 0)} km`,
-    formatEnergy: (energyKwh, maxDecimals = 1) => `${formatNumber(energyKwh, maxDecimals)} kWh`,
-    formatPower: (powerKw) => `${formatNumber(powerKw, 1)} kW`,
-    formatSpeed: (speedKmh) => t('common.units.speed', { value: formatNumber(speedKmh) }),
-    formatSeconds: (seconds) => t('common.units.seconds', { value: formatNumber(seconds, 1, 1) }),
-    formatDate: (value) => formatTurkeyTime(value, 'D MMM YYYY', language),
+      preventLineBreaks(
+        `${formatNumber(distanceKm, distanceKm < DECIMAL_DISTANCE_LIMIT_KM ? 1 : 0)} km`,
+      ),
+    formatEnergy: (energyKwh, maxDecimals = 1) =>
+      preventLineBreaks(`${formatNumber(energyKwh, maxDecimals)} kWh`),
+    formatPower: (powerKw) => preventLineBreaks(`${formatNumber(powerKw, 1)} kW`),
+    formatSpeed: (speedKmh) =>
+      preventLineBreaks(t('common.units.speed', { value: formatNumber(speedKmh) })),
+    formatSeconds: (seconds) =>
+      preventLineBreaks(t('common.units.seconds', { value: formatNumber(seconds, 1, 1) })),
+    formatDate: (value) => preventLineBreaks(formatTurkeyTime(value, 'D MMM YYYY', language)),
     formatMonth: (month) => formatTurkeyTime(month, 'MMMM YYYY', language),
     formatShortMonth: (month) => formatTurkeyTime(month, 'MMM', language),
   };

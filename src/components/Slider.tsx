@@ -1,12 +1,14 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { usePlatform } from '../platform/PlatformContext';
 import { sizes } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Row } from './Stack';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SliderProps {
   label: string;
@@ -15,21 +17,26 @@ interface SliderProps {
   valueText: string;
   minimum: number;
   maximum: number;
-  step?: number;
   onChange(value: number): void;
 }
 
+/** Selects an integer from `minimum` to `maximum`. */
 export function Slider({
   label,
   value,
   valueText,
   minimum,
   maximum,
-  step = 1,
   onChange,
 }: SliderProps): ReactElement {
   const { colors } = useTheme();
   const { haptics } = usePlatform();
+
+  function adjustValue({ nativeEvent }: AccessibilityActionEvent): void {
+    const adjustedValue = nativeEvent.actionName === 'increment' ? value + 1 : value - 1;
+    onChange(Math.min(Math.max(adjustedValue, minimum), maximum));
+  }
+
   return (
     <View>
       <Row justify="space-between">
@@ -40,28 +47,35 @@ export function Slider({
           {valueText}
         </AppText>
       </Row>
-      <NativeSlider
-        role="slider"
+      {/* The library's iOS view drops the accessible name, so its parent is the control. */}
+      <View
+        accessible
+        // `role="slider"` does not set the trait that enables VoiceOver's swipes.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={minimum}
         aria-valuemax={maximum}
         aria-valuenow={value}
         aria-valuetext={valueText}
-        // The native slider is not a `View`, which is what translates `aria-*` on a phone.
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
-        value={value}
-        minimumValue={minimum}
-        maximumValue={maximum}
-        step={step}
-        tapToSeek
-        onValueChange={onChange}
-        onSlidingComplete={() => haptics.playSelection()}
-        minimumTrackTintColor={colors.accentGraphic}
-        maximumTrackTintColor={colors.divider}
-        thumbTintColor={colors.accent}
-        style={styles.slider}
-      />
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={adjustValue}
+      >
+        <View aria-hidden>
+          <NativeSlider
+            value={value}
+            minimumValue={minimum}
+            maximumValue={maximum}
+            step={1}
+            tapToSeek
+            onValueChange={onChange}
+            onSlidingComplete={() => haptics.playSelection()}
+            minimumTrackTintColor={colors.accentGraphic}
+            maximumTrackTintColor={colors.divider}
+            thumbTintColor={colors.accent}
+            style={styles.slider}
+          />
+        </View>
+      </View>
     </View>
   );
 }

@@ -3,9 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { t } from '../../../dev/testing/appHarness';
 import { fillField, setUpDriver } from '../../../dev/testing/carSteps';
+import { setSliderValue } from '../../../dev/testing/sliderSteps';
 
 async function moveSlider(name: 'rangeFactor' | 'reserve' | 'target', value: number) {
-  fireEvent(await screen.findByLabelText(t(`settings.trip.${name}`)), 'valueChange', value);
+  await setSliderValue(t(`settings.trip.${name}`), value);
 }
 
 it('saves the trip and petrol settings', async () => {

@@ -13,6 +13,7 @@ import {
   submitTrip,
   waitForPlan,
 } from '../../../dev/testing/routeSteps';
+import { setSliderValue } from '../../../dev/testing/sliderSteps';
 import { DEFAULT_SETTINGS } from '../../services/records/driverRecords';
 import { getCurrentMonthNumber } from '../../utils/dates';
 
@@ -137,7 +138,7 @@ it('replans with the applied options', async () => {
   await planTrip(app);
 
   await pressButton(app, t('route.options.title'));
-  fireEvent(await screen.findByLabelText(t('route.options.arrivalCharge')), 'valueChange', 40);
+  await setSliderValue(t('route.options.arrivalCharge'), 40);
   await app.user.press(screen.getByRole('radio', { name: '120 kW' }));
   await app.user.press(await screen.findByRole('checkbox', { name: 'ZES' }));
   await pressButton(app, t('route.options.apply'));
@@ -154,7 +155,7 @@ it('replans with the applied options', async () => {
 it('restores the last inputs after a restart', async () => {
   const app = await setUpRouteApp();
   await fillTrip(app);
-  fireEvent(screen.getByLabelText(t('route.form.startCharge')), 'valueChange', 55);
+  await setSliderValue(t('route.form.startCharge'), 55);
 
   await app.open('/route');
   await screen.findByRole('button', { name: 'Car: Togg T10X' });

@@ -16,6 +16,7 @@ import {
   submitTrip,
   waitForPlan,
 } from '../../../dev/testing/routeSteps';
+import { setSliderValue } from '../../../dev/testing/sliderSteps';
 import type { RoutePlan } from '../../domain/routePlan';
 import { lightColors } from '../../theme/colors';
 
@@ -171,7 +172,7 @@ it('replans from the current location with the current charge', async () => {
   await waitForPlan();
 
   await pressButton(app, t('route.replan.action'));
-  fireEvent(await screen.findByLabelText(t('route.replan.charge')), 'valueChange', 35);
+  await setSliderValue(t('route.replan.charge'), 35);
   await pressButton(app, t('route.replan.submit'));
 
   await waitFor(() =>

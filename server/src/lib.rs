@@ -31,6 +31,7 @@ pub mod snapshot;
 pub mod state;
 pub mod stations;
 pub mod tariffs;
+pub mod title_case;
 pub mod upsert;
 pub mod vehicle_models;
 pub mod vehicles;

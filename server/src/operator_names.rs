@@ -5,50 +5,32 @@ use std::sync::LazyLock;
 
 use text_folding::fold_text;
 
-/// Words that the general rule would misspell: acronyms with a vowel, names that start with an
-/// acronym, particles, and words whose `I` or capitals the register has wrong.
-const FIXED_SPELLINGS: &str = "3A A.Ş. ECON EKA ENH ERC EV EVC GIOEV KES MYZCO RST TÜVTÜRK ZES \
-    AOSTechnology FZYEnergy KRNEnerji Plug&Drive by ve Fortis Hızzlan Power Yakıt";
+use crate::title_case::format_title_case;
+
+/// Words that `format_title_case` would misspell: acronyms, names that start with one, particles,
+/// lower-case initials, and words whose capitals the register has wrong.
+const FIXED_SPELLINGS: &str = "3A ECON EKA EV GIOEV KES MYZCO RHG RST TÜVTÜRK \
+    AOSTechnology FZYEnergy KRNEnerji Plug&Drive by ve E İ Power";
 
 static SPELLINGS_BY_FOLDED_WORD: LazyLock<HashMap<String, &str>> = LazyLock::new(|| {
     let spellings = FIXED_SPELLINGS.split_whitespace();
     spellings.map(|word| (fold_text(word), word)).collect()
 });
 
-/// Capitalises each word of `name` that is entirely in upper or lower case.
+/// Writes `name` in title case, apart from the words of `FIXED_SPELLINGS`.
 pub fn format_operator_name(name: &str) -> String {
     let words = name.split_whitespace().map(|word| {
-        let parts: Vec<_> = word
-            .split('-')
-            .map(|part| format_word(part, name))
-            .collect();
+        let parts: Vec<_> = word.split('-').map(format_word).collect();
         parts.join("-")
     });
     words.collect::<Vec<_>>().join(" ")
 }
 
-fn format_word(word: &str, name: &str) -> String {
-    let folded = fold_text(word);
-    if let Some(&spelling) = SPELLINGS_BY_FOLDED_WORD.get(&folded) {
-        return spelling.to_owned();
+fn format_word(word: &str) -> String {
+    match SPELLINGS_BY_FOLDED_WORD.get(&fold_text(word)) {
+        Some(spelling) => spelling.to_string(),
+        None => format_title_case(word),
     }
-    if word.contains(char::is_uppercase) && word.contains(char::is_lowercase) {
-        return word.to_owned();
-    }
-    if !folded.contains(['a', 'e', 'i', 'o', 'u', 'y']) {
-        return word.to_uppercase();
-    }
-    let mut characters = word.chars();
-    let initial = characters.next().map(|character| match character {
-        'i' if !name.is_ascii() => "İ".to_owned(),
-        _ => character.to_uppercase().to_string(),
-    });
-    let remainder = characters.map(|character| match character {
-        'İ' => "i".to_owned(),
-        'I' if name.contains(['İ', 'ı']) => "ı".to_owned(),
-        _ => character.to_lowercase().to_string(),
-    });
-    initial.into_iter().chain(remainder).collect()
 }
 
 #[cfg(test)]

@@ -7,6 +7,7 @@ use rand::seq::IndexedRandom;
 use rand::{Rng, SeedableRng};
 use rust_decimal::prelude::ToPrimitive;
 use sea_orm::EntityTrait;
+use serde_json::Value;
 use text_folding::fold_text;
 
 use crate::fixtures::{get_data_path, get_national_routing_data};
@@ -162,6 +163,28 @@ async fn excludes_42_misplaced_stations() {
         (42, 28)
     );
     assert!(misplaced.iter().any(|row| row.id == "ŞRJ/22140"));
+}
+
+#[tokio::test]
+async fn title_case_changes_only_capitals() {
+    let app = start_national_app().await;
+    let text = std::fs::read_to_string(get_data_path("epdk-stations.json")).unwrap();
+    let register: Value = serde_json::from_str(&text).unwrap();
+    let fold_property = |item: &Value, name: &str| fold_text(item[name].as_str().unwrap());
+
+    let rows = station::Entity::find().all(&app.state.database).await;
+
+    let items_by_id: HashMap<_, _> = (register["data"].as_array().unwrap().iter())
+        .map(|item| (item["sarjIstasyonuNo"].as_str().unwrap(), item))
+        .collect();
+    for row in rows.unwrap() {
+        let item = items_by_id[row.id.as_str()];
+        assert_eq!(
+            fold_text(&row.name),
+            fold_property(item, "sarjIstasyonuAdi")
+        );
+        assert_eq!(fold_text(&row.address), fold_property(item, "adres"));
+    }
 }
 
 #[tokio::test]

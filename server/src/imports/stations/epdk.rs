@@ -9,6 +9,7 @@ use text_folding::fold_text;
 use super::record::{
     JsonNumber, SkipReason, StationFile, UncheckedStation, create_connector, deserialize_items,
 };
+use crate::title_case::format_title_case;
 
 #[derive(Deserialize)]
 struct EpdkStation {
@@ -74,9 +75,9 @@ fn convert_station(station: EpdkStation) -> UncheckedStation {
     let brand = station.brand.filter(|brand| !brand.trim().is_empty());
     UncheckedStation {
         id: station.id,
-        name: station.name.unwrap_or_default(),
+        name: format_title_case(&station.name.unwrap_or_default()),
         operator: brand.or(station.licensee).unwrap_or_default(),
-        address: station.address.unwrap_or_default(),
+        address: format_title_case(&station.address.unwrap_or_default()),
         lat: station.lat.to_f64(),
         lng: station.lng.to_f64(),
         connectors: station

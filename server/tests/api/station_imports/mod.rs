@@ -70,10 +70,20 @@ async fn imports_epdk_fields() {
         .get(&get_station_path("ŞRJ/1"))
         .await
         .assert_json_contains(&json!({
-            "name": "Moda Otoparkı", "operator": "ZES", "address": "Kadıköy / İSTANBUL",
+            "name": "Moda Otoparkı", "operator": "ZES", "address": "Kadıköy / İstanbul",
             "lat": 41.0, "lng": 29.0, "cachedAt": "2026-12-31T21:00:00Z",
             "connectors": [{ "type": "Type2", "powerKw": 7.4, "isDc": false }],
         }));
+}
+
+#[tokio::test]
+async fn writes_epdk_name_in_title_case() {
+    let app = TestApp::start().await;
+    let station = build_epdk_station("A", json!({ "sarjIstasyonuAdi": "AYDIN FORUM AVM" }));
+
+    import_epdk(&app, vec![station]).await.unwrap();
+
+    assert_eq!(app.get_json("/stations/A").await["name"], "Aydın Forum AVM");
 }
 
 #[tokio::test]

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { t } from '../../../dev/testing/appHarness';

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpApp, t } from '../../../dev/testing/appHarness';
 import { buildVehicle, buildVehicleModel } from '../../../dev/testing/recordBuilders';

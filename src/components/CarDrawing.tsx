@@ -8,7 +8,7 @@ import { CAR_SHAPES } from './illustrations/carShapes';
 const WIDTH = 240;
 const HEIGHT = 100;
 const GROUND_Y = 90;
-const HASH_MULTIPLIER = 27;
+const HASH_MULTIPLIER = 31;
 const HASH_MODULUS = 1009;
 const ARCH_GAP = 3;
 const RIM_RADIUS_RATIO = 0.7;
@@ -27,11 +27,11 @@ interface CarDrawingProps {
 /** Variants that share a make and the first word of their name have the same paint. */
 function selectPaint({ make, model }: DrawnModel): readonly [string, string] {
   const familyName = make + model.split(' ')[0];
-  const checksum = [...familyName].reduce(
+  const nameHash = [...familyName].reduce(
     (hash, character) => (hash * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS,
     0,
   );
-  return carColors.paints[checksum % carColors.paints.length] ?? carColors.paints[0];
+  return carColors.paints[nameHash % carColors.paints.length] ?? carColors.paints[0];
 }
 
 function Wheel({ x, radius, sillY }: { x: number; radius: number; sillY: number }): ReactElement {
@@ -88,6 +88,7 @@ export const CarDrawing = memo(function CarDrawing({
       <Ellipse cx={120} cy={GROUND_Y} rx={90} ry={2.5} fill={carColors.shadow} opacity={0.16} />
       <Path d={shape.body} fill={`url(#${id}paint)`} stroke={paint[1]} strokeWidth={0.7} />
       <Path d={shape.shoulder} fill={carColors.reflection} opacity={0.4} />
+      <Path d={shape.crease} fill={carColors.shadow} opacity={0.14} />
       <Path d={shape.glass} fill={`url(#${id}glass)`} />
       <G fill="none" stroke={carColors.trim} strokeLinecap="round">
         <Path d={shape.pillars} strokeWidth={3} strokeLinecap="butt" />

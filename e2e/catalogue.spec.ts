@@ -1,3 +1,5 @@
+import type { Locator } from '@playwright/test';
+
 import {
   chooseComparedTrip,
   createCatalogueEditor,
@@ -74,7 +76,7 @@ test('prices the energy of a compared trip that has no stop', async ({
 
   await chooseComparedTrip(page, t, { origin: 'Ankara', destination: 'Kırıkkale' });
 
-  const getCells = (rowName: string) =>
+  const getCells = (rowName: string): Locator =>
     page.getByRole('group', { name: rowName }).getByRole('group');
   await expect(getCells('Charging stops')).toHaveText(['0', '0']);
   await expect(getCells('Energy cost')).toHaveText([/^₺[1-9]/, /^₺[1-9]/]);

@@ -5,6 +5,7 @@ import {
   createVehicleModel,
   findModelId,
 } from '../support/catalogue';
+import { signInNewDriver } from '../support/signIn';
 
 test('catalogue', async ({ phone, page, t, capture }) => {
   const searchField = page.getByRole('searchbox');
@@ -12,6 +13,11 @@ test('catalogue', async ({ phone, page, t, capture }) => {
   await phone.open();
   await expect(page.getByRole('button', { name: /km/ }).first()).toBeVisible();
   await capture('catalogue');
+
+  await page.getByRole('button', { name: t('catalogue.filters.sort'), exact: true }).click();
+  await capture('catalogue-sort-sheet');
+  await page.getByRole('radio', { name: t('catalogue.sortOrders.priceDescending') }).click();
+  await capture('catalogue-sorted');
 
   await page.getByRole('button', { name: t('catalogue.filters.price'), exact: true }).click();
   await capture('catalogue-price-sheet');
@@ -21,6 +27,7 @@ test('catalogue', async ({ phone, page, t, capture }) => {
   await page.getByRole('radio', { name: 'Togg' }).click();
   await page.getByRole('checkbox', { name: t('catalogue.compare.title') }).click();
   await cards.nth(0).click();
+  await capture('catalogue-compare-mode-one');
   await cards.nth(1).click();
   await capture('catalogue-compare-mode');
 
@@ -37,6 +44,8 @@ test('model detail and compare', async ({ phone, page, backend, t, capture }) =>
   await phone.open(`/models/${await findModelId(backend, 'T10X V2 RWD')}`);
   await expect(page.getByText(t('catalogue.detail.planTrip'))).toBeVisible();
   await capture('model-detail');
+  await page.getByText(t('catalogue.detail.sources')).scrollIntoViewIfNeeded();
+  await capture('model-detail-sources');
 
   await page.getByRole('button', { name: t('catalogue.compare.title') }).click();
   await capture('model-picker');
@@ -49,6 +58,31 @@ test('model detail and compare', async ({ phone, page, backend, t, capture }) =>
   await capture('compare-trip');
   await page.getByLabel(t('catalogue.trip.petrolPrice')).fill('45');
   await capture('compare-trip-petrol');
+  await page.getByLabel(t('catalogue.trip.energyPrice')).fill('1,2,3');
+  await page.getByText(t('catalogue.trip.pricesNote')).scrollIntoViewIfNeeded();
+  await capture('compare-trip-invalid-price');
+});
+
+test('compared trip states', async ({ phone, page, backend, t, capture }) => {
+  const modelIds = [await findModelId(backend, 'EX40'), await findModelId(backend, 'CLA')];
+  await page.route(`${backend.url}/route?*`, (route) =>
+    route.fulfill({ status: 404, json: { code: 'route_not_found' } }),
+  );
+  await phone.open(`/compare/${modelIds.join(',')}`);
+  await page.getByText(t('catalogue.trip.placePlaceholder')).last().scrollIntoViewIfNeeded();
+  await capture('compare-trip-empty');
+
+  await chooseComparedTrip(page, t, { origin: 'Ankara', destination: 'Bodrum' });
+  await page.getByText(t('catalogue.trip.routeNotFoundMessage')).scrollIntoViewIfNeeded();
+  await capture('compare-trip-not-found');
+});
+
+test('model in the profile', async ({ phone, page, backend, t, capture }) => {
+  await signInNewDriver(phone, backend);
+  await phone.open(`/models/${await findModelId(backend, 'EX40')}`);
+  await page.getByRole('button', { name: t('catalogue.detail.addToProfile') }).click();
+  await expect(page.getByRole('button', { name: t('catalogue.detail.inProfile') })).toBeVisible();
+  await capture('model-detail-in-profile');
 });
 
 test('about', async ({ phone, page, t, capture }) => {

@@ -28,7 +28,7 @@ export async function findModelId(backend: Backend, modelName: string): Promise<
   const models = await readData(backend.api.GET('/vehicle-models'));
   const match = models.find(({ model }) => model.startsWith(modelName));
   if (!match) {
-    throw new Error(`the catalogue has no model named ${modelName}`);
+    throw new Error(`no vehicle model starts with modelName "${modelName}"`);
   }
   return match.id;
 }

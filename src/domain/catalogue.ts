@@ -16,7 +16,7 @@ export const PRICE_BANDS: readonly PriceBand[] = [
   { minimumTry: 4_000_000, maximumTry: Infinity },
 ];
 
-/** The first is the default. */
+/** `SORT_ORDERS[0]` is the default order. */
 export const SORT_ORDERS = [
   'priceAscending',
   'priceDescending',
@@ -63,20 +63,23 @@ export function sortModels(models: readonly VehicleModel[], order: SortOrder): V
     .map(({ model }) => model);
 }
 
+export function isInPriceBand({ priceTry }: VehicleModel, band: PriceBand): boolean {
+  return priceTry >= band.minimumTry && priceTry < band.maximumTry;
+}
+
 export function filterModels(
   models: readonly VehicleModel[],
   { query, make, priceBand }: CatalogueFilter,
 ): VehicleModel[] {
   return models.filter(
     (model) =>
-      (!priceBand ||
-        (model.priceTry >= priceBand.minimumTry && model.priceTry < priceBand.maximumTry)) &&
+      (priceBand === null || isInPriceBand(model, priceBand)) &&
       (make === null || foldText(model.make) === foldText(make)) &&
       matchesQuery(formatModelName(model), query),
   );
 }
 
-/** Each make once, in alphabetical order. Spellings that fold alike are one make. */
+/** Each make once, in alphabetical order. Spellings with the same folded text are one make. */
 export function listMakes(models: readonly VehicleModel[]): string[] {
   const makesByKey = new Map(models.map(({ make }) => [foldText(make), make]));
   return [...makesByKey]

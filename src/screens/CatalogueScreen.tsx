@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogueFilters } from '../components/catalogue/CatalogueFilters';
@@ -8,14 +8,11 @@ import { Chip } from '../components/Chip';
 import { TabScreen } from '../components/TabScreen';
 import { useCatalogueScreen } from '../hooks/catalogue/useCatalogueScreen';
 import { useCompareSelection } from '../hooks/catalogue/useCompareSelection';
-import { useTabBarInset } from '../navigation/useTabBarInset';
 
 export function CatalogueScreen(): ReactElement {
   const { t } = useTranslation();
   const state = useCatalogueScreen();
   const selection = useCompareSelection(state.allModels);
-  const tabBarInset = useTabBarInset();
-  const [compareBarHeight, setCompareBarHeight] = useState(0);
   const canCompare = state.allModels.length > 1;
 
   return (
@@ -35,17 +32,8 @@ export function CatalogueScreen(): ReactElement {
       }
       headerContent={<CatalogueFilters state={state} />}
     >
-      <ModelList
-        state={state}
-        selection={selection}
-        bottomInset={tabBarInset + (selection.isActive ? compareBarHeight : 0)}
-      />
-      {selection.isActive && (
-        <CompareBar
-          selectedModels={selection.selectedModels}
-          onLayout={(event) => setCompareBarHeight(event.nativeEvent.layout.height)}
-        />
-      )}
+      <ModelList state={state} selection={selection} />
+      {selection.isActive && <CompareBar selection={selection} />}
     </TabScreen>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { CatalogueFallback } from '../components/catalogue/CatalogueFallback';
 import { ModelActions } from '../components/catalogue/ModelActions';
 import { ModelHero } from '../components/catalogue/ModelHero';
 import { ModelNotFoundState } from '../components/catalogue/ModelNotFoundState';
+import { ModelSources } from '../components/catalogue/ModelSources';
 import { ModelSpecs } from '../components/catalogue/ModelSpecs';
 import { Screen } from '../components/Screen';
 import { useVehicleModels } from '../hooks/data/useVehicleModels';
@@ -40,11 +40,7 @@ export function ModelDetailScreen({
         label={t('catalogue.detail.planTrip')}
         onPress={() => navigation.popTo('Tabs', { screen: 'Route', params: { modelId } })}
       />
-      {model.source ? (
-        <AppText variant="caption" color="muted">
-          {t('catalogue.detail.sources', { sources: model.source.replaceAll(' | ', ', ') })}
-        </AppText>
-      ) : null}
+      {model.source ? <ModelSources source={model.source} /> : null}
     </Screen>
   );
 }

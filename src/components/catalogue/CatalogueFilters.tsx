@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PRICE_BANDS, SORT_ORDERS, type PriceBand } from '../../domain/catalogue';
+import { isInPriceBand, PRICE_BANDS, SORT_ORDERS, type PriceBand } from '../../domain/catalogue';
 import type { CatalogueScreenState } from '../../hooks/catalogue/useCatalogueScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { Chip, ChipRow } from '../Chip';
@@ -56,7 +56,7 @@ function MenuChip<Value>({
 export function CatalogueFilters({ state }: { state: CatalogueScreenState }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { filter, updateFilter, makes, sortOrder, setSortOrder } = state;
+  const { filter, updateFilter, anyPriceModels, makes, sortOrder, setSortOrder } = state;
 
   function describePriceBand({ minimumTry, maximumTry }: PriceBand): string {
     const minimum = formatNumber(minimumTry / MILLION, 1);
@@ -67,6 +67,15 @@ export function CatalogueFilters({ state }: { state: CatalogueScreenState }): Re
     return minimumTry === 0
       ? t('catalogue.filters.under', { maximum })
       : t('catalogue.filters.between', { minimum, maximum });
+  }
+
+  function createPriceOption(band: PriceBand | null): Option<PriceBand | null> {
+    const models = anyPriceModels.filter((model) => band === null || isInPriceBand(model, band));
+    return {
+      value: band,
+      label: band ? describePriceBand(band) : t('catalogue.filters.allPrices'),
+      description: t('catalogue.modelCount', { count: models.length }),
+    };
   }
 
   return (
@@ -90,10 +99,7 @@ export function CatalogueFilters({ state }: { state: CatalogueScreenState }): Re
         <MenuChip
           title={t('catalogue.filters.price')}
           icon="pricetag-outline"
-          options={[
-            { value: null, label: t('catalogue.filters.allPrices') },
-            ...PRICE_BANDS.map((band) => ({ value: band, label: describePriceBand(band) })),
-          ]}
+          options={[null, ...PRICE_BANDS].map(createPriceOption)}
           value={filter.priceBand}
           onChange={(priceBand) => updateFilter({ priceBand })}
         />

@@ -1,62 +1,125 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 
+import type { CompareSelection } from '../../hooks/catalogue/useCompareSelection';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
 import type { VehicleModel } from '../../services/api/types';
+import { maxFontScales } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { formatModelName } from '../../utils/vehicleModel';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { CarDrawing } from '../CarDrawing';
 import { HighlightCard } from '../Card';
+import { Icon } from '../Icon';
 import { Column } from '../Stack';
+import { Touchable } from '../Touchable';
 
-interface CompareBarProps {
-  selectedModels: VehicleModel[];
-  onLayout(event: LayoutChangeEvent): void;
+const DRAWING_WIDTH = 56;
+
+interface ModelSlotProps {
+  model: VehicleModel | undefined;
+  onDeselect(modelId: string): void;
 }
 
-/** Floats above the tab bar in compare mode. */
-export function CompareBar({ selectedModels, onLayout }: CompareBarProps): ReactElement {
+/** Deselects `model` when pressed, since a filter may hide its card. */
+function ModelSlot({ model, onDeselect }: ModelSlotProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  if (!model) {
+    return (
+      <View style={[styles.slot, styles.emptySlot]}>
+        <Icon name="car-sport-outline" color="onHighlightMuted" />
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      hasSelectionHaptic
+      label={t('catalogue.compare.deselect', { name: formatModelName(model) })}
+      onPress={() => onDeselect(model.id)}
+      style={[styles.slot, styles.filledSlot]}
+    >
+      <CarDrawing model={model} width={DRAWING_WIDTH} />
+      <AppText
+        variant="tabLabel"
+        color="onHighlight"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.tabLabel}
+      >
+        {model.make}
+      </AppText>
+      <View style={styles.deselectIcon}>
+        <Icon name="close" size="xs" color="onHighlightMuted" />
+      </View>
+    </Touchable>
+  );
+}
+
+/** Sits between the list and the tab bar in compare mode. */
+export function CompareBar({ selection }: { selection: CompareSelection }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const bottom = useTabBarInset();
+  const marginBottom = useTabBarInset();
+  const { selectedModels, toggleModel } = selection;
   const [first, second] = selectedModels;
-  const prompt = t(first ? 'catalogue.compare.selectSecond' : 'catalogue.compare.selectFirst');
-  const lines = second ? selectedModels.map(formatModelName) : [prompt];
   return (
-    <HighlightCard onLayout={onLayout} style={[styles.bar, { bottom }]}>
-      <Column isFlexible aria-live="polite">
-        <AppText variant="headline" color="onHighlightAccent">
-          {t('catalogue.compare.selectionCount', { selectedCount: selectedModels.length })}
-        </AppText>
-        {lines.map((line) => (
-          <AppText key={line} variant="caption" color="onHighlight" numberOfLines={1}>
-            {line}
-          </AppText>
-        ))}
+    <HighlightCard style={[styles.bar, { marginBottom }]}>
+      <ModelSlot model={first} onDeselect={toggleModel} />
+      <ModelSlot model={second} onDeselect={toggleModel} />
+      <Column aria-live="polite" justify="center" style={styles.action}>
+        {first && second ? (
+          <Button
+            size="small"
+            label={t('catalogue.compare.open')}
+            onPress={() => navigation.navigate('Compare', { modelIds: [first.id, second.id] })}
+          />
+        ) : (
+          <>
+            <AppText
+              variant="headline"
+              color="onHighlightAccent"
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.chrome}
+            >
+              {t('catalogue.compare.selectionCount', { selectedCount: selectedModels.length })}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="onHighlight"
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.chrome}
+            >
+              {t(first ? 'catalogue.compare.selectSecond' : 'catalogue.compare.selectFirst')}
+            </AppText>
+          </>
+        )}
       </Column>
-      {first && second && (
-        <Button
-          size="small"
-          label={t('catalogue.compare.open')}
-          onPress={() => navigation.navigate('Compare', { modelIds: [first.id, second.id] })}
-        />
-      )}
     </HighlightCard>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing, shadows }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }) => ({
   bar: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
     flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.md,
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    padding: spacing.sm,
     boxShadow: shadows.raised,
   },
+  slot: {
+    flex: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.control,
+    borderRadius: radii.control,
+    borderWidth: sizes.border,
+  },
+  emptySlot: { borderStyle: 'dashed', borderColor: colors.outline },
+  filledSlot: { borderColor: colors.transparent, backgroundColor: colors.highlightInset },
+  deselectIcon: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
+  action: { flex: 3 },
 }));

@@ -16,8 +16,6 @@ import { ProgressBar } from '../ProgressBar';
 import { Column, Row } from '../Stack';
 
 const DRAWING_WIDTH_RATIO = 0.36;
-/** Smaller, so that the checkbox takes no width from the model's name. */
-const SELECTABLE_DRAWING_WIDTH_RATIO = 0.26;
 const MAX_DRAWING_WIDTH = 168;
 
 interface ModelCardProps {
@@ -36,36 +34,38 @@ export function ModelCard({
 }: ModelCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatDistance, formatMoney } = useFormat();
+  const { formatDistance, formatEnergy, formatMoney, formatPower } = useFormat();
   const isLargeText = useIsLargeText();
   const isSelectable = isSelected !== undefined;
-  const widthRatio = isSelectable ? SELECTABLE_DRAWING_WIDTH_RATIO : DRAWING_WIDTH_RATIO;
-  const drawingWidth = Math.min(useWindowDimensions().width * widthRatio, MAX_DRAWING_WIDTH);
+  const drawingWidth = Math.min(
+    useWindowDimensions().width * DRAWING_WIDTH_RATIO,
+    MAX_DRAWING_WIDTH,
+  );
   const range = formatDistance(model.wltpCombinedKm);
   const price = formatMoney(model.priceTry);
+  const battery = formatEnergy(model.batteryKwh);
+  const batterySummary =
+    model.dcMaxKw === null ? battery : `${battery} · DC ${formatPower(model.dcMaxKw)}`;
 
   return (
     <PressableCard
       role={isSelectable ? 'checkbox' : 'button'}
       label={t('catalogue.cardLabel', { name: formatModelName(model), range, price })}
+      accessibilityHint={batterySummary}
       aria-checked={isSelected}
       hasSelectionHaptic={isSelectable}
       onPress={onPress}
       style={[styles.card, isSelected && styles.selectedCard]}
     >
-      <Row style={styles.identity}>
-        {isSelectable && (
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size="lg"
-            color={isSelected ? 'accent' : 'outline'}
-          />
-        )}
-        <Column isFlexible>
+      <Row align="flex-end" style={styles.identity}>
+        <Column isFlexible gap="xxs">
           <AppText variant="captionStrong" color="accent">
             {model.make}
           </AppText>
           <AppText variant="headline">{model.model}</AppText>
+          <AppText variant="caption" color="muted">
+            {batterySummary}
+          </AppText>
         </Column>
         {!isLargeText && <CarDrawing model={model} width={drawingWidth} />}
       </Row>
@@ -74,7 +74,7 @@ export function ModelCard({
           <Row gap="xs" align="baseline" canWrap>
             <AppText variant="bodyStrong">{range}</AppText>
             <AppText variant="caption" color="muted">
-              {t('catalogue.range')}
+              {t('catalogue.rangeStandard')}
             </AppText>
           </Row>
           <ProgressBar fraction={model.wltpCombinedKm / longestRangeKm} />
@@ -88,6 +88,15 @@ export function ModelCard({
           </AppText>
         </View>
       </InsetPanel>
+      {isSelectable && (
+        <View style={styles.checkbox}>
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size="lg"
+            color={isSelected ? 'accent' : 'outline'}
+          />
+        </View>
+      )}
     </PressableCard>
   );
 }
@@ -101,6 +110,8 @@ const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
     borderColor: colors.transparent,
   },
   selectedCard: { borderColor: colors.accent },
+  // Above the drawing's bonnet, so that entering compare mode changes no layout.
+  checkbox: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   identity: { paddingLeft: spacing.xs },
   figures: {
     flexDirection: 'row',

@@ -37,7 +37,7 @@ export function ModelHero({ model }: { model: VehicleModel }): ReactElement {
       <Column align="center">
         <CarDrawing model={model} width={drawingWidth} />
       </Column>
-      <Row gap="xs" align="baseline" justify="space-between" canWrap>
+      <Row gap="xs" align="baseline" justify="space-between" canWrap style={styles.price}>
         <AppText variant="figure">{formatMoney(model.priceTry)}</AppText>
         <AppText variant="caption">
           {t('catalogue.detail.priceDate', { date: formatDate(model.priceDate) })}
@@ -55,4 +55,5 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     backgroundColor: colors.accentTint,
     overflow: 'hidden',
   },
+  price: { columnGap: spacing.lg },
 }));

@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,12 +8,13 @@ import { EMPTY_FILTER } from '../../domain/catalogue';
 import type { CatalogueScreenState } from '../../hooks/catalogue/useCatalogueScreen';
 import type { CompareSelection } from '../../hooks/catalogue/useCompareSelection';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useTabBarInset } from '../../navigation/useTabBarInset';
 import type { VehicleModel } from '../../services/api/types';
 import { spacing } from '../../theme/tokens';
 import { AdSlot } from '../AdSlot';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
-import { Column } from '../Stack';
+import { Column, Row } from '../Stack';
 import { CatalogueFallback } from './CatalogueFallback';
 import { ModelCard } from './ModelCard';
 import { NoResultsState } from './NoResultsState';
@@ -26,27 +27,23 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 interface ModelListProps {
   state: CatalogueScreenState;
   selection: CompareSelection;
-  bottomInset: number;
 }
 
-export function ModelList({ state, selection, bottomInset }: ModelListProps): ReactElement {
+export function ModelList({ state, selection }: ModelListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { visibleModels, cacheReason, filter, sortOrder } = state;
   const refreshControl = useRefreshControl(state.refresh);
+  const tabBarInset = useTabBarInset();
+  // In compare mode the list ends at the compare bar, above the tab bar.
+  const paddingBottom = selection.isActive ? 0 : tabBarInset;
   const listRef = useRef<FlashListRef<VehicleModel>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter, sortOrder]);
 
-  function renderModel({
-    item: model,
-    index,
-  }: {
-    item: VehicleModel;
-    index: number;
-  }): ReactElement {
+  function renderModel({ item: model, index }: ListRenderItemInfo<VehicleModel>): ReactElement {
     return (
       <>
         <ModelCard
@@ -74,7 +71,7 @@ export function ModelList({ state, selection, bottomInset }: ModelListProps): Re
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>
           {cacheReason && (
@@ -85,9 +82,14 @@ export function ModelList({ state, selection, bottomInset }: ModelListProps): Re
             />
           )}
           {visibleModels.length > 0 && (
-            <AppText aria-live="polite" variant="captionStrong" color="muted">
-              {t('catalogue.modelCount', { count: visibleModels.length })}
-            </AppText>
+            <Row aria-live="polite" justify="space-between" gap="xs" canWrap>
+              <AppText variant="captionStrong">
+                {t('catalogue.modelCount', { count: visibleModels.length })}
+              </AppText>
+              <AppText variant="caption" color="muted">
+                {t(`catalogue.sortOrders.${sortOrder}`)}
+              </AppText>
+            </Row>
           )}
         </Column>
       }

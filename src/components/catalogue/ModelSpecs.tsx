@@ -14,27 +14,23 @@ export function ModelSpecs({ model }: { model: VehicleModel }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFigureFormatters();
 
-  function createMetric(figure: Figure, icon: IconName): Metric {
+  function createMetric(figure: Figure, icon: IconName, note?: string): Metric {
     const value = model[figure];
-    return {
-      icon,
-      label: t(`catalogue.figures.${figure}`),
-      value: value === null ? t('common.notAvailable') : formatters[figure](value),
-      isMissing: value === null,
-    };
+    const label = t(`catalogue.figures.${figure}`);
+    return value === null
+      ? { icon, label, value: t('common.notAvailable'), isMissing: true }
+      : { icon, label, value: formatters[figure](value), note };
   }
 
-  const chargeWindow =
-    model.dcChargeMin === null
-      ? undefined
-      : t('catalogue.chargeWindow', { fromPct: model.dcChargeFromPct });
+  const rangeStandard = t('catalogue.rangeStandard');
+  const chargeWindow = t('catalogue.chargeWindow', { fromPct: model.dcChargeFromPct });
   return (
     <Card style={styles.card}>
       <MetricPanel
         style={styles.panel}
         metrics={[
-          createMetric('wltpCombinedKm', 'navigate'),
-          createMetric('wltpCityKm', 'business'),
+          createMetric('wltpCombinedKm', 'navigate', rangeStandard),
+          createMetric('wltpCityKm', 'business', rangeStandard),
           createMetric('batteryKwh', 'battery-full'),
         ]}
       />
@@ -42,7 +38,7 @@ export function ModelSpecs({ model }: { model: VehicleModel }): ReactElement {
         style={styles.panel}
         metrics={[
           createMetric('accel0to100S', 'speedometer'),
-          { ...createMetric('dcChargeMin', 'timer'), note: chargeWindow },
+          createMetric('dcChargeMin', 'timer', chargeWindow),
           createMetric('dcMaxKw', 'flash'),
         ]}
       />
@@ -51,6 +47,6 @@ export function ModelSpecs({ model }: { model: VehicleModel }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  card: { gap: spacing.lg, paddingHorizontal: spacing.sm },
+  card: { gap: spacing.lg, paddingHorizontal: spacing.xs },
   panel: { padding: 0, backgroundColor: colors.transparent },
 }));

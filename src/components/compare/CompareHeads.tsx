@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Pair } from '../../domain/comparison';
 import type { VehicleModel } from '../../services/api/types';
-import { maxFontScales } from '../../theme/tokens';
+import { maxFontScales, sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { formatModelName } from '../../utils/vehicleModel';
 import { AppText } from '../AppText';
@@ -14,7 +14,7 @@ import { Icon } from '../Icon';
 import { Row } from '../Stack';
 import { Touchable } from '../Touchable';
 
-/** Of the window's height, since the heads are fixed and must leave room for the figures. */
+/** Relative to the window's height, since the fixed heads reduce the height that scrolls. */
 const DRAWING_WIDTH_RATIO = 0.15;
 
 interface ModelHeadProps {
@@ -26,7 +26,7 @@ interface ModelHeadProps {
 function ModelHead({ model, otherModelId, onChange }: ModelHeadProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const drawingWidth = useWindowDimensions().height * DRAWING_WIDTH_RATIO;
+  const { width, height } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -35,7 +35,7 @@ function ModelHead({ model, otherModelId, onChange }: ModelHeadProps): ReactElem
         onPress={() => setIsPickerOpen(true)}
         style={styles.head}
       >
-        <CarDrawing model={model} width={drawingWidth} />
+        <CarDrawing model={model} width={height * DRAWING_WIDTH_RATIO} />
         <Row gap="xxs">
           <AppText
             variant="captionStrong"
@@ -47,9 +47,9 @@ function ModelHead({ model, otherModelId, onChange }: ModelHeadProps): ReactElem
           <Icon name="chevron-down" size="xs" color="accent" />
         </Row>
         <AppText
-          variant="bodyStrong"
+          variant={width < sizes.compactWidth ? 'captionStrong' : 'bodyStrong'}
           align="center"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={maxFontScales.chrome}
         >
           {model.model}
@@ -93,12 +93,19 @@ export function CompareHeads({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   heads: {
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
     borderBottomWidth: sizes.border,
     borderBottomColor: colors.divider,
   },
-  head: { flex: 1, alignItems: 'center' },
+  head: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentTint,
+  },
 }));

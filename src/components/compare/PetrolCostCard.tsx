@@ -19,7 +19,7 @@ export function PetrolCostCard({
   petrolPriceTryPerL,
 }: PetrolCostCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatMoney, formatNumber, formatUnitPrice } = useFormat();
   return (
     <HighlightCard>
       <Column gap="xxs" aria-live="polite">
@@ -38,7 +38,7 @@ export function PetrolCostCard({
             <AppText variant="caption" color="onHighlightMuted">
               {t('catalogue.trip.petrolNote', {
                 consumption: formatNumber(petrolLPer100Km, 2),
-                price: formatMoney(petrolPriceTryPerL),
+                price: formatUnitPrice(petrolPriceTryPerL),
               })}
             </AppText>
           </>

@@ -1,8 +1,12 @@
 import { buildVehicleModel } from '../../../dev/testing/recordBuilders';
 import type { VehicleModel } from '../../services/api/types';
-import { compareFigure, type Figure } from '../comparison';
+import { compareFigure, type Figure, type Outcome } from '../comparison';
 
-function getOutcome(figure: Figure, first: Partial<VehicleModel>, second: Partial<VehicleModel>) {
+function getOutcome(
+  figure: Figure,
+  first: Partial<VehicleModel>,
+  second: Partial<VehicleModel>,
+): Outcome {
   return compareFigure([buildVehicleModel(first), buildVehicleModel(second)], figure).outcome;
 }
 
@@ -29,7 +33,7 @@ describe('compareFigure', () => {
     },
   );
 
-  it('gives a decimal difference without floating-point error', () => {
+  it('returns a decimal difference without floating-point error', () => {
     expect(getOutcome('accel0to100S', { accel0to100S: 7.4 }, { accel0to100S: 7.1 })).toMatchObject({
       difference: 0.3,
     });

@@ -6,13 +6,13 @@ describe('findMedianDcPrice', () => {
     [[9, 16, 12, 13], 12.5],
     [[null, null, 11], 11],
     [[null], null],
-  ])('gives the median of %j as %j', (prices, expectedPrice) => {
+  ])('for prices %j returns %j', (prices, expectedPrice) => {
     expect(findMedianDcPrice(prices.map((dcTryPerKwh) => ({ dcTryPerKwh })))).toBe(expectedPrice);
   });
 });
 
 describe('calculatePetrolCost', () => {
-  it('prices the litres that the distance takes', () => {
+  it('multiplies distance, consumption and price per litre', () => {
     expect(calculatePetrolCost(600, 7, 45)).toBe(1890);
   });
 });

@@ -21,10 +21,12 @@ export interface CatalogueScreenState {
   modelsQuery: UseQueryResult<VehicleModel[]>;
   allModels: VehicleModel[];
   visibleModels: VehicleModel[];
+  /** The models that match `filter` when its `priceBand` is ignored. */
+  anyPriceModels: VehicleModel[];
   makes: string[];
   /** The scale of the range bars, which filters do not change. */
   longestRangeKm: number;
-  /** Why the list comes from the cache, if it does. */
+  /** Null unless the list is a cached copy that could not be refreshed. */
   cacheReason: 'offline' | 'stale' | null;
   filter: CatalogueFilter;
   updateFilter(changes: Partial<CatalogueFilter>): void;
@@ -41,6 +43,10 @@ export function useCatalogueScreen(): CatalogueScreenState {
   const allModels = modelsQuery.data ?? NO_MODELS;
   const sortedModels = useMemo(() => sortModels(allModels, sortOrder), [allModels, sortOrder]);
   const visibleModels = useMemo(() => filterModels(sortedModels, filter), [sortedModels, filter]);
+  const anyPriceModels = useMemo(
+    () => filterModels(allModels, { ...filter, priceBand: null }),
+    [allModels, filter],
+  );
   const makes = useMemo(() => listMakes(allModels), [allModels]);
 
   function getCacheReason(): CatalogueScreenState['cacheReason'] {
@@ -57,6 +63,7 @@ export function useCatalogueScreen(): CatalogueScreenState {
     modelsQuery,
     allModels,
     visibleModels,
+    anyPriceModels,
     makes,
     longestRangeKm: Math.max(0, ...allModels.map((model) => model.wltpCombinedKm)),
     cacheReason: getCacheReason(),

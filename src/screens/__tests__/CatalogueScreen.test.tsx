@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { buildBanner, registerBannerHandlers } from '../../../dev/fake-server/banners';
 import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { setUpApp, t, type AppHarness } from '../../../dev/testing/appHarness';
 import { buildVehicleModel } from '../../../dev/testing/recordBuilders';
+import type { Schemas } from '../../services/api/types';
 
 const MODELS = [
   buildVehicleModel({ id: 'togg', make: 'Togg', model: 'T10X', priceTry: 1_500_000 }),
@@ -18,12 +19,16 @@ async function openCatalogue(): Promise<AppHarness> {
   return app;
 }
 
-async function chooseOption({ user }: AppHarness, menuName: string, optionName: string) {
+async function chooseOption(
+  { user }: AppHarness,
+  menuName: string,
+  optionName: string,
+): Promise<void> {
   await user.press(screen.getByRole('button', { name: menuName }));
   await user.press(await screen.findByRole('radio', { name: optionName }));
 }
 
-async function selectModels({ user }: AppHarness, makes: string[]) {
+async function selectModels({ user }: AppHarness, makes: string[]): Promise<void> {
   await user.press(screen.getByRole('checkbox', { name: 'Compare' }));
   for (const make of makes) {
     await user.press(screen.getByRole('checkbox', { name: new RegExp(`^${make} `) }));
@@ -43,7 +48,7 @@ describe('the model list', () => {
     ).toBeOnTheScreen();
   });
 
-  it('narrows to a search', async () => {
+  it('filters by search text', async () => {
     const { user } = await openCatalogue();
 
     await user.type(screen.getByRole('searchbox'), 'KİA');
@@ -51,16 +56,35 @@ describe('the model list', () => {
     expect(listVisibleModels()).toEqual(['EV3']);
   });
 
-  it('narrows to a make', async () => {
+  it('filters by make', async () => {
     await chooseOption(await openCatalogue(), 'Make', 'Fiat');
 
     expect(listVisibleModels()).toEqual(['500e']);
   });
 
-  it('narrows to a price band', async () => {
+  it('filters by price band', async () => {
     await chooseOption(await openCatalogue(), 'Price', '₺1.5 – 2 million');
 
     expect(listVisibleModels()).toEqual(['T10X']);
+  });
+
+  it.each([
+    ['Under ₺1.5 million', '1 model'],
+    ['₺1.5 – 2 million', '0 models'],
+  ])('counts the search results in price band "%s" as %s', async (name, expectedCount) => {
+    const { user } = await openCatalogue();
+    await user.paste(screen.getByRole('searchbox'), 'fiat');
+
+    await user.press(screen.getByRole('button', { name: 'Price' }));
+
+    const option = await screen.findByRole('radio', { name });
+    expect(within(option).getByText(expectedCount)).toBeOnTheScreen();
+  });
+
+  it('names the default sort order', async () => {
+    await openCatalogue();
+
+    expect(screen.getByText('Lowest price')).toBeOnTheScreen();
   });
 
   it('offers to clear a search without results', async () => {
@@ -72,7 +96,7 @@ describe('the model list', () => {
     expect(listVisibleModels()).toHaveLength(3);
   });
 
-  it('says when there are no models', async () => {
+  it('shows the empty state without models', async () => {
     await (await setUpApp([])).open();
 
     expect(await screen.findByText('No models yet')).toBeOnTheScreen();
@@ -90,7 +114,7 @@ describe('the model list', () => {
     expect(await screen.findByText('T10X')).toBeOnTheScreen();
   });
 
-  it('stays under a banner when the connection drops', async () => {
+  it('shows the cached list under a banner when offline', async () => {
     const { platform } = await openCatalogue();
 
     await act(async () => platform.connectivity.setOnline(false));
@@ -99,7 +123,7 @@ describe('the model list', () => {
     expect(listVisibleModels()).toHaveLength(3);
   });
 
-  it('needs a connection when nothing is cached', async () => {
+  it('shows "Needs connection" offline without a cached list', async () => {
     const app = await setUpApp(MODELS);
     app.platform.connectivity.setOnline(false);
 
@@ -117,11 +141,21 @@ describe('compare mode', () => {
     expect(screen.queryByRole('button', { name: t('catalogue.compare.open') })).toBeNull();
   });
 
-  it('refuses a third model', async () => {
+  it('rejects a third model', async () => {
     await selectModels(await openCatalogue(), ['Togg', 'Kia', 'Fiat']);
 
     expect(screen.getByRole('checkbox', { name: /^Fiat / })).not.toBeChecked();
     expect(screen.getByText(t('catalogue.compare.selectionFull'))).toBeOnTheScreen();
+  });
+
+  it('deselects a model that the search hides', async () => {
+    const app = await openCatalogue();
+    await selectModels(app, ['Togg', 'Kia']);
+    await app.user.paste(screen.getByRole('searchbox'), 'fiat');
+
+    await app.user.press(screen.getByRole('button', { name: 'Deselect Kia EV3' }));
+
+    expect(screen.getByText('1 / 2')).toBeOnTheScreen();
   });
 
   it('opens Compare with the two models', async () => {
@@ -135,7 +169,7 @@ describe('compare mode', () => {
 });
 
 describe('the advertisement', () => {
-  async function openWithBanners(...banners: ReturnType<typeof buildBanner>[]) {
+  async function openWithBanners(...banners: Schemas['Banner'][]): Promise<AppHarness> {
     const app = await setUpApp(MODELS);
     registerBannerHandlers(app.server, banners);
     await app.open();

@@ -59,7 +59,7 @@ async function compareTrip({ open, user }: AppHarness): Promise<void> {
   }
 }
 
-async function findRow(label: string) {
+async function findRow(label: string): Promise<ReturnType<typeof within>> {
   return within(await screen.findByLabelText(label));
 }
 
@@ -108,11 +108,16 @@ describe('the same trip in both cars', () => {
     expect((await findRow('Total time')).getByText('30 min difference')).toBeOnTheScreen();
   });
 
-  it('prices all the energy at a stated rate, also without a stop', async () => {
+  it('prices all the energy of a trip without a stop', async () => {
     await compareTrip(await setUpCompare());
 
     expect(await screen.findByLabelText('Kia EV3, ₺840, 70 kWh, better')).toBeOnTheScreen();
-    expect(screen.getByText(/priced at 12\.00 ₺\/kWh/)).toBeOnTheScreen();
+  });
+
+  it('states the energy price that it uses', async () => {
+    await compareTrip(await setUpCompare());
+
+    expect(await screen.findByText(/priced at 12\.00 ₺\/kWh/)).toBeOnTheScreen();
   });
 
   it('asks for a missing petrol price, then shows the cost', async () => {
@@ -136,14 +141,19 @@ describe('the same trip in both cars', () => {
     expect(await screen.findByText('₺1,600')).toBeOnTheScreen();
   });
 
-  it('does not rank the time of a car that cannot make the trip', async () => {
+  it('does not rank the time of a plan with an unreachable leg', async () => {
     await compareTrip(await setUpCompare({ ...buildUnreachablePlan(), totalDurationMin: 200 }));
 
     expect((await findRow('Total time')).queryByLabelText(/better/)).toBeNull();
-    expect(screen.getByText(/no reachable charger for the Togg T10X/)).toBeOnTheScreen();
   });
 
-  it('says when there is no route', async () => {
+  it('names the model whose plan has an unreachable leg', async () => {
+    await compareTrip(await setUpCompare(buildUnreachablePlan()));
+
+    expect(await screen.findByText(/no reachable charger for the Togg T10X/)).toBeOnTheScreen();
+  });
+
+  it('shows "Route not found" for route_not_found', async () => {
     const app = await setUpCompare();
     app.server.handle('get', '/route', () => createProblem(404, 'route_not_found'));
 

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { setUpApp, t } from '../../../dev/testing/appHarness';
+import { setUpApp, t, type AppHarness } from '../../../dev/testing/appHarness';
 import { fillField } from '../../../dev/testing/carSteps';
 import { buildVehicle, buildVehicleModel } from '../../../dev/testing/recordBuilders';
 
-const MODEL = buildVehicleModel({ dcChargeFromPct: 20 });
+const MODEL = buildVehicleModel({ dcChargeFromPct: 20, source: 'Togg | Gaia EVDB' });
 const SPARSE_MODEL = buildVehicleModel({ id: 'kia', make: 'Kia', model: 'EV3', wltpCityKm: null });
 
-async function openModel(modelId: string, { isSignedIn = false } = {}) {
+async function openModel(modelId: string, { isSignedIn = false } = {}): Promise<AppHarness> {
   const app = await setUpApp([MODEL, SPARSE_MODEL]);
   if (isSignedIn) {
     await app.signIn();
@@ -17,10 +17,15 @@ async function openModel(modelId: string, { isSignedIn = false } = {}) {
 }
 
 describe('Model Detail', () => {
-  it('shows every figure and the date of the price', async () => {
+  it('shows the date of the price', async () => {
     await openModel(MODEL.id);
 
     expect(await screen.findByText('List price on 1 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('shows every figure', async () => {
+    await openModel(MODEL.id);
+
     for (const text of [
       '₺1,500,000',
       '400 km',
@@ -31,8 +36,16 @@ describe('Model Detail', () => {
       /20–80%/,
       '150 kW',
     ]) {
-      expect(screen.getByText(text)).toBeOnTheScreen();
+      expect(await screen.findByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it('opens About from the list of sources', async () => {
+    const { user } = await openModel(MODEL.id);
+
+    await user.press(await screen.findByText('Togg, Gaia EVDB'));
+
+    expect(await screen.findByText(t('about.creditsTitle'))).toBeOnTheScreen();
   });
 
   it('marks a figure without a source', async () => {
@@ -41,7 +54,7 @@ describe('Model Detail', () => {
     expect(await screen.findByText('Not available')).toBeOnTheScreen();
   });
 
-  it('explains a model that has left the catalogue', async () => {
+  it('shows the not-found state for a deleted model', async () => {
     await openModel('deleted');
 
     expect(await screen.findByText(t('catalogue.detail.notFoundTitle'))).toBeOnTheScreen();

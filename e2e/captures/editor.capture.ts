@@ -21,10 +21,29 @@ test('editor: lists and forms', async ({ backend, phone, page, t, capture }) => 
     await capture(`editor-${section}-form`);
   }
 
+  await page.getByRole('button', { name: t('common.delete') }).click();
+  await expect(page.getByText(t('editor.banners.deleteMessage'))).toBeVisible();
+  await capture('editor-delete-confirmation');
+
+  await phone.open('/editor');
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('editor-no-results');
+
+  await phone.open('/editor/model-form?modelId=unknown');
+  await expect(page.getByText(t('editor.notFound'))).toBeVisible();
+  await capture('editor-not-found');
+
   await phone.open('/editor/model-form');
   await page.getByRole('button', { name: t('common.save') }).click();
   await expect(page.getByText(t('common.validation.required')).first()).toBeVisible();
   await capture('editor-models-form-errors');
+  await page.getByText(t('editor.models.sourceHint')).scrollIntoViewIfNeeded();
+  await capture('editor-models-form-end');
+
+  await phone.open('/editor/tariff-form?operator=Yeni');
+  await page.getByRole('button', { name: t('common.save') }).click();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await capture('editor-tariffs-form-errors');
 
   await phone.setOffline(true);
   await phone.open('/editor');

@@ -17,7 +17,7 @@ export function buildTariffWorklist(
   const missingTariffs = operators
     .filter(({ tariffId, stationCount }) => tariffId === null && stationCount > 0)
     .map(({ operator, stationCount }) => ({ operator, stationCount, tariff: null }))
-    .sort((a, b) => b.stationCount - a.stationCount);
+    .sort((first, second) => second.stationCount - first.stationCount);
   const existingTariffs = tariffs
     .map((tariff) => ({
       operator: tariff.operator,
@@ -25,9 +25,9 @@ export function buildTariffWorklist(
       tariff,
     }))
     .sort(
-      (a, b) =>
-        Date.parse(a.tariff.updatedAt) - Date.parse(b.tariff.updatedAt) ||
-        b.stationCount - a.stationCount,
+      (first, second) =>
+        Date.parse(first.tariff.updatedAt) - Date.parse(second.tariff.updatedAt) ||
+        second.stationCount - first.stationCount,
     );
   return [...missingTariffs, ...existingTariffs];
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { EditorRecordLoader } from '../components/editor/EditorRecordLoader';
 import { BannerForm } from '../components/editor/BannerForm';
+import { EditorRecordLoader } from '../components/editor/EditorRecordLoader';
 import { useBanners } from '../hooks/data/useBanners';
 import type { StackScreenProps } from '../navigation/types';
 

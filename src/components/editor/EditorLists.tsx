@@ -11,22 +11,21 @@ import {
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { createThemedStyles } from '../../theme/useTheme';
 import { matchesQuery } from '../../utils/foldText';
-import { Badge } from '../Badge';
 import { Button } from '../Button';
-import { Card } from '../Card';
 import { QueryFallback } from '../QueryFallback';
 import { Screen } from '../Screen';
 import { SearchField } from '../SearchField';
 import { SegmentedControl } from '../SegmentedControl';
-import { SettingsRow } from '../SettingsRow';
 import { Column } from '../Stack';
 import { EmptyState } from '../StateViews';
+import { EditorRowCard } from './EditorRowCard';
 
 const SECTION_ICONS = {
   models: 'car-sport-outline',
   tariffs: 'pricetag-outline',
   banners: 'megaphone-outline',
 } as const;
+// A search filters the rows, so the list must not follow the previously visible row.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 export function EditorLists(): ReactElement {
@@ -36,6 +35,29 @@ export function EditorLists(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const { query, rows, openNewForm } = useEditorSections()[sectionName];
   const refreshControl = useRefreshControl(() => refreshQuery(query));
+
+  function renderEmptyList(): ReactElement {
+    if (!rows) {
+      return <QueryFallback query={query} />;
+    }
+    return rows.length === 0 ? (
+      <EmptyState
+        drawing="search"
+        title={t(`editor.${sectionName}.empty`)}
+        message={t('editor.emptyMessage')}
+      />
+    ) : (
+      <EmptyState
+        drawing="search"
+        title={t('editor.noResults')}
+        action={{
+          label: t('editor.clearSearch'),
+          variant: 'tinted',
+          onPress: () => setSearchText(''),
+        }}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -65,7 +87,6 @@ export function EditorLists(): ReactElement {
         />
         <SearchField
           label={t('editor.searchLabel')}
-          placeholder={t('editor.searchLabel')}
           value={searchText}
           onChangeText={setSearchText}
         />
@@ -74,28 +95,8 @@ export function EditorLists(): ReactElement {
         key={sectionName}
         data={rows?.filter(({ title }) => matchesQuery(title, searchText))}
         keyExtractor={({ key }) => key}
-        renderItem={({ item: { title, subtitle, badge, openForm } }) => (
-          <Card testID="editor-row" style={styles.row}>
-            <SettingsRow
-              icon={SECTION_ICONS[sectionName]}
-              tone={badge?.tone ?? 'success'}
-              title={title}
-              subtitle={subtitle}
-              trailing={badge && <Badge {...badge} />}
-              onPress={openForm}
-            />
-          </Card>
-        )}
-        ListEmptyComponent={
-          rows ? (
-            <EmptyState
-              drawing="search"
-              title={t(rows.length > 0 ? 'editor.noResults' : `editor.${sectionName}.empty`)}
-            />
-          ) : (
-            <QueryFallback query={query} />
-          )
-        }
+        renderItem={({ item }) => <EditorRowCard row={item} icon={SECTION_ICONS[sectionName]} />}
+        ListEmptyComponent={renderEmptyList()}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
@@ -109,5 +110,4 @@ export function EditorLists(): ReactElement {
 const useStyles = createThemedStyles(({ spacing }) => ({
   controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  row: { padding: 0, marginBottom: spacing.sm },
 }));

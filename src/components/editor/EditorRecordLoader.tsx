@@ -36,7 +36,11 @@ export function EditorRecordLoader<Item extends { id: string }>({
       ) : (
         <Screen isModal title={t('editor.title')}>
           {isCurrent ? (
-            <EmptyState drawing="search" title={t('editor.notFound')} />
+            <EmptyState
+              drawing="search"
+              title={t('editor.notFound')}
+              message={t('editor.notFoundMessage')}
+            />
           ) : (
             <QueryFallback query={query} />
           )}

@@ -119,7 +119,13 @@ export function ModelForm({ model }: { model: VehicleModel | undefined }): React
           { value: null, label: t('common.notAvailable') },
         ]}
       />
-      <FormTextField isOptional form={form} name="source" label={t('editor.models.source')} />
+      <FormTextField
+        isOptional
+        form={form}
+        name="source"
+        label={t('editor.models.source')}
+        hint={t('editor.models.sourceHint')}
+      />
     </FormScreen>
   );
 }

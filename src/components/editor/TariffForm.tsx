@@ -28,6 +28,7 @@ export function TariffForm({ tariff, operator }: TariffFormProps): ReactElement 
         label={t('editor.tariffs.operator')}
         autoCorrect={false}
       />
+      <SectionHeader title={t('editor.tariffs.prices')} subtitle={t('editor.tariffs.pricesHint')} />
       <FormNumberField
         form={form}
         name="acTryPerKwh"
@@ -40,7 +41,6 @@ export function TariffForm({ tariff, operator }: TariffFormProps): ReactElement 
         name="dcTryPerKwh"
         nextField="highPowerThresholdKw"
         label={t('editor.tariffs.dcPrice')}
-        hint={t('editor.tariffs.priceHint')}
         unit={PRICE_UNIT}
       />
       <SectionHeader

@@ -1,14 +1,17 @@
+import type { Schemas } from '../../services/api/types';
 import { buildTariffWorklist } from '../tariffWorklist';
 
-const buildTariff = (operator: string, updatedAt: string) => ({
-  id: operator,
-  operator,
-  updatedAt,
-  acTryPerKwh: 9,
-  dcTryPerKwh: null,
-  highPowerDcTryPerKwh: null,
-  highPowerThresholdKw: null,
-});
+function buildTariff(operator: string, updatedAt: string): Schemas['Tariff'] {
+  return {
+    id: operator,
+    operator,
+    updatedAt,
+    acTryPerKwh: 9,
+    dcTryPerKwh: null,
+    highPowerDcTryPerKwh: null,
+    highPowerThresholdKw: null,
+  };
+}
 
 it('lists operators without a tariff first, then the oldest prices', () => {
   const tariffs = [

@@ -18,7 +18,7 @@ export function useBannerForm(
   const fields = useFieldSchemas();
   return useEditorForm<BannerValues, BannerInput>({
     section: 'banners',
-    record: banner && { id: banner.id, name: banner.titleTr },
+    recordId: banner?.id,
     schema: z.object({
       titleTr: fields.text(LIMITS.titleTr),
       bodyTr: fields.optionalText(LIMITS.bodyTr),

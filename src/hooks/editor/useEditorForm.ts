@@ -21,7 +21,7 @@ interface RecordPath {
 interface EditorFormOptions<Input extends FieldValues, Output> {
   section: EditorSectionName;
   /** Undefined for a new record. */
-  record: { id: string; name: string } | undefined;
+  recordId: string | undefined;
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<Input>;
   saveRecord(params: RecordPath, body: Output): Promise<unknown>;
@@ -43,7 +43,7 @@ export interface EditorFormState<Input extends FieldValues, Output> {
 /** Editors write shared data directly, not through the sync queue, so they see each outcome. */
 export function useEditorForm<Input extends FieldValues, Output>({
   section,
-  record,
+  recordId,
   schema,
   defaultValues,
   saveRecord,
@@ -58,7 +58,7 @@ export function useEditorForm<Input extends FieldValues, Output>({
   const getErrorMessage = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // A new record keeps one id across attempts, so a retry after a lost response is harmless.
-  const [params] = useState(() => ({ path: { id: record?.id ?? system.generateUuid() } }));
+  const [params] = useState(() => ({ path: { id: recordId ?? system.generateUuid() } }));
   const form = useForm<Input, unknown, Output>({ defaultValues, resolver: zodResolver(schema) });
 
   async function completeRequest(request: Promise<unknown>, successMessage: string): Promise<void> {
@@ -71,15 +71,15 @@ export function useEditorForm<Input extends FieldValues, Output>({
       }
       return;
     }
-    // Models and tariffs feed plans, rankings and comparisons as well as their own lists.
+    // Plans, rankings and comparisons also depend on models and tariffs.
     void queryClient.invalidateQueries();
     showToast(successMessage);
     navigation.goBack();
   }
 
-  async function confirmDeletion(name: string): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('editor.deleteTitle', { name }),
+      title: t(`editor.${section}.deleteTitle`),
       message: t(`editor.${section}.deleteMessage`),
       confirmLabel: t('common.delete'),
       icon: 'trash-outline',
@@ -93,13 +93,13 @@ export function useEditorForm<Input extends FieldValues, Output>({
   return {
     form,
     screenProps: {
-      title: t(`editor.${section}.${record ? 'edit' : 'add'}`),
+      title: t(`editor.${section}.${recordId ? 'edit' : 'add'}`),
       isDirty: form.formState.isDirty,
       errorMessage,
       onSubmit: form.handleSubmit((body) =>
         completeRequest(saveRecord(params, body), t('editor.saved')),
       ),
-      onDelete: record && (() => confirmDeletion(record.name)),
+      onDelete: recordId ? confirmDeletion : undefined,
     },
   };
 }

@@ -54,8 +54,8 @@ function useTariffSection(): EditorSection {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatUnitPrice } = useFormat();
-  const tariffs = useTariffs();
-  const operators = useOperators();
+  const tariffsQuery = useTariffs();
+  const operatorsQuery = useOperators();
 
   function createRow({ operator, stationCount, tariff }: TariffWorkItem): EditorRow {
     const stationCountText = t('editor.tariffs.stationCount', { count: stationCount });
@@ -81,11 +81,11 @@ function useTariffSection(): EditorSection {
   }
 
   return {
-    query: operators.data ? tariffs : operators,
+    query: operatorsQuery.data ? tariffsQuery : operatorsQuery,
     rows:
-      tariffs.data &&
-      operators.data &&
-      buildTariffWorklist(tariffs.data, operators.data).map(createRow),
+      tariffsQuery.data &&
+      operatorsQuery.data &&
+      buildTariffWorklist(tariffsQuery.data, operatorsQuery.data).map(createRow),
     openNewForm: () => navigation.navigate('EditorTariffForm'),
   };
 }

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { schemaLimits } from '../../services/api/limits';
 import type { Schemas, VehicleModel } from '../../services/api/types';
 import { getToday } from '../../utils/dates';
-import { formatModelName } from '../../utils/vehicleModel';
 import { useApi } from '../data/useApi';
 import { useFieldSchemas } from '../useFieldSchemas';
 import { useFormat } from '../useFormat';
@@ -23,7 +22,7 @@ export function useModelForm(
   const { formatNumber, formatNumberInput } = useFormat();
   return useEditorForm<ModelValues, ModelInput>({
     section: 'models',
-    record: model && { id: model.id, name: formatModelName(model) },
+    recordId: model?.id,
     schema: z.object({
       make: fields.text(LIMITS.make),
       model: fields.text(LIMITS.model),

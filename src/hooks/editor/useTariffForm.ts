@@ -22,7 +22,7 @@ export function useTariffForm(
   const { formatNumberInput } = useFormat();
   return useEditorForm<TariffValues, TariffInput>({
     section: 'tariffs',
-    record: tariff && { id: tariff.id, name: tariff.operator },
+    recordId: tariff?.id,
     schema: z.object({
       operator: fields.text(LIMITS.operator),
       acTryPerKwh: fields.optionalDecimal(LIMITS.acTryPerKwh),

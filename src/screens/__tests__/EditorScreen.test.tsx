@@ -1,21 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createProblem } from '../../../dev/fake-server/fakeServer';
-import { setUpApp, t } from '../../../dev/testing/appHarness';
+import { setUpApp, t, type AppHarness } from '../../../dev/testing/appHarness';
 import { buildVehicleModel } from '../../../dev/testing/recordBuilders';
 import { getToday } from '../../utils/dates';
 
-const model = buildVehicleModel({ priceDate: '2026-01-01' });
+const MODEL = buildVehicleModel({ priceDate: '2026-01-01' });
 
-async function openModelForm() {
-  const app = await setUpApp([model]);
+async function openModelForm(): Promise<AppHarness> {
+  const app = await setUpApp([MODEL]);
   await app.signIn({ isEditor: true });
-  await app.open(`/editor/model-form?modelId=${model.id}`);
+  await app.open(`/editor/model-form?modelId=${MODEL.id}`);
   await screen.findByText(t('editor.models.edit'));
   return app;
 }
 
-it('refuses a driver who is not an editor', async () => {
+it('denies access to a driver who is not an editor', async () => {
   const app = await setUpApp();
   await app.signIn();
 
@@ -24,9 +24,9 @@ it('refuses a driver who is not an editor', async () => {
   expect(await screen.findByText(t('editor.forbiddenTitle'))).toBeOnTheScreen();
 });
 
-it('dates a changed price today', async () => {
+it('sets priceDate to today when the price changes', async () => {
   const app = await openModelForm();
-  const saveModel = jest.fn((_request: unknown) => model);
+  const saveModel = jest.fn((_request: unknown) => MODEL);
   app.server.handle('put', '/vehicle-models/{id}', saveModel);
 
   await app.user.paste(screen.getByLabelText(t('catalogue.figures.priceTry')), '1.500.000');
@@ -49,12 +49,23 @@ it('shows a duplicate name beside its field', async () => {
   expect(await screen.findByText(t('errors.fieldCodes.duplicate'))).toBeOnTheScreen();
 });
 
-it('keeps the form open when the server refuses the save', async () => {
+it('keeps the form open when the server rejects the save', async () => {
   const app = await openModelForm();
   app.server.handle('put', '/vehicle-models/{id}', () => createProblem(403, 'forbidden'));
 
   await app.user.press(screen.getByText(t('common.save')));
 
   expect(await screen.findByText(t('errors.codes.forbidden'))).toBeOnTheScreen();
-  expect(screen.getByDisplayValue(model.model)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue(MODEL.model)).toBeOnTheScreen();
+});
+
+it('restores the list when a search without results is cleared', async () => {
+  const app = await setUpApp([MODEL]);
+  await app.signIn({ isEditor: true });
+  await app.open('/editor');
+  await app.user.paste(await screen.findByRole('searchbox'), 'zzz');
+
+  await app.user.press(await screen.findByRole('button', { name: t('editor.clearSearch') }));
+
+  expect(await screen.findByRole('button', { name: 'Togg T10X' })).toBeOnTheScreen();
 });

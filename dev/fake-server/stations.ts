@@ -10,7 +10,7 @@ export function buildStation(overrides: Partial<FakeStation> = {}): FakeStation 
     id: 'ŞRJ/1000',
     name: 'Moda Otoparkı',
     operator: 'ZES',
-    address: 'Moda Caddesi 1 Kadıköy / İSTANBUL',
+    address: 'Moda Caddesi 1 Kadıköy / İstanbul',
     lat: 40.98,
     lng: 29.02,
     distanceKm: 1.2,

@@ -56,6 +56,46 @@ test('stations: results and detail', async ({ backend, phone, page, t, capture }
   await capture('station-navigation');
 });
 
+test('stations: imported data', async ({ phone, page, t, capture }) => {
+  await phone.setDeviceState({ locationPermission: 'granted' });
+  await phone.open('/stations');
+  const cards = page.getByTestId('ranked-station');
+  await expect(cards).toHaveCount(3);
+  await capture('stations-imported');
+
+  await page.getByLabel('AC', { exact: true }).click();
+  await page.getByText(t('stations.unpricedSubtitle')).waitFor();
+  await page.getByText(t('stations.dataDate', { date: '' })).scrollIntoViewIfNeeded();
+  await capture('stations-imported-unpriced');
+
+  await cards.first().getByRole('button').first().click();
+  await expect(page.getByText(t('stations.detail.reportTitle'))).toBeVisible();
+  await capture('station-detail-imported');
+});
+
+test('stations: unpriced and outdated', async ({ backend, phone, page, t, capture }) => {
+  replaceStations(backend, STATIONS.slice(-1));
+  await phone.setDeviceState({ locationPermission: 'granted' });
+  await phone.open('/stations');
+  await expect(page.getByText(t('stations.best.nonePriced', { kind: 'DC' }))).toBeVisible();
+  await capture('stations-none-priced');
+
+  await page.getByText('Haydarpaşa Otopark').click();
+  await expect(page.getByText(t('stations.detail.reportTitle'))).toBeVisible();
+  await phone.setOffline(true);
+  await capture('station-detail-offline-cached');
+
+  await page.getByText(t('stations.detail.noReports')).scrollIntoViewIfNeeded();
+  await capture('station-detail-no-tariff');
+
+  await phone.setOffline(false);
+  replaceStations(backend, STATIONS.slice(0, 2));
+  replaceStations(backend, STATIONS.slice(0, 1));
+  await phone.open('/stations/TEST%2F1');
+  await expect(page.getByText(t('stations.detail.inactive'))).toBeVisible();
+  await capture('station-detail-inactive');
+});
+
 test('stations: empty and failure states', async ({ backend, phone, page, t, capture }) => {
   replaceStations(backend, STATIONS.slice(0, 1));
   await phone.setDeviceState({ locationPermission: 'granted', mapUnavailable: true });
@@ -73,7 +113,18 @@ test('stations: empty and failure states', async ({ backend, phone, page, t, cap
   await expect(page.getByText(t('stations.detail.notFoundTitle'))).toBeVisible();
   await capture('station-detail-not-found');
 
-  await page.route('**/stations/best*', () => undefined);
+  await page.route(`${backend.url}/stations/*`, (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await phone.open('/stations');
+  await expect(page.getByText(t('common.states.errorTitle'))).toBeVisible();
+  await capture('stations-error');
+
+  await page.route(`${backend.url}/stations/*`, () => undefined);
+  await phone.open('/stations/TEST%2F0');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('station-detail-loading');
+
   await phone.open('/stations');
   await expect(page.getByLabel(t('stations.map'), { exact: true })).toBeVisible();
   await capture('stations-loading');

@@ -11,8 +11,8 @@ export interface ConnectorGroup extends Readonly<Schemas['Connector']> {
 
 const STATUS_LIFETIME_MS = 60 * 60 * 1000;
 
-/** The server decides the status; this expires it on a screen that stays open. */
-export function expireStatus<T extends Station>(station: T, nowMs: number): T {
+/** Sets `status` to `unknown` once `statusReportedAt` is `STATUS_LIFETIME_MS` before `nowMs`. */
+export function expireStatus<Item extends Station>(station: Item, nowMs: number): Item {
   const { statusReportedAt } = station;
   const isExpired =
     statusReportedAt !== null && nowMs - Date.parse(statusReportedAt) >= STATUS_LIFETIME_MS;
@@ -51,7 +51,7 @@ export function groupConnectors(connectors: Schemas['Connector'][]): ConnectorGr
     const key = getConnectorKey(connector);
     groups.set(key, { ...connector, socketCount: (groups.get(key)?.socketCount ?? 0) + 1 });
   }
-  return [...groups.values()].sort((a, b) => b.powerKw - a.powerKw);
+  return [...groups.values()].sort((first, second) => second.powerKw - first.powerKw);
 }
 
 export function getConnectorKey({ type, powerKw, isDc }: Schemas['Connector']): string {

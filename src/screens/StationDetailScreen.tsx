@@ -13,10 +13,12 @@ import { ReportTiles } from '../components/stationDetail/ReportTiles';
 import { StationOverview } from '../components/stationDetail/StationOverview';
 import { StationPlaceholder } from '../components/stationDetail/StationPlaceholder';
 import { TariffCard } from '../components/stationDetail/TariffCard';
+import { StaleStatusNotice } from '../components/stations/StaleStatusNotice';
 import { refreshQuery } from '../hooks/data/refreshQuery';
 import { useStationDetailScreen } from '../hooks/stationDetail/useStationDetailScreen';
 import { useFormat } from '../hooks/useFormat';
 import type { StackScreenProps } from '../navigation/types';
+import { spacing } from '../theme/tokens';
 
 export function StationDetailScreen({ route }: StackScreenProps<'StationDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +40,7 @@ export function StationDetailScreen({ route }: StackScreenProps<'StationDetail'>
       title={t('stations.detail.title')}
       onRefresh={() => refreshQuery(query)}
       footer={
-        <Row align="stretch">
+        <Row canWrap>
           <Button
             size="large"
             variant="secondary"
@@ -56,6 +58,7 @@ export function StationDetailScreen({ route }: StackScreenProps<'StationDetail'>
         </Row>
       }
     >
+      <StaleStatusNotice query={query} />
       <StationOverview station={station} nowMs={nowMs} />
       {station.active && <ReportTiles onReport={reportStatus} />}
       <ConnectorTiles connectors={station.connectors} />
@@ -73,4 +76,4 @@ export function StationDetailScreen({ route }: StackScreenProps<'StationDetail'>
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: spacing.sm } });

@@ -20,9 +20,9 @@ export function ReportHistory({ reports, nowMs }: ReportHistoryProps): ReactElem
   const { t } = useTranslation();
   const { formatAge } = useFormat();
   return (
-    <Card>
-      <Column gap="md">
-        <SectionHeader title={t('stations.detail.reports')} />
+    <Column gap="sm">
+      <SectionHeader title={t('stations.detail.reports')} />
+      <Card>
         {reports.length === 0 && <AppText color="muted">{t('stations.detail.noReports')}</AppText>}
         {reports.map(({ id, status, createdAt }) => (
           <Row key={id} accessible gap="md">
@@ -33,7 +33,7 @@ export function ReportHistory({ reports, nowMs }: ReportHistoryProps): ReactElem
             <AppText color="muted">{formatAge(createdAt, nowMs)}</AppText>
           </Row>
         ))}
-      </Column>
-    </Card>
+      </Card>
+    </Column>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { STATION_MAP_HEIGHT } from './StationOverview';
 /** Station Detail while its query has no data. */
 export function StationPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   if (hasErrorCode(query.error, 'not_found')) {
     return (
@@ -19,6 +21,10 @@ export function StationPlaceholder({ query }: { query: UseQueryResult }): ReactE
         drawing="search"
         title={t('stations.detail.notFoundTitle')}
         message={t('stations.detail.notFoundMessage')}
+        action={{
+          label: t('stations.detail.openStations'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Stations' }, { pop: true }),
+        }}
       />
     );
   }

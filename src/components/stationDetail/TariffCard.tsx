@@ -28,12 +28,12 @@ export function TariffCard({ tariff }: Pick<StationDetail, 'tariff'>): ReactElem
           },
         ];
   return (
-    <Card>
-      <Column gap="md">
-        <SectionHeader
-          title={t('stations.detail.tariff', { operator: tariff.operator })}
-          subtitle={t('stations.detail.tariffDate', { date: formatDate(tariff.updatedAt) })}
-        />
+    <Column gap="sm">
+      <SectionHeader
+        title={t('stations.detail.tariff', { operator: tariff.operator })}
+        subtitle={t('stations.detail.tariffDate', { date: formatDate(tariff.updatedAt) })}
+      />
+      <Card>
         {[{ label: 'AC', priceTry: tariff.acTryPerKwh }, ...dcRows].map(({ label, priceTry }) => (
           <Row key={label} accessible canWrap justify="space-between">
             <AppText>{label}</AppText>
@@ -44,7 +44,7 @@ export function TariffCard({ tariff }: Pick<StationDetail, 'tariff'>): ReactElem
             )}
           </Row>
         ))}
-      </Column>
-    </Card>
+      </Card>
+    </Column>
   );
 }

@@ -17,7 +17,7 @@ interface LocationPromptProps {
   onTypeLocation(): void;
 }
 
-/** What the tab shows until it has a position. A typed location is always on offer. */
+/** The tab's content until it has an origin. Each `status` after the permission check offers a typed location. */
 export function LocationPrompt({
   status,
   onLocate,

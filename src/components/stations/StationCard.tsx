@@ -28,7 +28,7 @@ export interface RankingProps {
 
 interface StationCardProps extends RankingProps {
   station: StationSummary;
-  /** Leaves out the figures and actions, which a short screen has no room for beside a map. */
+  /** Omits the prices and buttons, so that the map stays visible in a low window. */
   isCompact?: boolean;
 }
 

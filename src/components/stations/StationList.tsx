@@ -41,7 +41,7 @@ export function StationList({
           )}
         </Column>
       )}
-      <AdSlot />
+      {count > 0 && <AdSlot />}
       {unpricedStations.length > 0 && (
         <Column gap="md">
           <SectionHeader
@@ -49,11 +49,9 @@ export function StationList({
             subtitle={t('stations.unpricedSubtitle')}
           />
           <Card>
-            <Column gap="md">
-              {unpricedStations.map((station) => (
-                <UnpricedStationRow key={station.id} station={station} kind={kind} nowMs={nowMs} />
-              ))}
-            </Column>
+            {unpricedStations.map((station) => (
+              <UnpricedStationRow key={station.id} station={station} kind={kind} nowMs={nowMs} />
+            ))}
           </Card>
         </Column>
       )}

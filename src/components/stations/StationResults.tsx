@@ -5,12 +5,13 @@ import type { StationsScreenState } from '../../hooks/stations/useStationsScreen
 import { Notice } from '../Notice';
 import { QueryFallback } from '../QueryFallback';
 import { EmptyState } from '../StateViews';
+import { StaleStatusNotice } from './StaleStatusNotice';
 import { StationList } from './StationList';
 
 /** The list in each state of its query. A failed refresh keeps the stations already shown. */
 export function StationResults({ state }: { state: StationsScreenState }): ReactElement {
   const { t } = useTranslation();
-  const { query, kind, isOnline } = state;
+  const { query, kind } = state;
 
   if (!query.data) {
     return <QueryFallback query={query} />;
@@ -39,14 +40,7 @@ export function StationResults({ state }: { state: StationsScreenState }): React
           message={t('route.map.unavailableMessage')}
         />
       )}
-      {(!isOnline || query.isError) && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          title={isOnline ? undefined : t('common.states.offlineTitle')}
-          message={t('stations.stale')}
-        />
-      )}
+      <StaleStatusNotice query={query} />
       <StationList
         {...query.data}
         kind={kind}

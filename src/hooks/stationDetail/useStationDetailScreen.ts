@@ -16,7 +16,7 @@ import { useToast } from '../useToast';
 
 interface StationDetailScreenState {
   query: UseQueryResult<StationDetail>;
-  /** Shows a report that is being sent as if the server had accepted it. */
+  /** Includes the status of a pending report, as an optimistic update. */
   station: StationDetail | undefined;
   nowMs: number;
   reportStatus(status: ReportedStatus): void;
@@ -43,7 +43,7 @@ export function useStationDetailScreen(stationId: string): StationDetailScreenSt
     }
   });
 
-  const report = useMutation({
+  const reportMutation = useMutation({
     // Reports on one station are sent in the order they were tapped.
     scope: { id: stationId },
     mutationFn: (status: ReportedStatus) =>
@@ -62,16 +62,16 @@ export function useStationDetailScreen(stationId: string): StationDetailScreenSt
       showToast(t('stations.detail.reportFailed', { reason: getErrorMessage(error) }), 'error'),
   });
 
-  const pendingStatus = report.isPending && {
-    status: report.variables,
-    statusReportedAt: new Date(report.submittedAt).toISOString(),
+  const pendingStatus = reportMutation.isPending && {
+    status: reportMutation.variables,
+    statusReportedAt: new Date(reportMutation.submittedAt).toISOString(),
   };
 
   return {
     query,
     station: query.data && expireStatus({ ...query.data, ...pendingStatus }, nowMs),
     nowMs,
-    reportStatus: (status) => requireSignIn(() => report.mutate(status)),
+    reportStatus: (status) => requireSignIn(() => reportMutation.mutate(status)),
     logCharge: () => requireSignIn(() => navigation.navigate('SessionForm', { stationId })),
   };
 }

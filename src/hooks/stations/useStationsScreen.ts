@@ -7,12 +7,11 @@ import type { SelectedPlace } from '../../domain/places';
 import type { Station } from '../../domain/stations';
 import type { ChargeKind } from '../../services/api/types';
 import { refreshQuery } from '../data/refreshQuery';
-import { useIsOnline } from '../data/useIsOnline';
 import { useNowMs } from '../useNowMs';
 import { useBestStations, type BestStations } from './useBestStations';
 import { useSearchOrigin, type SearchOrigin } from './useSearchOrigin';
 
-export type StationsView = 'list' | 'map';
+type StationsView = 'list' | 'map';
 
 export interface StationsScreenState {
   origin: SearchOrigin;
@@ -29,13 +28,12 @@ export interface StationsScreenState {
   navigationTarget: Station | null;
   setNavigationTarget(station: Station | null): void;
   query: UseQueryResult<BestStations>;
-  isOnline: boolean;
   nowMs: number;
   refresh(): Promise<unknown>;
 }
 
 /** Calls `listener` when the tab gains focus, and when the app returns to the foreground on it. */
-function useReturnListener(listener: () => unknown): void {
+function useForegroundFocusListener(listener: () => unknown): void {
   const listenerRef = useRef(listener);
   useEffect(() => {
     listenerRef.current = listener;
@@ -59,7 +57,6 @@ export function useStationsScreen(): StationsScreenState {
   const [isMapUnavailable, setIsMapUnavailable] = useState(false);
   const [isPlaceSearchOpen, setIsPlaceSearchOpen] = useState(false);
   const [navigationTarget, setNavigationTarget] = useState<Station | null>(null);
-  const isOnline = useIsOnline();
   const nowMs = useNowMs();
   const query = useBestStations(
     origin.status === 'located' ? origin.coordinate : null,
@@ -68,7 +65,7 @@ export function useStationsScreen(): StationsScreenState {
   );
 
   // The car has usually moved since the tab was last shown.
-  useReturnListener(refreshPosition);
+  useForegroundFocusListener(refreshPosition);
 
   return {
     origin,
@@ -91,7 +88,6 @@ export function useStationsScreen(): StationsScreenState {
     navigationTarget,
     setNavigationTarget,
     query,
-    isOnline,
     nowMs,
     refresh: () => Promise.all([refreshPosition(), refreshQuery(query)]),
   };

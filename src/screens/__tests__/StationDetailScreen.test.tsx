@@ -3,17 +3,19 @@ import { RefreshControl } from 'react-native';
 
 import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { buildStation, registerStationHandlers } from '../../../dev/fake-server/stations';
-import { setUpApp, t } from '../../../dev/testing/appHarness';
+import { setUpApp, t, type AppHarness } from '../../../dev/testing/appHarness';
 
 const STATION_PATH = `/stations/${encodeURIComponent(buildStation().id)}`;
 
-async function setUpStation(station = buildStation()) {
+async function setUpStation(station = buildStation()): Promise<AppHarness> {
   const app = await setUpApp();
   registerStationHandlers(app.server, [station]);
   return app;
 }
 
-const getStatusRow = () => within(screen.getByTestId('station-status'));
+function getStatusRow(): ReturnType<typeof within> {
+  return within(screen.getByTestId('station-status'));
+}
 
 it('opens Sign In when a guest reports', async () => {
   const app = await setUpStation();
@@ -24,7 +26,7 @@ it('opens Sign In when a guest reports', async () => {
   expect(await screen.findByText(t('account.signIn.heading'))).toBeOnTheScreen();
 });
 
-it('shows a report before the server answers', async () => {
+it('shows a report before the server responds', async () => {
   const app = await setUpStation();
   app.server.handle('post', '/stations/{id}/reports', () => new Promise(() => {}));
   await app.signIn();
@@ -35,7 +37,7 @@ it('shows a report before the server answers', async () => {
   expect(await getStatusRow().findByText('Faulty · just now')).toBeOnTheScreen();
 });
 
-it('rolls a refused report back with a message', async () => {
+it('rolls back a rejected report with a message', async () => {
   const app = await setUpStation();
   app.server.handle('post', '/stations/{id}/reports', () =>
     createProblem(429, 'report_limit_reached'),
@@ -67,12 +69,22 @@ it('shows both power bands of a tariff', async () => {
   expect(screen.getByText('16.49 ₺/kWh')).toBeOnTheScreen();
 });
 
-it('says when the station does not exist', async () => {
+it('shows the not-found state for an unknown station id', async () => {
   const app = await setUpStation();
 
   await app.open('/stations/missing');
 
   expect(await screen.findByText(t('stations.detail.notFoundTitle'))).toBeOnTheScreen();
+});
+
+it('warns offline that the cached status may be outdated', async () => {
+  const app = await setUpStation();
+  await app.open(STATION_PATH);
+  await screen.findByLabelText('Report: Faulty');
+
+  await act(async () => app.platform.connectivity.setOnline(false));
+
+  expect(screen.getByText(t('stations.stale'))).toBeOnTheScreen();
 });
 
 it('keeps its refresh control offline, without which Android remounts the content', async () => {

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildStation, registerStationHandlers } from '../../../dev/fake-server/stations';
-import { setUpApp, t } from '../../../dev/testing/appHarness';
+import { setUpApp, t, type AppHarness } from '../../../dev/testing/appHarness';
 import { FailingMap } from '../../../dev/testing/FakeMap';
 import type { LocationResult } from '../../platform/location';
 
-async function setUpStations(stations = [buildStation()]) {
+async function setUpStations(stations = [buildStation()]): Promise<AppHarness> {
   const app = await setUpApp();
   registerStationHandlers(app.server, stations);
   return app;
@@ -62,7 +62,7 @@ it('requests the ranking of the selected kind', async () => {
   );
 });
 
-it('says when fewer than three stations are priced', async () => {
+it('shows a notice when fewer than three stations are priced', async () => {
   const app = await setUpStations();
 
   await app.open('/stations');
@@ -72,7 +72,16 @@ it('says when fewer than three stations are priced', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says when no station is within range', async () => {
+it('lists unpriced stations when no station is priced', async () => {
+  const app = await setUpStations([buildStation({ score: null, dcTryPerKwh: null })]);
+
+  await app.open('/stations');
+
+  expect(await screen.findByText(buildStation().name)).toBeOnTheScreen();
+  expect(screen.getByText(t('stations.best.nonePriced', { kind: 'DC' }))).toBeOnTheScreen();
+});
+
+it('shows the empty state when no station is within 25 km', async () => {
   const app = await setUpStations([]);
 
   await app.open('/stations');

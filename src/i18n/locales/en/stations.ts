@@ -38,7 +38,7 @@ export const stations: typeof turkish = {
   priceUnknown: 'Price unknown',
   noConnector: 'No socket',
   dataDate: 'Station data: {{date}}',
-  stale: 'Could not refresh. Statuses may be out of date.',
+  stale: 'Statuses could not be refreshed.',
   restrictedAccess: 'Access may be restricted',
   details: 'Details',
   directions: 'Directions',
@@ -47,7 +47,8 @@ export const stations: typeof turkish = {
   detail: {
     title: 'Station',
     notFoundTitle: 'Station not found',
-    notFoundMessage: 'This station is not in our records. Go back and choose another.',
+    notFoundMessage: 'This station is not in our records.',
+    openStations: 'Browse stations',
     inactive: 'This station is no longer listed, and may have closed.',
     residential:
       'The station may be inside a residential complex. Check that you can get in before you go.',
@@ -66,7 +67,7 @@ export const stations: typeof turkish = {
     belowThreshold: 'DC, below {{power}}',
     fromThreshold: 'DC, {{power}} and above',
     reportTitle: 'How is it right now?',
-    reportSubtitle: 'Other drivers see your report for 60 minutes, without your name.',
+    reportSubtitle: 'Your report is shown anonymously for 60 minutes.',
     reportLabel: 'Report: {{status}}',
     reportSent: 'Thank you. Your report is shared.',
     reportFailed: 'Your report was not sent. {{reason}}',

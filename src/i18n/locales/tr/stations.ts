@@ -45,7 +45,8 @@ export const stations = {
   detail: {
     title: 'İstasyon',
     notFoundTitle: 'İstasyon bulunamadı',
-    notFoundMessage: 'Bu istasyon kayıtlarımızda yok. Geri dönüp başka bir istasyon seçin.',
+    notFoundMessage: 'Bu istasyon kayıtlarımızda yok.',
+    openStations: 'İstasyonlara göz at',
     inactive: 'Bu istasyon artık güncel listede yok; kapanmış olabilir.',
     residential:
       'İstasyon bir sitenin içinde olabilir. Gitmeden önce girişin açık olduğundan emin olun.',

@@ -1,8 +1,9 @@
 import { defineConfig } from '@playwright/test';
 
 import { getDataDirectory } from './dev/scripts/dataImport';
-import { REGULAR_VIEWPORT, type CaptureOptions } from './e2e/support/captureFixtures';
+import type { CaptureOptions } from './e2e/support/captureFixtures';
 import type { RunMetadata } from './e2e/support/globalSetup';
+import { REGULAR_SCREEN } from './e2e/support/phoneScreens';
 import baseConfig from './playwright.config';
 
 export default defineConfig<CaptureOptions>(baseConfig, {
@@ -16,7 +17,7 @@ export default defineConfig<CaptureOptions>(baseConfig, {
       name: 'large-text',
       use: {
         locale: 'tr-TR',
-        appearance: { viewports: [REGULAR_VIEWPORT], colorSchemes: ['light'], fontScale: 2 },
+        appearance: { screens: [REGULAR_SCREEN], colorSchemes: ['light'], fontScale: 2 },
       },
     },
   ],

@@ -1,13 +1,18 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import type { ConsoleMessage, Page, ViewportSize } from '@playwright/test';
+import type { ConsoleMessage, Page } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
 import { expect, test as base } from './fixtures';
+import {
+  emulateScreen,
+  REGULAR_SCREEN,
+  SMALL_SCREEN,
+  SYSTEM_BARS_STYLE,
+  type PhoneScreen,
+} from './phoneScreens';
 
-const SMALL_VIEWPORT = { width: 320, height: 568 };
-export const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const LAYOUT_SETTLE_MS = 350;
 
 /** Messages of the browser and of libraries, which the app's code does not cause. */
@@ -18,6 +23,9 @@ const THIRD_PARTY_MESSAGES = [
   /^\[Reanimated\] Reduced motion setting/,
   /^props\.pointerEvents is deprecated/,
 ];
+
+/** @gorhom/bottom-sheet causes this when the insets change under an open sheet. */
+const INSET_CHANGE_MESSAGE = /^\[Reanimated\] Reading from `value` during component render/;
 
 function isAppProblem(message: ConsoleMessage): boolean {
   return (
@@ -39,18 +47,21 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 }
 
 export interface CaptureOptions {
-  appearance: { viewports: ViewportSize[]; colorSchemes: ('dark' | 'light')[]; fontScale: number };
+  appearance: { screens: PhoneScreen[]; colorSchemes: ('dark' | 'light')[]; fontScale: number };
+  /** Matches the console errors that a test provokes. */
+  expectedError: RegExp | null;
 }
 
 export const test = base.extend<CaptureOptions & { capture: (name: string) => Promise<void> }>({
   appearance: [
     {
-      viewports: [SMALL_VIEWPORT, REGULAR_VIEWPORT],
+      screens: [SMALL_SCREEN, REGULAR_SCREEN],
       colorSchemes: ['dark', 'light'],
       fontScale: 1,
     },
     { option: true },
   ],
+  expectedError: [null, { option: true }],
 
   phone: async ({ phone, appearance }, use) => {
     await phone.setDeviceState({ fontScale: appearance.fontScale });
@@ -61,31 +72,41 @@ export const test = base.extend<CaptureOptions & { capture: (name: string) => Pr
    * captures/<project>-<scheme>-<width>/<name>.png. Fails on a serious accessibility violation,
    * and on a console error or warning.
    */
-  capture: async ({ page, appearance }, use, { project }) => {
-    const { viewports, colorSchemes } = appearance;
+  capture: async ({ page, appearance, expectedError }, use, { project }) => {
+    const { screens, colorSchemes } = appearance;
+    const session = await page.context().newCDPSession(page);
+    await emulateScreen(page, session, REGULAR_SCREEN);
     const consoleProblems: string[] = [];
-    page.on('console', (message) => isAppProblem(message) && consoleProblems.push(message.text()));
+    let isCapturing = false;
+    page.on('console', (message) => {
+      if (isAppProblem(message) && !(isCapturing && INSET_CHANGE_MESSAGE.test(message.text()))) {
+        consoleProblems.push(message.text());
+      }
+    });
     page.on('pageerror', (error) => consoleProblems.push(error.message));
 
     await use(async (name) => {
+      isCapturing = true;
       for (const colorScheme of colorSchemes) {
         await page.emulateMedia({ colorScheme });
-        for (const viewport of viewports) {
-          await page.setViewportSize(viewport);
+        for (const screen of screens) {
+          await emulateScreen(page, session, screen);
           await page.waitForTimeout(LAYOUT_SETTLE_MS);
           await expect(
             page.locator('[data-map-state]:not([data-map-state=idle]):visible'),
           ).toHaveCount(0);
-          const variant = `${project.name}-${colorScheme}-${viewport.width}`;
+          const variant = `${project.name}-${colorScheme}-${screen.width}`;
           await page.screenshot({
             path: path.join(PROJECT_DIRECTORY, 'captures', variant, `${name}.png`),
+            style: SYSTEM_BARS_STYLE,
           });
         }
       }
+      isCapturing = false;
       expect.soft(await findSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
     });
 
-    expect(consoleProblems).toEqual([]);
+    expect(consoleProblems.filter((text) => !expectedError?.test(text))).toEqual([]);
   },
 });
 

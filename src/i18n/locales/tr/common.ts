@@ -43,7 +43,7 @@ export const common = {
     offlineTitle: 'Bağlantı gerekli',
     offlineMessage: 'İnternet bağlantınızı kontrol edin.',
     recoveryTitle: 'Bu ekran açılamadı',
-    recoveryMessage: 'Beklenmeyen bir hata oluştu. Kayıtlarınız güvende.',
+    recoveryMessage: 'Beklenmeyen bir hata oluştu.\nKayıtlarınız güvende.',
     recoveryAction: 'Yeniden başlat',
   },
   discard: {

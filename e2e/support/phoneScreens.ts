@@ -1,0 +1,43 @@
+import type { CDPSession, Page, ViewportSize } from '@playwright/test';
+
+export interface PhoneScreen extends ViewportSize {
+  safeAreaInsets: { top: number; bottom: number };
+}
+
+/** A status bar, and no notch or home indicator. */
+export const SMALL_SCREEN: PhoneScreen = {
+  width: 320,
+  height: 568,
+  safeAreaInsets: { top: 20, bottom: 0 },
+};
+
+export const REGULAR_SCREEN: PhoneScreen = {
+  width: 390,
+  height: 844,
+  safeAreaInsets: { top: 47, bottom: 34 },
+};
+
+/** Draws the notch and the home indicator. Both have a height of 0 without a bottom inset. */
+export const SYSTEM_BARS_STYLE = `
+  html::before, html::after { content: ''; position: fixed; z-index: 2147483647; inset-inline: 31% }
+  html::before {
+    top: 0;
+    height: min(env(safe-area-inset-bottom), 32px);
+    border-radius: 0 0 20px 20px;
+    background: black;
+  }
+  html::after {
+    bottom: 8px;
+    height: min(env(safe-area-inset-bottom), 5px);
+    border-radius: 3px;
+    background: gray;
+  }`;
+
+export async function emulateScreen(
+  page: Page,
+  session: CDPSession,
+  { safeAreaInsets, ...viewport }: PhoneScreen,
+): Promise<void> {
+  await page.setViewportSize(viewport);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+}

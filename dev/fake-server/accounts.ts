@@ -25,7 +25,9 @@ export interface FakeAccountOptions extends Partial<DriverRecords> {
 export interface FakeAccounts {
   createAccount(options?: FakeAccountOptions): FakeAccount;
   findAccount(email: string): FakeAccount | undefined;
-  /** Wraps a handler, which then answers 401 unless the request has an account's token. */
+  /** Later requests with the token of `account` get `account_deleted`. */
+  deleteAccount(account: FakeAccount): void;
+  /** Wraps `handler`, which then responds with 401 unless the request has an account's token. */
   requireAccount<Body, Result>(
     handler: (account: FakeAccount, request: FakeRequest<Body>) => Result,
   ): (request: FakeRequest<Body>) => Result | Response;
@@ -33,6 +35,7 @@ export interface FakeAccounts {
 
 export function registerAccountHandlers(server: FakeServer): FakeAccounts {
   const accounts = new Map<string, FakeAccount>();
+  const deletedTokens = new Set<string | undefined>();
 
   const createAccount: FakeAccounts['createAccount'] = (options = {}) => {
     const { email = 'driver@example.com', password = null, isEditor = false, ...records } = options;
@@ -52,9 +55,15 @@ export function registerAccountHandlers(server: FakeServer): FakeAccounts {
     return account;
   };
 
+  function deleteAccount({ user, token }: FakeAccount): void {
+    accounts.delete(user.email);
+    deletedTokens.add(token);
+  }
+
   const requireAccount: FakeAccounts['requireAccount'] = (handler) => (request) => {
     const account = [...accounts.values()].find(({ token }) => token === request.token);
-    return account ? handler(account, request) : createProblem(401, 'unauthorized');
+    const errorCode = deletedTokens.has(request.token) ? 'account_deleted' : 'unauthorized';
+    return account ? handler(account, request) : createProblem(401, errorCode);
   };
 
   function signIn(email: string, password?: string): SignInResponse {
@@ -80,7 +89,7 @@ export function registerAccountHandlers(server: FakeServer): FakeAccounts {
   server.handle(
     'delete',
     '/me',
-    requireAccount(({ user }) => void accounts.delete(user.email)),
+    requireAccount((account) => void deleteAccount(account)),
   );
   server.handle(
     'put',
@@ -98,5 +107,10 @@ export function registerAccountHandlers(server: FakeServer): FakeAccounts {
     }),
   );
 
-  return { createAccount, findAccount: (email) => accounts.get(email), requireAccount };
+  return {
+    createAccount,
+    deleteAccount,
+    findAccount: (email) => accounts.get(email),
+    requireAccount,
+  };
 }

@@ -23,6 +23,7 @@ pub enum ErrorCode {
     MalformedRequest,
     ValidationFailed,
     Unauthorized,
+    AccountDeleted,
     InvalidCredentials,
     InvalidCode,
     Forbidden,
@@ -47,9 +48,10 @@ impl ErrorCode {
     fn get_status(self) -> StatusCode {
         match self {
             Self::MalformedRequest => StatusCode::BAD_REQUEST,
-            Self::Unauthorized | Self::InvalidCredentials | Self::InvalidCode => {
-                StatusCode::UNAUTHORIZED
-            }
+            Self::Unauthorized
+            | Self::AccountDeleted
+            | Self::InvalidCredentials
+            | Self::InvalidCode => StatusCode::UNAUTHORIZED,
             Self::Forbidden => StatusCode::FORBIDDEN,
             Self::NotFound | Self::RouteNotFound => StatusCode::NOT_FOUND,
             Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,

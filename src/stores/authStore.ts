@@ -28,6 +28,8 @@ export interface AuthState {
   actionAfterSignIn: (() => void) | null;
   /** For a short time after a code sign-in, a new password does not need the current one. */
   hasSignedInWithCode: boolean;
+  /** Whether the last session ended because a 401 reported its account as deleted. */
+  isAccountDeleted: boolean;
 }
 
 export type AuthStore = StoreApi<AuthState>;
@@ -39,6 +41,7 @@ export async function loadAuthStore(secureStorage: SecureStorage): Promise<AuthS
     session,
     actionAfterSignIn: null,
     hasSignedInWithCode: false,
+    isAccountDeleted: false,
   }));
 }
 

@@ -28,14 +28,20 @@ pub fn get_bearer_token(headers: &HeaderMap) -> Option<&str> {
     scheme.eq_ignore_ascii_case("bearer").then_some(token)
 }
 
+/// Fails with `AccountDeleted`, on which the app erases its local data, only for a `token` that
+/// has a valid signature and has not expired.
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Session> {
     let claims = (state.token_keys.verify_token(token, state.clock.now()))
         .ok_or_else(Problem::unauthorized)?;
     let user = user::Entity::find_by_id(claims.sub)
         .one(&state.database)
         .await?
-        .filter(|user| claims.belongs_to(user))
-        .ok_or_else(Problem::unauthorized)?;
+        .ok_or_else(|| {
+            Problem::new(ErrorCode::AccountDeleted, "the token's user does not exist")
+        })?;
+    if !claims.belongs_to(&user) {
+        return Err(Problem::unauthorized());
+    }
     Ok(Session { user, claims })
 }
 

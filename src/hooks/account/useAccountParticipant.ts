@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import type { AccountParticipant } from '../../services/account/accountManager';
 import { useServices } from '../../services/ServicesProvider';
@@ -9,7 +9,8 @@ import { useServices } from '../../services/ServicesProvider';
  */
 export function useAccountParticipant(participant: AccountParticipant | null): void {
   const { accounts } = useServices();
-  useEffect(
+  // The first response of a start can report a deleted account before passive effects have run.
+  useLayoutEffect(
     () => (participant ? accounts.registerParticipant(participant) : undefined),
     [accounts, participant],
   );

@@ -47,7 +47,7 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
 
   async function deliverMutation(mutation: Mutation): Promise<void> {
     await cache.ensureRecords().catch((cause: unknown) => {
-      // A failed read says nothing about `mutation`, so its status must not reject the edit.
+      // The status of a failed read does not apply to `mutation`, and must not reject it.
       throw new Error('failed to read the records before sending a mutation', { cause });
     });
     const confirmedMutation = await sendMutation(api, mutation).catch(async (error: unknown) => {

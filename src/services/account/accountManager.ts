@@ -9,17 +9,20 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage, SecureStorage } from '../../platform/storage';
 import { type AuthStore, removeSession, type Session, writeSession } from '../../stores/authStore';
 import { type ApiClient, createApiClient } from '../api/client';
+import { type ApiError, hasErrorCode } from '../api/errors';
 import type { User } from '../api/types';
 import { EMPTY_RECORDS } from '../records/driverRecords';
 import { createSerialExecutor } from '../storage/serialExecutor';
 import { type Account, type AccountSnapshot, openAccount } from './account';
+
+export type ClearReason = 'signOut' | 'accountDeletion';
 
 /** A feature with personal data outside the sync queue, such as photos or calendar events. */
 export interface AccountParticipant {
   /** Edits that a sign-out would lose. They are added to the count in its warning. */
   countUnsentEdits?(): number;
   /** Runs before the account's storage is emptied. */
-  clearAccountData?(reason: 'signOut' | 'accountDeletion'): Promise<void>;
+  clearAccountData?(reason: ClearReason): Promise<void>;
 }
 
 export interface AccountState extends AccountSnapshot {
@@ -93,10 +96,18 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
     }
   }
 
-  function expireToken(refusedToken: string): void {
+  function handleUnauthorized(refusedToken: string, refusal: ApiError): void {
     const session = getSession();
     // A late 401 for a token that has since been replaced must not end the new session.
-    if (session?.token === refusedToken) {
+    if (session?.token !== refusedToken) {
+      return;
+    }
+    if (hasErrorCode(refusal, 'account_deleted')) {
+      clearDeletedAccount(session.user.id).then(
+        (isCleared) => isCleared && authStore.setState({ isAccountDeleted: true }),
+        (error: unknown) => console.warn("failed to remove a deleted account's data", error),
+      );
+    } else {
       authStore.setState({ session: { ...session, token: null } });
       runSerially(persistSession).catch((error: unknown) => {
         console.warn('failed to remove the expired token from secure storage', error);
@@ -105,7 +116,11 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
   }
 
   function createClient(getToken: () => string | null): ApiClient {
-    return createApiClient({ baseUrl: options.apiUrl, getToken, onUnauthorized: expireToken });
+    return createApiClient({
+      baseUrl: options.apiUrl,
+      getToken,
+      onUnauthorized: handleUnauthorized,
+    });
   }
 
   function openUserAccount(userId: string): Promise<Account> {
@@ -123,10 +138,10 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
       account = nextAccount;
     }
     publishSnapshot();
-    authStore.setState({ session });
+    authStore.setState({ session, isAccountDeleted: false });
   }
 
-  async function clearAccount(reason: 'signOut' | 'accountDeletion'): Promise<void> {
+  async function clearAccount(reason: ClearReason): Promise<void> {
     account?.queue.pause();
     try {
       for (const participant of participants) {
@@ -140,6 +155,32 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
       activateSession(null, null);
     } finally {
       updateSyncActivity();
+    }
+  }
+
+  /** Resolves to false if `userId` is no longer signed in, as after an earlier call. */
+  function clearDeletedAccount(userId: string | undefined): Promise<boolean> {
+    return runSerially(async () => {
+      if (!account || account.userId !== userId) {
+        return false;
+      }
+      await clearAccount('accountDeletion');
+      return true;
+    });
+  }
+
+  /** Removes the data of the signed-in driver, where possible, before `nextUser` replaces them. */
+  async function clearReplacedAccount(nextUser: User): Promise<void> {
+    const user = getSession()?.user;
+    if (!user || user.id === nextUser.id) {
+      return;
+    }
+    if (user.email === nextUser.email) {
+      // An address has one account and never changes, so a new id implies a deletion.
+      await clearAccount('accountDeletion');
+    } else if (countUnsentEdits() === 0) {
+      // With unsent edits, the data stays on disk for that driver's next sign-in.
+      await clearAccount('signOut');
     }
   }
 
@@ -182,10 +223,7 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
     signIn: (session) =>
       runSerially(async () => {
         const userId = session.user.id;
-        // Another driver's data stays on disk only if it has edits to send at their next sign-in.
-        if (account && account.userId !== userId && countUnsentEdits() === 0) {
-          await clearAccount('signOut');
-        }
+        await clearReplacedAccount(session.user);
         const nextAccount = account?.userId === userId ? account : await openUserAccount(userId);
         await writeSession(secureStorage, session);
         activateSession(session, nextAccount);
@@ -203,8 +241,14 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
     signOut: () => runSerially(() => clearAccount('signOut')),
 
     async deleteAccount() {
-      await api.DELETE('/me');
-      await runSerially(() => clearAccount('accountDeletion'));
+      const userId = account?.userId;
+      await api.DELETE('/me').catch((error: unknown) => {
+        // A retry gets `account_deleted` if the response to the first request was lost.
+        if (!hasErrorCode(error, 'account_deleted')) {
+          throw error;
+        }
+      });
+      await clearDeletedAccount(userId);
     },
 
     countUnsentEdits,

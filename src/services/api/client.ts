@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { ConnectionError, hasErrorCode, parseApiError } from './errors';
+import { type ApiError, ConnectionError, hasErrorCode, parseApiError } from './errors';
 import type { paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -12,8 +12,8 @@ export type ApiClient = Client<paths>;
 interface ApiClientOptions {
   baseUrl: string;
   getToken(): string | null;
-  /** Called when the server refuses `token`. */
-  onUnauthorized(token: string): void;
+  /** Called when the server refuses `token` with `error`. */
+  onUnauthorized(token: string, error: ApiError): void;
 }
 
 /** On Android, expo/fetch resolves with the bytes received so far when the connection breaks. */
@@ -66,11 +66,11 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       return response;
     }
     const error = parseApiError(response.status, await response.text());
-    // A wrong password or code also has status 401, and says nothing about the token.
+    // A wrong password or code also has status 401, which does not invalidate `token`.
     const isWrongSecret =
       hasErrorCode(error, 'invalid_credentials') || hasErrorCode(error, 'invalid_code');
     if (token && response.status === 401 && !isWrongSecret) {
-      options.onUnauthorized(token);
+      options.onUnauthorized(token, error);
     }
     throw error;
   }

@@ -107,5 +107,26 @@ async fn deletion_removes_account_and_all_of_its_data() {
         status_report::Entity::find().count(database).await,
     ];
     assert_eq!(row_counts.map(Result::unwrap), [0; 7]);
+}
+
+#[tokio::test]
+async fn reports_deleted_account_to_its_token() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+
+    driver.delete("/me").await.assert_status_success();
+
+    let response = driver.get("/me").await;
+    response.assert_problem(401, "account_deleted");
+}
+
+#[tokio::test]
+async fn reports_no_deletion_to_expired_token() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+    driver.delete("/me").await.assert_status_success();
+
+    app.clock.advance(TimeDelta::days(181));
+
     driver.get("/me").await.assert_problem(401, "unauthorized");
 }

@@ -9,6 +9,7 @@ export const errors: typeof turkishErrors = {
     malformed_request: 'The server could not understand the request. Update the app and try again.',
     validation_failed: 'Some details are not valid. Check them and try again.',
     unauthorized: 'Your session has ended. Sign in again.',
+    account_deleted: 'This account was deleted. Its data was removed from this phone.',
     invalid_credentials: 'Wrong e-mail or password. You can also sign in with a code.',
     invalid_code: 'The code is wrong or has expired.',
     forbidden: 'You do not have permission to do this.',

@@ -9,6 +9,7 @@ export const errors = {
     malformed_request: 'Sunucu isteği anlayamadı. Uygulamayı güncelleyip tekrar deneyin.',
     validation_failed: 'Bazı bilgiler geçersiz. Kontrol edip tekrar deneyin.',
     unauthorized: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
+    account_deleted: 'Bu hesap silinmiş. Verileri bu telefondan da kaldırıldı.',
     invalid_credentials: 'E-posta ya da şifre hatalı. Dilerseniz kodla giriş yapabilirsiniz.',
     invalid_code: 'Kod hatalı ya da süresi dolmuş.',
     forbidden: 'Bu işlem için yetkiniz yok.',

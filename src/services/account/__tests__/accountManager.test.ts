@@ -8,9 +8,9 @@ import { buildChargeSession, buildVehicle } from '../../../../dev/testing/record
 import type { ChargeSession } from '../../api/types';
 import { loadServices } from '../../services';
 
-let cleanUp: () => Promise<void>;
+let tearDown: () => Promise<void>;
 
-afterEach(() => cleanUp());
+afterEach(() => tearDown());
 
 /** A signed-in driver with one car, whose records the phone has read. */
 async function setUp() {
@@ -20,7 +20,7 @@ async function setUp() {
   const driver = fakeAccounts.createAccount({ vehicles: [buildVehicle()] });
   const { accounts, authStore, start } = await loadServices(server.url, platform);
   const stopServices = start();
-  cleanUp = () => {
+  tearDown = () => {
     stopServices();
     return server.close();
   };
@@ -163,7 +163,7 @@ describe('signing out', () => {
 });
 
 describe('deleting the account', () => {
-  it('tells participants the reason', async () => {
+  it('passes the reason to participants', async () => {
     const app = await setUp();
     const clearAccountData = jest.fn(async () => {});
     app.accounts.registerParticipant({ clearAccountData });
@@ -180,6 +180,50 @@ describe('deleting the account', () => {
     await expect(app.accounts.deleteAccount()).rejects.toMatchObject({ status: 503 });
 
     expect(app.getState().records.vehicles).toHaveLength(1);
+  });
+
+  it('succeeds on the retry after a lost response', async () => {
+    const app = await setUp();
+    app.fakeAccounts.deleteAccount(app.driver);
+
+    await app.accounts.deleteAccount();
+
+    expect(await app.listAccountKeys()).toEqual([]);
+  });
+});
+
+describe('after a deletion on another phone', () => {
+  it("removes the account's data at the next request", async () => {
+    const app = await setUp();
+    app.fakeAccounts.deleteAccount(app.driver);
+
+    await app.saveSessions(buildChargeSession());
+    await app.waitUntil(() => app.getState().account === null);
+
+    expect(await app.listAccountKeys()).toEqual([]);
+  });
+
+  it('calls each participant once for concurrent requests', async () => {
+    const app = await setUp();
+    const clearAccountData = jest.fn(async () => {});
+    app.accounts.registerParticipant({ clearAccountData });
+    app.fakeAccounts.deleteAccount(app.driver);
+
+    await Promise.allSettled([app.accounts.api.GET('/me'), app.accounts.deleteAccount()]);
+
+    expect(clearAccountData.mock.calls).toEqual([['accountDeletion']]);
+  });
+
+  it('detects it without a token when the same address gets a new account', async () => {
+    const app = await setUp();
+    const clearAccountData = jest.fn(async () => {});
+    app.accounts.registerParticipant({ clearAccountData });
+    await app.expireSessionWith(buildChargeSession());
+    app.fakeAccounts.deleteAccount(app.driver);
+
+    await app.signIn(app.fakeAccounts.createAccount({ email: app.driver.user.email }));
+
+    expect(clearAccountData.mock.calls).toEqual([['accountDeletion']]);
   });
 });
 

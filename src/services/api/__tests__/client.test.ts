@@ -58,7 +58,7 @@ it("rejects without a code for a proxy's error page", async () => {
   await expect(createClient().GET('/me')).rejects.toMatchObject({ status: 502, code: null });
 });
 
-it("does not take a captive portal's page for a successful deletion", async () => {
+it("rejects a deletion whose response is a captive portal's page", async () => {
   server.handle('delete', '/me', () => new Response('<html>Wi-Fi login</html>'));
 
   await expect(createClient().DELETE('/me')).rejects.toThrow('JSON');
@@ -68,7 +68,10 @@ it('reports a refused token', async () => {
   server.handle('get', '/me', () => createProblem(401, 'unauthorized'));
 
   await expect(createClient().GET('/me')).rejects.toMatchObject({ status: 401 });
-  expect(onUnauthorized).toHaveBeenCalledWith('token-1');
+  expect(onUnauthorized).toHaveBeenCalledWith(
+    'token-1',
+    expect.objectContaining({ code: 'unauthorized' }),
+  );
 });
 
 it('keeps the token after a wrong sign-in code', async () => {

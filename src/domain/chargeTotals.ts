@@ -3,6 +3,7 @@ import { addMonthsToMonth } from '../utils/dates';
 
 const KURUS_PER_LIRA = 100;
 const WH_PER_KWH = 1000;
+const CHART_MONTH_COUNT = 6;
 const MONTH_LENGTH = 'YYYY-MM'.length;
 
 export interface ChargeTotals {
@@ -59,8 +60,6 @@ export function groupSessionsByMonth(sessions: readonly ChargeSession[]): Sessio
   }
   return sessionsByMonth;
 }
-
-export const CHART_MONTH_COUNT = 6;
 
 /**
  * The spend of the six months that contain `selectedMonth`, oldest first. The months are counted

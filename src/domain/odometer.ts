@@ -37,7 +37,7 @@ export function findPreviousReading(
   return findLatestReading(earlierRecords, entry.vehicleId);
 }
 
-/** The previous reading if `entry` is lower than it, which calls for a warning; otherwise null. */
+/** The previous reading if `entry` is lower than it, which triggers a warning; otherwise null. */
 export function findConflictingReading(
   records: readonly OdometerRecord[],
   entry: OdometerRecord,

@@ -9,7 +9,7 @@ const UNDATED_SORT_KEY = '9999-12-31';
 
 export type ReminderStatus = (typeof STATUS_ORDER)[number];
 
-/** Where the car stands now. */
+/** The date and distance that due points are compared with. */
 export interface VehicleProgress {
   today: string;
   /** The latest reading, or null if the car has none. */

@@ -5,6 +5,7 @@ import { HealthEntryList } from '../components/batteryHealth/HealthEntryList';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { EmptyState } from '../components/StateViews';
+import { MissingRecordState } from '../components/sync/MissingRecordState';
 import { RecordsPlaceholder } from '../components/sync/RecordsPlaceholder';
 import { listHealthEntries } from '../domain/batteryHealth';
 import {
@@ -36,13 +37,7 @@ export function BatteryHealthScreen({
       );
     }
     if (!vehicle) {
-      return (
-        <EmptyState
-          drawing="search"
-          title={t('sync.missingTitle')}
-          message={t('sync.missingMessage')}
-        />
-      );
+      return <MissingRecordState />;
     }
     if (entries.length === 0) {
       return (

@@ -20,7 +20,7 @@ import type { TabScreenProps } from '../navigation/types';
 
 export function MyCarScreen({ navigation, route }: TabScreenProps<'MyCar'>): ReactElement {
   const { t } = useTranslation();
-  const { status, refresh } = useRecordsLoadState();
+  const { status, refreshRecords } = useRecordsLoadState();
   const vehicles = useVehicles();
   const vehicle = useVehicleOrPrimary(route.params?.vehicleId);
   const addAction = {
@@ -63,7 +63,7 @@ export function MyCarScreen({ navigation, route }: TabScreenProps<'MyCar'>): Rea
   return (
     <TabScreen
       title={t('common.tabs.MyCar')}
-      onRefresh={status === 'guest' ? undefined : refresh}
+      onRefresh={status === 'guest' ? undefined : refreshRecords}
       headerActions={vehicle && <IconButton {...addAction} />}
       headerContent={
         vehicles.length > 1 && (

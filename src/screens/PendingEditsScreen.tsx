@@ -21,13 +21,13 @@ export function PendingEditsScreen(): ReactElement {
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const requireSignIn = useRequireSignIn();
-  const { refresh } = useRecordsLoadState();
+  const { refreshRecords } = useRecordsLoadState();
   const { pending, rejected, unreadableCount } = useAccountState(({ queue }) => queue);
   const photoCount = useUnsentPhotoCount();
   const isEmpty = pending.length + rejected.length + unreadableCount + photoCount === 0;
 
   return (
-    <Screen title={t('sync.title')} onRefresh={refresh}>
+    <Screen title={t('sync.title')} onRefresh={refreshRecords}>
       {!user && (
         <RecordsPlaceholder guestState={{ drawing: 'account', title: t('sync.guestTitle') }} />
       )}
@@ -59,7 +59,7 @@ export function PendingEditsScreen(): ReactElement {
               variant="tinted"
               icon="cloud-upload-outline"
               label={t('sync.sendNow')}
-              onPress={() => requireSignIn(() => void refresh())}
+              onPress={() => requireSignIn(() => void refreshRecords())}
             />
           )}
         </>

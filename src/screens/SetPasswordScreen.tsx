@@ -11,13 +11,14 @@ import type { StackScreenProps } from '../navigation/types';
 
 export function SetPasswordScreen({ navigation }: StackScreenProps<'SetPassword'>): ReactElement {
   const { t } = useTranslation();
-  const { form, hasPassword, needsCurrentPassword, errorMessage, submit } = useSetPassword();
+  const { form, hasPassword, needsCurrentPassword, errorMessage, submitPassword } =
+    useSetPassword();
   return (
     <FormScreen
       title={t(hasPassword ? 'account.password.changeTitle' : 'account.password.setTitle')}
       isDirty={form.formState.isDirty}
       errorMessage={errorMessage}
-      onSubmit={submit}
+      onSubmit={submitPassword}
     >
       {needsCurrentPassword && (
         <PasswordField

@@ -45,7 +45,7 @@ export async function loadServices(
     });
   }
 
-  function start(): () => void {
+  function startServices(): () => void {
     onlineManager.setEventListener((setOnline) => connectivity.subscribe(setOnline));
     focusManager.setEventListener((setFocused) => {
       // iOS is `inactive` behind a system prompt, which is no reason to disconnect or refetch.
@@ -71,5 +71,5 @@ export async function loadServices(
     };
   }
 
-  return { apiUrl, accounts, authStore, liveUpdates, queryClient, start };
+  return { apiUrl, accounts, authStore, liveUpdates, queryClient, start: startServices };
 }

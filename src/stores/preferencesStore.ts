@@ -10,10 +10,10 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
-const STORAGE_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const storedPreferencesSchema = z.object({
-  version: z.literal(STORAGE_VERSION),
+  version: z.literal(FORMAT_VERSION),
   /** Absent until the user chooses one, so that the app follows the phone's language. */
   language: z.enum(LANGUAGES).optional(),
   themePreference: z.enum(THEME_PREFERENCES).optional(),
@@ -36,7 +36,7 @@ async function readStoredPreferences(storage: KeyValueStorage): Promise<StoredPr
     return storedPreferencesSchema.parse(JSON.parse(text ?? 'null'));
   } catch {
     // A missing, unreadable or invalid entry must not prevent the app from starting.
-    return { version: STORAGE_VERSION };
+    return { version: FORMAT_VERSION };
   }
 }
 
@@ -44,20 +44,20 @@ export async function loadPreferencesStore(
   storage: KeyValueStorage,
   defaultLanguage: Language,
 ): Promise<PreferencesStore> {
-  let stored = await readStoredPreferences(storage);
+  let storedPreferences = await readStoredPreferences(storage);
 
   return createStore<PreferencesState>((set) => {
     function savePreferences(changes: Omit<StoredPreferences, 'version'>): void {
       set(changes);
-      stored = { ...stored, ...changes };
+      storedPreferences = { ...storedPreferences, ...changes };
       storage
-        .setItem(PREFERENCES_STORAGE_KEY, JSON.stringify(stored))
-        .catch((error: unknown) => console.warn('Failed to persist preferences', error));
+        .setItem(PREFERENCES_STORAGE_KEY, JSON.stringify(storedPreferences))
+        .catch((error: unknown) => console.warn('failed to persist preferences', error));
     }
 
     return {
-      language: stored.language ?? defaultLanguage,
-      themePreference: stored.themePreference ?? 'system',
+      language: storedPreferences.language ?? defaultLanguage,
+      themePreference: storedPreferences.themePreference ?? 'system',
       setLanguage: (language) => savePreferences({ language }),
       setThemePreference: (themePreference) => savePreferences({ themePreference }),
     };

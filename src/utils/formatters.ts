@@ -25,8 +25,8 @@ export interface Formatters {
   formatPricePerKwh(priceTry: number): string;
   /** `54,90 ₺/L` */
   formatPricePerLitre(priceTry: number): string;
-  /** `%80` */
-  formatPercent(percent: number, maxDecimals?: number): string;
+  /** `%80`, with decimals as in `formatNumber`. */
+  formatPercent(percent: number, maxDecimals?: number, minDecimals?: number): string;
   /** `4,2 km` below 100 km, `712 km` above. */
   formatDistance(distanceKm: number): string;
   /** `42,5 kWh` */
@@ -115,8 +115,8 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     formatUnitPrice: (priceTry) => `₺${formatNumber(priceTry, 2, 2)}`,
     formatPricePerKwh: (priceTry) => preventLineBreaks(`${formatNumber(priceTry, 2, 2)} ₺/kWh`),
     formatPricePerLitre: (priceTry) => preventLineBreaks(`${formatNumber(priceTry, 2, 2)} ₺/L`),
-    formatPercent: (percent, maxDecimals) =>
-      attachUnit(formatNumber(percent, maxDecimals), (value) =>
+    formatPercent: (percent, maxDecimals, minDecimals) =>
+      attachUnit(formatNumber(percent, maxDecimals, minDecimals), (value) =>
         t('common.units.percent', { value }),
       ),
     formatDistance: (distanceKm) =>

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useCodeVerification } from '../../hooks/account/useCodeVerification';
 import type { CompleteSignIn } from '../../hooks/account/useCompleteSignIn';
+import { sizes } from '../../theme/tokens';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Screen } from '../Screen';
-import { Column } from '../Stack';
+import { Column, Row } from '../Stack';
 import { CodeInput } from './CodeInput';
 import { SignInHeading } from './SignInHeading';
 
@@ -29,7 +33,7 @@ export function CodeStep({ email, completeSignIn, onChangeAddress }: CodeStepPro
           size="large"
           label={t('common.signIn')}
           isLoading={verification.isVerifying}
-          onPress={verification.submit}
+          onPress={verification.submitCode}
         />
       }
     >
@@ -45,19 +49,29 @@ export function CodeStep({ email, completeSignIn, onChangeAddress }: CodeStepPro
         onChangeText={verification.changeCode}
       />
       <Column gap="xs">
-        <Button
-          variant="secondary"
-          label={
-            resendDelayS > 0
-              ? t('account.code.resendIn', { seconds: resendDelayS })
-              : t('account.code.resend')
-          }
-          isDisabled={resendDelayS > 0}
-          isLoading={verification.isResending}
-          onPress={verification.resend}
-        />
+        {resendDelayS > 0 ? (
+          <Row justify="center" style={styles.countdown}>
+            <Icon name="time-outline" color="muted" />
+            <AppText color="muted" style={styles.countdownText}>
+              {t('account.code.resendIn', { seconds: resendDelayS })}
+            </AppText>
+          </Row>
+        ) : (
+          <Button
+            variant="secondary"
+            label={t('account.code.resend')}
+            isLoading={verification.isResending}
+            onPress={verification.resendCode}
+          />
+        )}
         <Button variant="text" label={t('account.code.changeEmail')} onPress={onChangeAddress} />
       </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of the button that replaces it, so that the layout does not shift.
+  countdown: { minHeight: sizes.control },
+  countdownText: { flexShrink: 1 },
+});

@@ -18,7 +18,7 @@ export function CredentialsStep({ state }: { state: SignInState }): ReactElement
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isSessionExpired = useIsSessionExpired();
-  const { form, method, errorMessage, submit, selectMethod } = state;
+  const { form, method, errorMessage, submitCredentials, selectMethod } = state;
   const usesPassword = method === 'password';
 
   return (
@@ -32,7 +32,7 @@ export function CredentialsStep({ state }: { state: SignInState }): ReactElement
             size="large"
             label={t(usesPassword ? 'common.signIn' : 'account.signIn.sendCode')}
             isLoading={state.isSubmitting}
-            onPress={submit}
+            onPress={submitCredentials}
           />
         </>
       }
@@ -69,7 +69,7 @@ export function CredentialsStep({ state }: { state: SignInState }): ReactElement
         autoCorrect={false}
         {...(usesPassword
           ? { nextField: 'password' }
-          : { returnKeyType: 'send', onSubmitEditing: submit })}
+          : { returnKeyType: 'send', onSubmitEditing: submitCredentials })}
       />
       {usesPassword && (
         <PasswordField
@@ -79,7 +79,7 @@ export function CredentialsStep({ state }: { state: SignInState }): ReactElement
           hint={t('account.password.hint', { limit: PASSWORD_LIMITS.minLength })}
           autoComplete="current-password"
           returnKeyType="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitCredentials}
         />
       )}
       {usesPassword && (

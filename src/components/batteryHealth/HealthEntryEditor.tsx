@@ -5,6 +5,7 @@ import {
   type HealthEntryFormOptions,
   useHealthEntryForm,
 } from '../../hooks/batteryHealth/useHealthEntryForm';
+import { getToday } from '../../utils/dates';
 import { FormDateField } from '../form/FormDateField';
 import { FormNumberField } from '../form/FormNumberField';
 import { FormOdometerField } from '../form/FormOdometerField';
@@ -15,16 +16,15 @@ export function HealthEntryEditor({
   ...options
 }: HealthEntryFormOptions & { title: string }): ReactElement {
   const { t } = useTranslation();
-  const { form, recordId, errorMessage, submit, remove } = useHealthEntryForm(options);
+  const { form, recordId, screenProps } = useHealthEntryForm(options);
   return (
-    <FormScreen
-      title={title}
-      isDirty={form.formState.isDirty}
-      errorMessage={errorMessage}
-      onSubmit={submit}
-      onDelete={remove}
-    >
-      <FormDateField form={form} name="date" label={t('car.health.form.date')} />
+    <FormScreen title={title} {...screenProps}>
+      <FormDateField
+        form={form}
+        name="date"
+        label={t('car.health.form.date')}
+        maximumDate={getToday()}
+      />
       <FormNumberField
         form={form}
         name="sohPct"

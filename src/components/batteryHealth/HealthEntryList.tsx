@@ -24,7 +24,7 @@ function HealthEntryRow({ entry }: { entry: BatteryHealthEntry }): ReactElement 
   const navigation = useNavigation();
   const { formatDate, formatDistance, formatPercent } = useFormat();
   const { id: entryId, vehicleId } = entry;
-  const health = formatPercent(entry.sohPct, 1);
+  const health = formatPercent(entry.sohPct, 1, 1);
   const distance = formatDistance(entry.odometerKm);
   const date = formatDate(entry.date);
   return (
@@ -57,7 +57,7 @@ interface HealthEntryListProps {
 export function HealthEntryList({ vehicle, entries }: HealthEntryListProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const refreshControl = useRefreshControl(useRecordsLoadState().refresh);
+  const refreshControl = useRefreshControl(useRecordsLoadState().refreshRecords);
   return (
     <FlashList
       data={[...entries].reverse()}

@@ -24,7 +24,7 @@ export function HealthSummary({ entries }: { entries: BatteryHealthEntry[] }): R
     <>
       <Column gap="xxs">
         <Row canWrap justify="space-between">
-          <AppText variant="largeFigure">{formatPercent(latestEntry.sohPct, 1)}</AppText>
+          <AppText variant="largeFigure">{formatPercent(latestEntry.sohPct, 1, 1)}</AppText>
           {distanceKm > 0 && (
             <Badge
               icon={changePct < 0 ? 'trending-down' : 'trending-up'}

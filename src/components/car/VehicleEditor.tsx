@@ -17,18 +17,12 @@ export function VehicleEditor({
   ...options
 }: RecordFormOptions<Vehicle> & { title: string }): ReactElement {
   const { t } = useTranslation();
-  const { form, errorMessage, submit, remove, selectModel } = useVehicleForm(options);
+  const { form, screenProps, selectModel } = useVehicleForm(options);
   const model = useWatch({ control: form.control, name: 'model' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
-    <FormScreen
-      title={title}
-      isDirty={form.formState.isDirty}
-      errorMessage={errorMessage}
-      onSubmit={submit}
-      onDelete={remove}
-    >
+    <FormScreen title={title} {...screenProps}>
       <VehicleDrawing model={model} />
       <SelectField
         label={t('car.form.model')}

@@ -33,7 +33,9 @@ function NearbyStationResults({ searchText, onSelect }: ResultsProps): ReactElem
     case 'offline':
       return <OfflineState isCompact message={t('log.station.emptyMessage')} />;
     case 'error':
-      return <ErrorState isCompact message={getErrorMessage(state.error)} onRetry={state.retry} />;
+      return (
+        <ErrorState isCompact message={getErrorMessage(state.error)} onRetry={state.retrySearch} />
+      );
     case 'noLocation':
       return (
         <EmptyState
@@ -44,7 +46,7 @@ function NearbyStationResults({ searchText, onSelect }: ResultsProps): ReactElem
           action={
             state.isBlocked
               ? { label: t('log.station.openSettings'), onPress: () => void system.openSettings() }
-              : { label: t('common.retry'), onPress: state.retry }
+              : { label: t('common.retry'), onPress: state.retrySearch }
           }
         />
       );

@@ -14,7 +14,7 @@ import { FormNumberField } from '../form/FormNumberField';
 import { IconTile } from '../IconTile';
 import { Column, Row } from '../Stack';
 
-/** Stands in for the savings card until the driver has entered a petrol price. */
+/** Replaces the savings card until the driver has entered a petrol price. */
 export function PetrolPriceCard(): ReactElement {
   const { t } = useTranslation();
   const { updateSettings } = useRecordMutations();
@@ -23,7 +23,7 @@ export function PetrolPriceCard(): ReactElement {
     defaultValues: { petrolPriceTryPerL: '' },
     resolver: zodResolver(z.object({ petrolPriceTryPerL })),
   });
-  const submit = form.handleSubmit((changes) =>
+  const submitPrice = form.handleSubmit((changes) =>
     updateSettings(changes).catch(() =>
       form.setError('petrolPriceTryPerL', { message: t('errors.saveFailed') }),
     ),
@@ -47,13 +47,13 @@ export function PetrolPriceCard(): ReactElement {
         name="petrolPriceTryPerL"
         label={t('log.savings.price')}
         unit={t('log.savings.priceUnit')}
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitPrice()}
       />
       <Button
         size="small"
         variant="tinted"
         label={t('log.savings.calculate')}
-        onPress={() => void submit()}
+        onPress={() => void submitPrice()}
       />
     </Card>
   );

@@ -8,16 +8,15 @@ import { CHARGE_KINDS } from '../../hooks/log/sessionFormSchema';
 import { useSessionForm } from '../../hooks/log/useSessionForm';
 import { useStationChoice } from '../../hooks/log/useStationChoice';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { getToday } from '../../utils/dates';
 import type { ChargeSession } from '../../services/api/types';
+import { getToday } from '../../utils/dates';
+import { FieldRow } from '../FieldRow';
 import { FormChoiceField } from '../form/FormChoiceField';
 import { FormDateField } from '../form/FormDateField';
 import { FormNumberField } from '../form/FormNumberField';
 import { FormOdometerField } from '../form/FormOdometerField';
 import { FormScreen } from '../FormScreen';
 import { Notice } from '../Notice';
-import { Column, Row } from '../Stack';
 import { StationField } from './StationField';
 
 interface SessionEditorProps extends RecordFormOptions<ChargeSession> {
@@ -33,20 +32,12 @@ export function SessionEditor({
   const { t } = useTranslation();
   const { formatMoney, formatNumberInput, formatPricePerKwh } = useFormat();
   const vehicles = useVehicles();
-  const { form, recordId, errorMessage, submit, remove } = useSessionForm(options);
+  const { form, recordId, screenProps } = useSessionForm(options);
   const stationChoice = useStationChoice(form, initialStationId);
   const suggestion = stationChoice.amountSuggestion;
-  const isLargeText = useIsLargeText();
-  const FieldGroup = isLargeText ? Column : Row;
 
   return (
-    <FormScreen
-      title={title}
-      isDirty={form.formState.isDirty}
-      errorMessage={errorMessage}
-      onSubmit={submit}
-      onDelete={remove}
-    >
+    <FormScreen title={title} {...screenProps}>
       <FormDateField form={form} name="date" label={t('log.form.date')} maximumDate={getToday()} />
       <StationField form={form} choice={stationChoice} />
       <FormChoiceField
@@ -55,26 +46,22 @@ export function SessionEditor({
         label={t('log.form.kind')}
         options={CHARGE_KINDS.map((kind) => ({ value: kind, label: kind }))}
       />
-      <FieldGroup align={isLargeText ? 'stretch' : 'flex-start'} gap="md">
-        <Column isFlexible={!isLargeText}>
-          <FormNumberField
-            form={form}
-            name="kwh"
-            nextField="amountTry"
-            label={t('log.form.kwh')}
-            unit="kWh"
-          />
-        </Column>
-        <Column isFlexible={!isLargeText}>
-          <FormNumberField
-            form={form}
-            name="amountTry"
-            nextField="odometerKm"
-            label={t('log.form.amount')}
-            unit={t('log.form.amountUnit')}
-          />
-        </Column>
-      </FieldGroup>
+      <FieldRow>
+        <FormNumberField
+          form={form}
+          name="kwh"
+          nextField="amountTry"
+          label={t('log.form.kwh')}
+          unit="kWh"
+        />
+        <FormNumberField
+          form={form}
+          name="amountTry"
+          nextField="odometerKm"
+          label={t('log.form.amount')}
+          unit={t('log.form.amountUnit')}
+        />
+      </FieldRow>
       {suggestion && (
         <Notice
           tone="success"

@@ -14,7 +14,7 @@ const renderSession: ListRenderItem<ChargeSession> = ({ item }) => <SessionRow s
 const getSessionKey = ({ id }: ChargeSession): string => id;
 
 export function SessionList({ log }: { log: LogState }): ReactElement {
-  const refreshControl = useRefreshControl(log.refresh);
+  const refreshControl = useRefreshControl(log.refreshRecords);
   const tabBarInset = useTabBarInset();
   return (
     // The summary may hold the petrol price field.

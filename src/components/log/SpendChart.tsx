@@ -29,7 +29,8 @@ function Bar({ month, amountTry, maxAmountTry, isSelected, onPress }: BarProps):
   const { formatMoney, formatMonth, formatNumber, formatShortMonth } = useFormat();
   const { colors } = useTheme();
   const styles = useStyles();
-  const height = Math.max(amountTry && (amountTry / maxAmountTry) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
+  const heightRatio = maxAmountTry > 0 ? amountTry / maxAmountTry : 0;
+  const height = Math.max(heightRatio * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
   const growth = useSharedValue(0);
   useEffect(() => {
     growth.set(withTiming(1, { duration: motion.growDurationMs }));
@@ -108,7 +109,7 @@ export function SpendChart({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // Reaches into the card's padding, so that six touch targets fit on a narrow phone.
+  // Extends into the card's padding, so that six touch targets fit on a narrow phone.
   bars: { flexDirection: 'row', marginHorizontal: -spacing.sm, marginBottom: -spacing.sm },
   column: {
     flex: 1,

@@ -20,7 +20,7 @@ interface StationFieldProps {
   choice: StationChoiceState;
 }
 
-/** Free text, with the nearby search and the driver's earlier names one tap away. */
+/** Free text, with chips for the nearby search and the driver's earlier names. */
 export function StationField({ form, choice }: StationFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -7,7 +7,7 @@ import { ReminderCalendarContext } from '../../hooks/reminders/useReminderCalend
 import { usePlatform } from '../../platform/PlatformContext';
 import { createReminderCalendar } from '../../services/calendar/reminderCalendar';
 
-/** Keeps this phone's calendar events in step with the signed-in driver's reminders. */
+/** Synchronises this phone's calendar events with the signed-in driver's reminders. */
 export function ReminderCalendarProvider({ children }: { children: ReactNode }): ReactElement {
   const { calendar, storage } = usePlatform();
   const account = useAccountState((state) => state.account);

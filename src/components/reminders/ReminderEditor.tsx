@@ -9,12 +9,13 @@ import { useReminderForm } from '../../hooks/reminders/useReminderForm';
 import { useFormat } from '../../hooks/useFormat';
 import type { Reminder } from '../../services/api/types';
 import { Chip, ChipRow } from '../Chip';
+import { FieldRow } from '../FieldRow';
 import { FormDateField } from '../form/FormDateField';
 import { FormNumberField } from '../form/FormNumberField';
 import { FormTextField } from '../form/FormTextField';
 import { FormScreen } from '../FormScreen';
 import { SectionHeader } from '../SectionHeader';
-import { Column, Row } from '../Stack';
+import { Column } from '../Stack';
 
 const PRESETS = [
   { name: 'tyreRotation', icon: 'sync-outline' },
@@ -34,17 +35,11 @@ export function ReminderEditor({ title, ...options }: ReminderEditorProps): Reac
   const { formatDistance } = useFormat();
   const vehicleId = useVehicleOrPrimary(options.vehicleId)?.id ?? options.vehicleId;
   const { odometerKm } = useVehicleProgress(vehicleId);
-  const { form, errorMessage, submit, remove } = useReminderForm(vehicleId, options);
+  const { form, screenProps } = useReminderForm(vehicleId, options);
   const reminderTitle = useWatch({ control: form.control, name: 'title' });
 
   return (
-    <FormScreen
-      title={title}
-      isDirty={form.formState.isDirty}
-      errorMessage={errorMessage}
-      onSubmit={submit}
-      onDelete={remove}
-    >
+    <FormScreen title={title} {...screenProps}>
       <Column gap="xs">
         <FormTextField
           form={form}
@@ -100,27 +95,23 @@ export function ReminderEditor({ title, ...options }: ReminderEditorProps): Reac
         label={t('reminders.form.note')}
       />
       <SectionHeader title={t('reminders.form.repeat')} subtitle={t('reminders.form.repeatHint')} />
-      <Row align="flex-start" gap="md">
-        <Column isFlexible>
-          <FormNumberField
-            isWholeNumber
-            form={form}
-            name="repeatMonths"
-            nextField="repeatKm"
-            label={t('reminders.form.repeatMonths')}
-            unit={t('reminders.form.monthUnit')}
-          />
-        </Column>
-        <Column isFlexible>
-          <FormNumberField
-            isWholeNumber
-            form={form}
-            name="repeatKm"
-            label={t('reminders.form.repeatKm')}
-            unit="km"
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <FormNumberField
+          isWholeNumber
+          form={form}
+          name="repeatMonths"
+          nextField="repeatKm"
+          label={t('reminders.form.repeatMonths')}
+          unit={t('reminders.form.monthUnit')}
+        />
+        <FormNumberField
+          isWholeNumber
+          form={form}
+          name="repeatKm"
+          label={t('reminders.form.repeatKm')}
+          unit="km"
+        />
+      </FieldRow>
     </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { rankReminders } from '../../domain/reminders';
 import { useVehicleProgress } from '../../hooks/car/useVehicleProgress';
 import { useReminders } from '../../hooks/data/useRecords';
-import { useToggleReminder } from '../../hooks/reminders/useReminderActions';
+import { useToggleReminder } from '../../hooks/reminders/useToggleReminder';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { SectionHeader } from '../SectionHeader';

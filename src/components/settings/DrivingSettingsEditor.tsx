@@ -16,7 +16,7 @@ import { TripSettingSlider } from './TripSettingSlider';
 export function DrivingSettingsEditor(): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatNumber, formatPercent } = useFormat();
-  const { form, errorMessage, submit } = useDrivingSettingsForm();
+  const { form, screenProps } = useDrivingSettingsForm();
   const vehicle = usePrimaryVehicle();
   const rangeFactor = useWatch({ control: form.control, name: 'rangeFactor' });
   const rangeHint = vehicle
@@ -27,12 +27,7 @@ export function DrivingSettingsEditor(): ReactElement {
     : t('settings.trip.rangeFactorHint');
 
   return (
-    <FormScreen
-      title={t('settings.drivingTitle')}
-      isDirty={form.formState.isDirty}
-      errorMessage={errorMessage}
-      onSubmit={submit}
-    >
+    <FormScreen title={t('settings.drivingTitle')} {...screenProps}>
       <SectionHeader title={t('settings.petrol.title')} subtitle={t('settings.petrol.hint')} />
       <FieldRow>
         <FormNumberField

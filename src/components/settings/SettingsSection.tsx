@@ -53,7 +53,7 @@ function PetrolSettingsRow(): ReactElement {
       icon="leaf-outline"
       tone="success"
       title={t('settings.petrol.title')}
-      subtitle={`${price} · ${formatNumber(petrolLPer100Km, 1)} L/100 km`}
+      subtitle={`${price}, ${formatNumber(petrolLPer100Km, 1)}\u00a0L/100\u00a0km`}
       onPress={() => navigation.navigate('DrivingSettings')}
     />
   );

@@ -9,7 +9,7 @@ import { useRejectedRecord } from '../../hooks/data/useRejectedRecord';
 import type { CollectionName, RecordOf } from '../../services/records/driverRecords';
 import { AddCarPrompt } from '../log/AddCarPrompt';
 import { Screen } from '../Screen';
-import { EmptyState } from '../StateViews';
+import { MissingRecordState } from './MissingRecordState';
 import { RecordsPlaceholder } from './RecordsPlaceholder';
 
 interface RecordFormGateProps<Name extends CollectionName> {
@@ -53,19 +53,13 @@ function AccountFormGate<Name extends CollectionName>({
       {!isReady && (
         <RecordsPlaceholder guestState={{ drawing: 'account', title: t('sync.guestTitle') }} />
       )}
-      {isReady && isMissing && (
-        <EmptyState
-          drawing="search"
-          title={t('sync.missingTitle')}
-          message={t('sync.missingMessage')}
-        />
-      )}
+      {isReady && isMissing && <MissingRecordState />}
       {isReady && !isMissing && <AddCarPrompt />}
     </Screen>
   );
 }
 
-/** Renders a record's form once its data is on the phone, and until then says what is missing. */
+/** Renders a record's form once its data is on the phone, and a placeholder until then. */
 export function RecordFormGate<Name extends CollectionName>(
   props: RecordFormGateProps<Name>,
 ): ReactElement {

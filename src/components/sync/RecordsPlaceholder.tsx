@@ -18,7 +18,7 @@ export function RecordsPlaceholder({
 }: RecordsPlaceholderProps): ReactElement {
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
-  const { status, error, refresh } = useRecordsLoadState();
+  const { status, error, refreshRecords } = useRecordsLoadState();
   switch (status) {
     case 'guest':
       return (
@@ -35,7 +35,7 @@ export function RecordsPlaceholder({
         <ErrorState
           isCompact={isCompact}
           message={getErrorMessage(error)}
-          onRetry={() => void refresh()}
+          onRetry={() => void refreshRecords()}
         />
       );
     default:

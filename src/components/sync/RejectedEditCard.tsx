@@ -18,7 +18,7 @@ export function RejectedEditCard({ entry }: { entry: RejectedEntry }): ReactElem
   const { t } = useTranslation();
   const { mutation, rejection, dependants } = entry;
   const values = useMutationDescription()(mutation);
-  const { correct, resend, discard } = useRejectedEntryActions(entry);
+  const { correctEdit, resendEdit, discardEdit } = useRejectedEntryActions(entry);
   const fieldMessages = new Map(
     rejection.fieldErrors.map(({ field, code }) => [field, translateFieldErrorCode(t, code)]),
   );
@@ -63,13 +63,13 @@ export function RejectedEditCard({ entry }: { entry: RejectedEntry }): ReactElem
           size="small"
           variant="secondary"
           label={t('sync.discard.action')}
-          onPress={() => void discard()}
+          onPress={() => void discardEdit()}
           style={styles.flexible}
         />
         <Button
           size="small"
           label={t(isDeletion(mutation) ? 'common.retry' : 'sync.correct')}
-          onPress={isDeletion(mutation) ? () => void resend() : correct}
+          onPress={isDeletion(mutation) ? () => void resendEdit() : correctEdit}
           style={styles.flexible}
         />
       </Row>

@@ -9,7 +9,7 @@ import { useRecordsLoadState } from '../../hooks/data/useRecords';
 import { useIsSyncDelayed } from '../../hooks/sync/useIsSyncDelayed';
 import { Notice } from '../Notice';
 
-/** The most urgent fact about the driver's data, or nothing while it is in sync. */
+/** The sync status with the highest priority, or nothing while the records are in sync. */
 export function SyncStatusNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -18,22 +18,25 @@ export function SyncStatusNotice(): ReactElement | null {
   const isOnline = useIsOnline();
   const isSessionExpired = useIsSessionExpired();
   const isSyncDelayed = useIsSyncDelayed();
-  const review = {
+  const reviewAction = {
     label: t('sync.status.review'),
     onPress: () => navigation.navigate('PendingEdits'),
   };
 
   if (isSessionExpired) {
-    const signIn = { label: t('common.signIn'), onPress: () => navigation.navigate('SignIn') };
-    return <Notice tone="warning" message={t('sync.status.expired')} action={signIn} />;
+    const signInAction = {
+      label: t('common.signIn'),
+      onPress: () => navigation.navigate('SignIn'),
+    };
+    return <Notice tone="warning" message={t('sync.status.expired')} action={signInAction} />;
   }
   if (rejected.length > 0) {
     const message = t('sync.status.rejected', { count: rejected.length });
-    return <Notice tone="error" message={message} action={review} />;
+    return <Notice tone="error" message={message} action={reviewAction} />;
   }
   if (pending.length > 0 && isSyncDelayed) {
     const message = t('sync.status.unsent', { count: pending.length });
-    return <Notice icon="cloud-upload-outline" message={message} action={review} />;
+    return <Notice icon="cloud-upload-outline" message={message} action={reviewAction} />;
   }
   if (unreadableCount > 0) {
     return (

@@ -22,8 +22,8 @@ export interface CodeVerificationState {
   resendDelayS: number;
   /** Submits the code as soon as it is complete. */
   changeCode(text: string): void;
-  submit(): void;
-  resend(): void;
+  submitCode(): void;
+  resendCode(): void;
 }
 
 export function useCodeVerification(
@@ -53,7 +53,7 @@ export function useCodeVerification(
     onError: showError,
   });
 
-  const resending = useMutation({
+  const codeRequest = useMutation({
     mutationFn: () => api.POST('/auth/code/request', { body: { email, language } }),
     onError: showError,
     onSuccess() {
@@ -76,7 +76,7 @@ export function useCodeVerification(
     code,
     errorMessage,
     isVerifying: verification.isPending,
-    isResending: resending.isPending,
+    isResending: codeRequest.isPending,
     resendDelayS: countdown.remainingS,
     changeCode(text) {
       // A pasted code may hold spaces.
@@ -90,7 +90,7 @@ export function useCodeVerification(
         verifyCode(digits);
       }
     },
-    submit: () => verifyCode(code),
-    resend: () => resending.mutate(),
+    submitCode: () => verifyCode(code),
+    resendCode: () => codeRequest.mutate(),
   };
 }

@@ -25,7 +25,7 @@ export interface SetPasswordState {
   hasPassword: boolean;
   needsCurrentPassword: boolean;
   errorMessage: string | null;
-  submit(): Promise<void>;
+  submitPassword(): Promise<void>;
 }
 
 export function useSetPassword(): SetPasswordState {
@@ -69,6 +69,6 @@ export function useSetPassword(): SetPasswordState {
     }
   }
 
-  const submit = form.handleSubmit(savePassword);
-  return { form, hasPassword, needsCurrentPassword, errorMessage, submit };
+  const submitPassword = form.handleSubmit(savePassword);
+  return { form, hasPassword, needsCurrentPassword, errorMessage, submitPassword };
 }

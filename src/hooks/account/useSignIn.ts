@@ -29,7 +29,7 @@ export interface SignInState {
   errorMessage: string | null;
   isSubmitting: boolean;
   selectMethod(method: SignInMethod): void;
-  submit(): void;
+  submitCredentials(): void;
   changeAddress(): void;
   completeSignIn: CompleteSignIn;
 }
@@ -90,7 +90,7 @@ export function useSignIn(): SignInState {
       setErrorMessage(null);
       form.setValue('method', method);
     },
-    submit() {
+    submitCredentials() {
       if (!submission.isPending) {
         setErrorMessage(null);
         void form.handleSubmit((values) => submission.mutate(values))();

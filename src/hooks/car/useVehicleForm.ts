@@ -1,19 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { getVehicleName } from '../../domain/vehicleName';
-import type { StackScreenProps } from '../../navigation/types';
 import { schemaLimits } from '../../services/api/limits';
 import type { Vehicle, VehicleModel } from '../../services/api/types';
 import { vehicleModelSchema } from '../../services/records/recordSchemas';
+import { useCloseForm } from '../data/useCloseForm';
 import { type RecordFormOptions, type RecordFormState, useRecordForm } from '../data/useRecordForm';
-import { useRecordMutations } from '../data/useRecordMutations';
 import { useVehicles } from '../data/useRecords';
 import { useFieldSchemas } from '../useFieldSchemas';
-import { useToast } from '../useToast';
 
 type VehicleValues = Pick<Vehicle, 'model' | 'modelId' | 'nickname'>;
 type VehicleFormInput = Omit<VehicleValues, 'model'> & { model: VehicleModel | null };
@@ -24,11 +21,9 @@ export interface VehicleFormState extends RecordFormState<VehicleForm> {
 }
 
 export function useVehicleForm(options: RecordFormOptions<Vehicle>): VehicleFormState {
-  const { record, rejection } = options;
+  const { record } = options;
   const { t } = useTranslation();
-  const navigation = useNavigation<StackScreenProps<'VehicleForm'>['navigation']>();
-  const { saveRecord, deleteRecord } = useRecordMutations();
-  const showToast = useToast();
+  const closeForm = useCloseForm();
   const savedVehicle = useVehicles().find(({ id }) => id === record?.id);
 
   const form: VehicleForm = useForm({
@@ -46,41 +41,23 @@ export function useVehicleForm(options: RecordFormOptions<Vehicle>): VehicleForm
       nickname: record?.nickname ?? '',
     },
   });
-  const { recordId, errorMessage, storeEdit, confirmDeletion } = useRecordForm(form, options);
+  // A driver's first car becomes primary by itself; a further one must not displace it.
+  const { isPrimary = false, photoUrl = null } = savedVehicle ?? {};
 
-  async function saveVehicle(values: VehicleValues): Promise<void> {
-    // A driver's first car becomes primary by itself; a further one must not displace it.
-    const { isPrimary = false, photoUrl = null } = savedVehicle ?? {};
-    const vehicle = { ...values, id: recordId, isPrimary, photoUrl };
-    if (!(await storeEdit(saveRecord('vehicles', vehicle)))) {
-      return;
-    }
-    showToast(t('car.form.saved'));
-    // My Car opens on this vehicle, so that the change is visible.
-    if (navigation.getState().routes.at(-2)?.name === 'Tabs') {
-      navigation.popTo('Tabs', { screen: 'MyCar', params: { vehicleId: recordId } });
-    } else {
-      navigation.goBack();
-    }
-  }
-
-  async function deleteVehicle(vehicle: Vehicle): Promise<void> {
-    const isConfirmed = await confirmDeletion({
+  const state = useRecordForm(form, options, {
+    resource: 'vehicles',
+    buildRecord: (values, id) => ({ ...values, id, isPrimary, photoUrl }),
+    describeDeletion: (vehicle) => ({
       title: t('car.form.deleteTitle', { name: getVehicleName(vehicle) }),
       message: t('car.form.deleteMessage'),
-    });
-    if (isConfirmed && (await storeEdit(deleteRecord('vehicles', vehicle)))) {
-      showToast(t('car.form.deleted'));
-      navigation.goBack();
-    }
-  }
+    }),
+    onSaved: ({ id }) =>
+      closeForm(t('car.form.saved'), { screen: 'MyCar', params: { vehicleId: id } }),
+    onDeleted: () => closeForm(t('car.form.deleted')),
+  });
 
   return {
-    form,
-    recordId,
-    errorMessage,
-    submit: form.handleSubmit(saveVehicle),
-    remove: record && !rejection ? () => deleteVehicle(record) : undefined,
+    ...state,
     selectModel(model) {
       form.setValue('model', model);
       form.setValue('modelId', model.id, { shouldDirty: true, shouldValidate: true });

@@ -42,7 +42,7 @@ export interface RecordsLoadState {
   /** The failure of the last read, also when cached records are shown. */
   error: Error | null;
   /** Reads the records again and retries unsent edits, for pull to refresh. */
-  refresh(): Promise<void>;
+  refreshRecords(): Promise<void>;
 }
 
 export function useRecordsLoadState(): RecordsLoadState {
@@ -65,12 +65,12 @@ export function useRecordsLoadState(): RecordsLoadState {
     return error ? 'error' : 'loading';
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshRecords(): Promise<void> {
     if (account && isOnline && !isSessionExpired) {
       account.queue.resume();
       await account.cache.refetchRecords();
     }
   }
 
-  return { status: getStatus(), error, refresh };
+  return { status: getStatus(), error, refreshRecords };
 }

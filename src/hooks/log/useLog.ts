@@ -37,7 +37,7 @@ export interface LogState {
   monthlySpend: MonthlySpend[];
   selectMonth(month: string): void;
   addSession(): void;
-  refresh(): Promise<void>;
+  refreshRecords(): Promise<void>;
 }
 
 export function useLog(): LogState {
@@ -45,7 +45,7 @@ export function useLog(): LogState {
   const requestedMonth = useRoute<TabScreenProps<'Log'>['route']>().params?.month ?? '';
   const user = useCurrentUser();
   const requireSignIn = useRequireSignIn();
-  const { status, refresh } = useRecordsLoadState();
+  const { status, refreshRecords } = useRecordsLoadState();
   const sessions = useChargeSessions();
   const vehicles = useVehicles();
   const settings = useSettings();
@@ -69,6 +69,6 @@ export function useLog(): LogState {
     selectMonth: (selectedMonth) => navigation.setParams({ month: selectedMonth }),
     // A driver whose session expired can still log a charge, even where sign-in is impossible.
     addSession: () => (user ? openSessionForm() : requireSignIn(openSessionForm)),
-    refresh,
+    refreshRecords,
   };
 }

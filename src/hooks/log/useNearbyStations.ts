@@ -11,8 +11,8 @@ const SEARCH_DEBOUNCE_MS = 350;
 
 export type NearbyStationsState =
   | { status: 'loading' | 'offline' }
-  | { status: 'noLocation'; isBlocked: boolean; retry(): void }
-  | { status: 'error'; error: Error; retry(): void }
+  | { status: 'noLocation'; isBlocked: boolean; retrySearch(): void }
+  | { status: 'error'; error: Error; retrySearch(): void }
   | { status: 'loaded'; stations: StationSummary[] };
 
 /** Asks for the phone's location on mount, and lists the stations near it that match `searchText`. */
@@ -20,7 +20,7 @@ export function useNearbyStations(searchText: string): NearbyStationsState {
   const api = useApi();
   const isOnline = useIsOnline();
   const { location } = usePlatform();
-  const [q] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const [queryText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
 
   const locationQuery = useQuery({
     queryKey: ['sessionFormLocation'],
@@ -33,10 +33,15 @@ export function useNearbyStations(searchText: string): NearbyStationsState {
   const coordinate = position?.status === 'located' ? position.coordinate : undefined;
 
   const stationsQuery = useQuery({
-    queryKey: ['nearbyStations', coordinate, q],
+    queryKey: ['nearbyStations', coordinate, queryText],
     queryFn: coordinate
       ? ({ signal }) =>
-          readData(api.GET('/stations/nearby', { params: { query: { ...coordinate, q } }, signal }))
+          readData(
+            api.GET('/stations/nearby', {
+              params: { query: { ...coordinate, q: queryText } },
+              signal,
+            }),
+          )
       : skipToken,
     placeholderData: keepPreviousData,
   });
@@ -46,13 +51,13 @@ export function useNearbyStations(searchText: string): NearbyStationsState {
   }
   if (position && !coordinate && !locationQuery.isFetching) {
     const isBlocked = position.status === 'blocked';
-    return { status: 'noLocation', isBlocked, retry: () => void locationQuery.refetch() };
+    return { status: 'noLocation', isBlocked, retrySearch: () => void locationQuery.refetch() };
   }
   if (stationsQuery.error) {
     return {
       status: 'error',
       error: stationsQuery.error,
-      retry: () => void stationsQuery.refetch(),
+      retrySearch: () => void stationsQuery.refetch(),
     };
   }
   return stationsQuery.data

@@ -4,29 +4,23 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Reminder } from '../../services/api/types';
+import { useCloseForm } from '../data/useCloseForm';
 import { type RecordFormOptions, type RecordFormState, useRecordForm } from '../data/useRecordForm';
-import { useRecordMutations } from '../data/useRecordMutations';
 import { useFieldSchemas } from '../useFieldSchemas';
 import { useFormat } from '../useFormat';
-import { useToast } from '../useToast';
-import {
-  createReminderFormSchema,
-  type ReminderForm,
-  type ReminderValues,
-} from './reminderFormSchema';
-import { useFinishReminderSave } from './useReminderActions';
+import { createReminderFormSchema, type ReminderForm } from './reminderFormSchema';
+import { useFinishReminderSave } from './useFinishReminderSave';
 
 export function useReminderForm(
   vehicleId: string,
   options: RecordFormOptions<Reminder>,
 ): RecordFormState<ReminderForm> {
-  const { record, rejection } = options;
+  const { record } = options;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumberInput } = useFormat();
-  const { saveRecord, deleteRecord } = useRecordMutations();
   const finishSave = useFinishReminderSave();
-  const showToast = useToast();
+  const closeForm = useCloseForm();
 
   const form: ReminderForm = useForm({
     resolver: zodResolver(createReminderFormSchema(useFieldSchemas())),
@@ -39,33 +33,19 @@ export function useReminderForm(
       note: record?.note ?? '',
     },
   });
-  const { recordId, errorMessage, storeEdit, confirmDeletion } = useRecordForm(form, options);
+  const state = record?.state ?? 'open';
 
-  async function saveReminder(values: ReminderValues): Promise<void> {
-    const state = record?.state ?? 'open';
-    const reminder = { ...values, id: recordId, vehicleId, state, calendarEventId: null };
-    if (await storeEdit(saveRecord('reminders', reminder))) {
-      await finishSave(recordId, t('reminders.form.saved'));
-      navigation.goBack();
-    }
-  }
-
-  async function deleteReminder(reminder: Reminder): Promise<void> {
-    const isConfirmed = await confirmDeletion({
+  return useRecordForm(form, options, {
+    resource: 'reminders',
+    buildRecord: (values, id) => ({ ...values, id, vehicleId, state, calendarEventId: null }),
+    describeDeletion: () => ({
       title: t('reminders.form.deleteTitle'),
       message: t('reminders.form.deleteMessage'),
-    });
-    if (isConfirmed && (await storeEdit(deleteRecord('reminders', reminder)))) {
-      showToast(t('reminders.form.deleted'));
+    }),
+    async onSaved({ id }) {
+      await finishSave(id, t('reminders.form.saved'));
       navigation.goBack();
-    }
-  }
-
-  return {
-    form,
-    recordId,
-    errorMessage,
-    submit: form.handleSubmit(saveReminder),
-    remove: record && !rejection ? () => deleteReminder(record) : undefined,
-  };
+    },
+    onDeleted: () => closeForm(t('reminders.form.deleted')),
+  });
 }

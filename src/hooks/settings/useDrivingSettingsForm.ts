@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +9,13 @@ import type { Settings } from '../../services/api/types';
 import type { SettingsMutation } from '../../services/records/mutations';
 import type { RejectedEntry } from '../../services/sync/classifyEntries';
 import { useAccountState } from '../data/useAccountState';
-import { type RecordFormState, useRecordForm } from '../data/useRecordForm';
+import { useCloseForm } from '../data/useCloseForm';
+import { useQueuedForm } from '../data/useQueuedForm';
+import type { RecordFormState } from '../data/useRecordForm';
 import { useRecordMutations } from '../data/useRecordMutations';
 import { useSettings } from '../data/useRecords';
 import { useFieldSchemas } from '../useFieldSchemas';
 import { useFormat } from '../useFormat';
-import { useToast } from '../useToast';
 
 export type TripSetting = 'rangeFactor' | 'arrivalReservePct' | 'chargeToPct';
 type PetrolSetting = 'petrolPriceTryPerL' | 'petrolLPer100Km';
@@ -36,10 +36,9 @@ function isSettingsEntry(
 /** Opens with the values of a rejected settings edit, if there is one. Saving replaces that edit. */
 export function useDrivingSettingsForm(): Omit<RecordFormState<DrivingSettingsForm>, 'recordId'> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatNumberInput } = useFormat();
   const { updateSettings } = useRecordMutations();
-  const showToast = useToast();
+  const closeForm = useCloseForm();
   const fields = useFieldSchemas();
   const rejected = useAccountState(({ queue }) => queue.rejected).findLast(isSettingsEntry);
   const [initialSettings] = useState({ ...useSettings(), ...rejected?.mutation.changes });
@@ -66,9 +65,7 @@ export function useDrivingSettingsForm(): Omit<RecordFormState<DrivingSettingsFo
       petrolLPer100Km: formatNumberInput(initialSettings.petrolLPer100Km),
     },
   });
-  const { errorMessage, storeEdit } = useRecordForm(form, {
-    rejection: rejected?.rejection,
-  });
+  const { errorMessage, storeEdit } = useQueuedForm(form, rejected?.rejection);
 
   async function saveSettings(values: SettingsValues): Promise<void> {
     // An untouched value must not overwrite another phone's change to it.
@@ -77,10 +74,13 @@ export function useDrivingSettingsForm(): Omit<RecordFormState<DrivingSettingsFo
     );
     const changes = { ...rejected?.mutation.changes, ...Object.fromEntries(changedEntries) };
     if (Object.keys(changes).length === 0 || (await storeEdit(updateSettings(changes)))) {
-      showToast(t('settings.saved'));
-      navigation.goBack();
+      closeForm(t('settings.saved'));
     }
   }
 
-  return { form, errorMessage, submit: form.handleSubmit(saveSettings) };
+  const { isDirty } = form.formState;
+  return {
+    form,
+    screenProps: { isDirty, errorMessage, onSubmit: form.handleSubmit(saveSettings) },
+  };
 }

@@ -2,7 +2,7 @@ import { useIsSessionExpired } from '../account/useCurrentUser';
 import { useAccountState } from '../data/useAccountState';
 import { useIsOnline } from '../data/useIsOnline';
 
-/** False while edits go out at once, so that an ordinary save flashes no "unsent" marker. */
+/** False while edits are sent immediately, so that an ordinary save shows no "unsent" marker. */
 export function useIsSyncDelayed(): boolean {
   const isOnline = useIsOnline();
   const isSessionExpired = useIsSessionExpired();

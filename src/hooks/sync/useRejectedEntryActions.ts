@@ -9,9 +9,9 @@ import { useToast } from '../useToast';
 
 export interface RejectedEntryActions {
   /** Opens the edit's form with the refused values. */
-  correct(): void;
-  resend(): Promise<void>;
-  discard(): Promise<void>;
+  correctEdit(): void;
+  resendEdit(): Promise<void>;
+  discardEdit(): Promise<void>;
 }
 
 export function useRejectedEntryActions(entry: RejectedEntry): RejectedEntryActions {
@@ -44,9 +44,9 @@ export function useRejectedEntryActions(entry: RejectedEntry): RejectedEntryActi
   }
 
   return {
-    correct: () => openForm(entry.mutation),
-    resend: async () => queue?.enqueueMutation(entry.mutation).catch(showStorageError),
-    async discard() {
+    correctEdit: () => openForm(entry.mutation),
+    resendEdit: async () => queue?.enqueueMutation(entry.mutation).catch(showStorageError),
+    async discardEdit() {
       const count = entry.dependants.length;
       const isConfirmed = await confirm({
         title: t('sync.discard.title'),

@@ -150,8 +150,8 @@ export function createPhotoSync(account: Account, photos: PhotoService): PhotoSy
       void syncPhotos();
     },
 
-    setEnabled(value) {
-      isEnabled = value;
+    setEnabled(shouldEnable) {
+      isEnabled = shouldEnable;
       clearTimeout(retryTimer);
       if (isEnabled) {
         void syncPhotos();

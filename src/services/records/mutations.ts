@@ -26,17 +26,25 @@ export interface SettingsMutation {
 /** One edit by the driver. Applying or sending it twice has the effect of doing so once. */
 export type Mutation = RecordMutation | SettingsMutation;
 
-const operation = z.enum(['save', 'delete']);
+const operationSchema = z.enum(['save', 'delete']);
 
 export const mutationSchema: z.ZodType<Mutation> = z.discriminatedUnion('resource', [
-  z.object({ resource: z.literal('vehicles'), operation, record: vehicleSchema }),
-  z.object({ resource: z.literal('chargeSessions'), operation, record: chargeSessionSchema }),
+  z.object({ resource: z.literal('vehicles'), operation: operationSchema, record: vehicleSchema }),
+  z.object({
+    resource: z.literal('chargeSessions'),
+    operation: operationSchema,
+    record: chargeSessionSchema,
+  }),
   z.object({
     resource: z.literal('batteryHealthEntries'),
-    operation,
+    operation: operationSchema,
     record: batteryHealthEntrySchema,
   }),
-  z.object({ resource: z.literal('reminders'), operation, record: reminderSchema }),
+  z.object({
+    resource: z.literal('reminders'),
+    operation: operationSchema,
+    record: reminderSchema,
+  }),
   z.object({ resource: z.literal('settings'), changes: settingsSchema.partial() }),
 ]);
 

@@ -60,7 +60,7 @@ export function classifyEntries(
   const listParentSaves = (entry: QueueEntry): QueueEntry[] =>
     newVehicleSaves.get(getParentVehicleId(entry.mutation)) ?? [];
 
-  // An entry is deferred if the creation of its vehicle is rejected, or corrected further back.
+  // An entry is deferred if the creation of its vehicle is rejected, or has a higher sequence.
   const isDeferred = (entry: QueueEntry): boolean => {
     const [creation] = listParentSaves(entry);
     return !!creation && (creation.rejection !== null || creation.sequence > entry.sequence);

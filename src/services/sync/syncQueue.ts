@@ -18,7 +18,7 @@ export interface SyncQueueState {
   pending: QueueEntry[];
   rejected: RejectedEntry[];
   unreadableCount: number;
-  /** Whether the last attempt failed with an error that a later attempt may not meet. */
+  /** Whether the last attempt failed with a transient error. */
   isRetrying: boolean;
 }
 

@@ -16,6 +16,7 @@ describe('formatters', () => {
     ['54,90\u00a0₺/L', '54.90\u00a0₺/L', ({ formatPricePerLitre }) => formatPricePerLitre(54.9)],
     ['%80', '80%', ({ formatPercent }) => formatPercent(80.2)],
     ['-%5', '-5%', ({ formatPercent }) => formatPercent(-5)],
+    ['%98,0', '98.0%', ({ formatPercent }) => formatPercent(98, 1, 1)],
     ['4,2\u00a0km', '4.2\u00a0km', ({ formatDistance }) => formatDistance(4.24)],
     ['1.712\u00a0km', '1,712\u00a0km', ({ formatDistance }) => formatDistance(1712.4)],
     ['26\u00a0dk', '26\u00a0min', ({ formatDuration }) => formatDuration(26)],

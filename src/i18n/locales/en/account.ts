@@ -27,7 +27,7 @@ export const account: typeof turkish = {
     label: 'Sign-in code',
     incomplete: 'Enter all 6 digits of the code.',
     resend: 'Send a new code',
-    resendIn: 'Send again in {{seconds}} s',
+    resendIn: 'Request a new code in {{seconds}}\u00a0s',
     resent: 'A new code was sent',
     changeEmail: 'Change e-mail address',
   },

@@ -31,8 +31,8 @@ export const log: typeof turkish = {
     calculate: 'Calculate',
   },
   chart: {
-    title: 'Monthly spend',
-    subtitle: '{{from}} – {{to}}, in ₺',
+    title: 'Monthly spend (₺)',
+    subtitle: '{{from}} – {{to}}',
     bar: '{{month}}: {{amount}}',
   },
   export: {

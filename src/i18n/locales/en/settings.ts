@@ -12,7 +12,7 @@ export const settings: typeof turkish = {
   trip: {
     title: 'Route planning',
     hint: 'Charging stops are planned with these values.',
-    summary: 'Factor {{factor}} · reserve\u00a0{{reserve}} · target\u00a0{{target}}',
+    summary: 'Range factor\u00a0{{factor}}\nReserve\u00a0{{reserve}}, target\u00a0{{target}}',
     rangeFactor: 'Range factor',
     rangeFactorHint: 'The share of the WLTP range that plans rely on.',
     vehicleRangeHint: '{{usable}} for your primary car (WLTP: {{wltp}}).',

@@ -25,7 +25,7 @@ export const account = {
     label: 'Giriş kodu',
     incomplete: '6 haneli kodu eksiksiz girin.',
     resend: 'Kodu yeniden gönder',
-    resendIn: 'Yeniden gönder ({{seconds}} sn)',
+    resendIn: '{{seconds}}\u00a0sn sonra yeni kod isteyebilirsiniz',
     resent: 'Yeni kod gönderildi',
     changeEmail: 'E-posta adresini değiştir',
   },

@@ -28,7 +28,11 @@ export const log = {
     priceUnit: '₺/L',
     calculate: 'Hesapla',
   },
-  chart: { title: 'Aylık harcama', subtitle: '{{from}} – {{to}}, ₺', bar: '{{month}}: {{amount}}' },
+  chart: {
+    title: 'Aylık harcama (₺)',
+    subtitle: '{{from}} – {{to}}',
+    bar: '{{month}}: {{amount}}',
+  },
   export: {
     action: 'CSV olarak dışa aktar',
     fileName: 'elektrota-sarj-kayitlari-{{date}}.csv',

@@ -10,7 +10,7 @@ export const settings = {
   trip: {
     title: 'Rota planlama',
     hint: 'Şarj molaları bu değerlere göre planlanır.',
-    summary: 'Katsayı {{factor}} · rezerv\u00a0{{reserve}} · hedef\u00a0{{target}}',
+    summary: 'Menzil katsayısı\u00a0{{factor}}\nRezerv\u00a0{{reserve}}, hedef\u00a0{{target}}',
     rangeFactor: 'Menzil katsayısı',
     rangeFactorHint: 'WLTP menzili bu katsayıyla çarpılır.',
     vehicleRangeHint: 'Ana aracınızın tahmini menzili {{usable}} (WLTP:\u00a0{{wltp}}).',

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../StateViews';
+
+export function MissingRecordState(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      drawing="search"
+      title={t('sync.missingTitle')}
+      message={t('sync.missingMessage')}
+    />
+  );
+}

@@ -36,7 +36,9 @@ afterEach(async () => {
 
 /** Prepares the whole app on a fake phone and the fake server. Nothing renders until `open`. */
 export async function setUpApp(vehicleModels: VehicleModel[] = []): Promise<AppHarness> {
-  Object.assign(globalThis, { WebSocket: FakeWebSocket });
+  // HTTP responses update the app at any time, which no act() scope can cover. Tests wait for the
+  // result with `findBy` and `waitFor` instead.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false, WebSocket: FakeWebSocket });
   const platform = createFakePlatform();
   const server = await startFakeServer();
   const accounts = registerDefaultHandlers(server, vehicleModels);

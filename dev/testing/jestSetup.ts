@@ -1,13 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 
 // Screen tests wait for loopback HTTP, on machines that run several test files at once.
 configure({ asyncUtilTimeout: 20_000 });
-
-// A response can arrive between two steps of a test, where React warns of an update outside act().
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

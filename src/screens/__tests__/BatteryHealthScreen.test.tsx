@@ -22,7 +22,7 @@ function expectServerEntries({ account }: DriverHarness, expected: Partial<Batte
   return waitFor(() => expect(account.records.batteryHealthEntries).toMatchObject(expected));
 }
 
-it('adds a first reading and summarises the chart for screen readers', async () => {
+it('adds a first reading', async () => {
   const app = await setUpDriver();
   await app.open(SCREEN_PATH);
 
@@ -30,9 +30,25 @@ it('adds a first reading and summarises the chart for screen readers', async () 
   await fillReading('97,5', '12.500');
   await app.pressButton(t('common.save'));
 
+  await expectServerEntries(app, [{ sohPct: 97.5, odometerKm: 12_500 }]);
+});
+
+it('summarises the chart for screen readers', async () => {
+  const entry = buildHealthEntry({ sohPct: 97.5, odometerKm: 12_500 });
+  const app = await setUpDriver({ batteryHealthEntries: [entry] });
+
+  await app.open(SCREEN_PATH);
+
   const expectedSummary = 'Battery health chart with one reading: 97.5% at 12,500 km.';
   expect(await screen.findByRole('img', { name: expectedSummary })).toBeOnTheScreen();
-  await expectServerEntries(app, [{ sohPct: 97.5, odometerKm: 12_500 }]);
+});
+
+it('lists a whole-number reading with one decimal', async () => {
+  const app = await setUpDriver({ batteryHealthEntries: [buildHealthEntry({ sohPct: 98 })] });
+
+  await app.open(SCREEN_PATH);
+
+  expect(await screen.findByRole('button', { name: /^98\.0%, / })).toBeOnTheScreen();
 });
 
 it.each([
@@ -48,12 +64,20 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it("warns about a reading below a charge's odometer, and still saves it", async () => {
+it("warns about a reading below a charge's odometer", async () => {
   const app = await setUpDriver({ chargeSessions: [buildChargeSession({ odometerKm: 20_000 })] });
   await app.open(FORM_PATH);
 
   await fillReading('95', '19000');
+
   expect(await screen.findByText(/is 20,000 km. Yours is lower/)).toBeOnTheScreen();
+});
+
+it("saves a reading below a charge's odometer", async () => {
+  const app = await setUpDriver({ chargeSessions: [buildChargeSession({ odometerKm: 20_000 })] });
+  await app.open(FORM_PATH);
+
+  await fillReading('95', '19000');
   await app.pressButton(t('common.save'));
 
   await expectServerEntries(app, [{ odometerKm: 19_000 }]);

@@ -1,9 +1,11 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import type { FakeAccountOptions } from '../../../dev/fake-server/accounts';
 import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { setUpApp, t } from '../../../dev/testing/appHarness';
-import { buildChargeSession, buildVehicle } from '../../../dev/testing/recordBuilders';
+import { fillField, setUpDriver } from '../../../dev/testing/carSteps';
+import { installFakeClock } from '../../../dev/testing/fakeClock';
+import { buildChargeSession } from '../../../dev/testing/recordBuilders';
 import { addMonthsToDate, getToday } from '../../utils/dates';
 
 const lastMonthSession = buildChargeSession({
@@ -13,23 +15,20 @@ const lastMonthSession = buildChargeSession({
 });
 
 async function openLog(options: FakeAccountOptions) {
-  const app = await setUpApp();
-  await app.signIn({ vehicles: [buildVehicle()], ...options });
+  const app = await setUpDriver(options);
   await app.open('/log');
   return app;
 }
 
 const findTotals = async () => within(await screen.findByTestId('log-totals'));
 
-afterEach(() => jest.restoreAllMocks());
-
-it('invites a guest to sign in', async () => {
+it('shows the guest state without a session', async () => {
   await (await setUpApp()).open('/log');
 
   expect(await screen.findByText(t('log.guestTitle'))).toBeOnTheScreen();
 });
 
-it('says that an empty log has no charges', async () => {
+it('shows the empty state without sessions', async () => {
   await openLog({});
 
   expect(await screen.findByText('No charges logged')).toBeOnTheScreen();
@@ -59,30 +58,35 @@ it('opens the month of a tapped bar', async () => {
   expect(await screen.findByRole('button', { name: /^Trugo Bolu/ })).toBeOnTheScreen();
 });
 
-it('steps back a month, and not past the current one', async () => {
-  const app = await openLog({ chargeSessions: [lastMonthSession] });
-  expect(await screen.findByRole('button', { name: t('log.nextMonth') })).toBeDisabled();
+it('disables the next-month button in the current month', async () => {
+  await openLog({});
 
-  await app.user.press(screen.getByRole('button', { name: t('log.previousMonth') }));
+  expect(await screen.findByRole('button', { name: t('log.nextMonth') })).toBeDisabled();
+});
+
+it('opens the previous month', async () => {
+  const app = await openLog({ chargeSessions: [lastMonthSession] });
+
+  await app.pressButton(t('log.previousMonth'));
 
   expect((await findTotals()).getByText('₺1,200')).toBeOnTheScreen();
 });
 
 it('moves to the new month while it stays open', async () => {
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-31T20:59:00Z'));
+  const clock = installFakeClock(new Date('2027-01-31T20:50:00Z'));
   await openLog({ chargeSessions: [buildChargeSession({ date: '2027-01-31' })] });
   await screen.findByText('January 2027');
 
-  clock.mockReturnValue(Date.parse('2027-01-31T21:00:00Z'));
+  await clock.advanceTime(10 * 60_000);
 
-  expect(await screen.findByText('February 2027')).toBeOnTheScreen();
+  expect(screen.getByText('February 2027')).toBeOnTheScreen();
 });
 
 it('replaces the petrol price prompt with the savings', async () => {
   const app = await openLog({ chargeSessions: [buildChargeSession({ kwh: 30, amountTry: 300 })] });
 
-  fireEvent.changeText(await screen.findByLabelText(t('log.savings.price')), '45');
-  await app.user.press(screen.getByRole('button', { name: t('log.savings.calculate') }));
+  await fillField(t('log.savings.price'), '45');
+  await app.pressButton(t('log.savings.calculate'));
 
   expect(within(await screen.findByTestId('log-savings')).getByText('₺330')).toBeOnTheScreen();
 });
@@ -90,7 +94,7 @@ it('replaces the petrol price prompt with the savings', async () => {
 it('exports the sessions of every month', async () => {
   const app = await openLog({ chargeSessions: [buildChargeSession(), lastMonthSession] });
 
-  await app.user.press(await screen.findByRole('button', { name: t('log.export.action') }));
+  await app.pressButton(t('log.export.action'));
 
   expect(app.platform.sharing.shareCsvFile).toHaveBeenCalledWith(
     `elektrota-charging-log-${getToday()}.csv`,
@@ -109,7 +113,7 @@ it('shows the stored log after a restart without a connection', async () => {
   expect(screen.getByText(t('sync.status.offline'))).toBeOnTheScreen();
 });
 
-it('names the cause of a failed first read, and never calls the log empty', async () => {
+it('shows the error of a failed first read in place of the empty state', async () => {
   const app = await setUpApp();
   await app.signIn();
   app.server.handle('get', '/charge-sessions', () => createProblem(429, 'rate_limited'));

@@ -88,7 +88,7 @@ it('deletes a car with its records after a confirmation', async () => {
   await waitFor(() => expect(app.account.records.vehicles).toEqual([]));
 });
 
-it('corrects a rejected car from its refused values', async () => {
+it('opens a rejected car with its refused values and their error', async () => {
   const app = await setUpDriver();
   const errors = [{ field: 'nickname', code: 'too_long', message: '' } as const];
   app.server.handle('put', '/vehicles/{id}', () => createProblem(422, 'validation_failed', errors));

@@ -1,22 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProblem } from '../../../dev/fake-server/fakeServer';
-import { setUpApp, t } from '../../../dev/testing/appHarness';
-import { buildChargeSession, buildVehicle } from '../../../dev/testing/recordBuilders';
-import { createAccountStorage } from '../../services/storage/accountStorage';
-import { writeEntry } from '../../services/sync/queueStorage';
+import { t } from '../../../dev/testing/appHarness';
+import { fillField, setUpDriver } from '../../../dev/testing/carSteps';
+import { buildChargeSession } from '../../../dev/testing/recordBuilders';
 
 const session = buildChargeSession({ kwh: 42.5, amountTry: 572.69 });
 
 /** Opens the screen on a phone that has queued `session`, for a server that refuses 42.5 kWh. */
 async function setUp({ isOnline = true } = {}) {
-  const app = await setUpApp();
-  const account = await app.signIn({ vehicles: [buildVehicle()] });
-  await writeEntry(createAccountStorage(app.platform.storage, account.user.id), {
-    sequence: 1,
-    mutation: { operation: 'save', resource: 'chargeSessions', record: session },
-    rejection: null,
-  });
+  const app = await setUpDriver();
+  await app.storeQueuedEdit({ operation: 'save', resource: 'chargeSessions', record: session });
   app.server.handle('put', '/charge-sessions/{id}', ({ body }) =>
     body.kwh === session.kwh
       ? createProblem(422, 'validation_failed', [{ field: 'kwh', code: 'too_large', message: '' }])
@@ -43,10 +37,10 @@ it("shows a rejected edit's values and the reason", async () => {
 
 it('sends a correction with the other values intact', async () => {
   const app = await setUp();
-  await app.user.press(await screen.findByRole('button', { name: t('sync.correct') }));
+  await app.pressButton(t('sync.correct'));
 
-  fireEvent.changeText(await screen.findByLabelText(t('log.form.kwh')), '40');
-  await app.user.press(screen.getByRole('button', { name: t('common.save') }));
+  await fillField(t('log.form.kwh'), '40');
+  await app.pressButton(t('common.save'));
 
   await screen.findByText(t('sync.emptyTitle'));
   expect(app.server.requests.findLast(({ method }) => method === 'put')).toMatchObject({
@@ -58,8 +52,8 @@ it('sends a correction with the other values intact', async () => {
 it('discards a rejected edit after a confirmation', async () => {
   const app = await setUp();
 
-  await app.user.press(await screen.findByRole('button', { name: t('sync.discard.action') }));
-  await app.user.press(await screen.findByRole('button', { name: t('sync.discard.confirm') }));
+  await app.pressButton(t('sync.discard.action'));
+  await app.pressButton(t('sync.discard.confirm'));
 
   expect(await screen.findByText(t('sync.emptyTitle'))).toBeOnTheScreen();
 });

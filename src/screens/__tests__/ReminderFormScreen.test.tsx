@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { t } from '../../../dev/testing/appHarness';
@@ -15,8 +15,7 @@ const DUE_DATE = addDaysToDate(getToday(), 60);
 async function addDatedReminder(app: DriverHarness): Promise<void> {
   await app.open(`/vehicles/${buildVehicle().id}/reminder-form`);
   await app.pressButton(t('reminders.presets.cabinFilter'));
-  await app.pressButton(/^Due date: /);
-  fireEvent.changeText(screen.getByTestId('date-picker-input'), DUE_DATE);
+  await app.pickDate(t('reminders.form.dueDate'), DUE_DATE);
   await app.pressButton(t('common.save'));
   await waitFor(() => expect(app.account.records.reminders).toHaveLength(1));
 }
@@ -27,14 +26,22 @@ function expectEventDates({ platform }: DriverHarness, expectedDates: string[]) 
   );
 }
 
-it('saves a reminder without an event when the calendar is denied, and says so', async () => {
+it('reports a reminder saved without an event when calendar permission is denied', async () => {
   const app = await setUpDriver();
   app.platform.calendar.requestPermission = async () => false;
 
   await addDatedReminder(app);
 
   expect(await screen.findByText(t('reminders.calendar.savedWithoutEvent'))).toBeOnTheScreen();
+});
+
+it('marks a dated reminder that has no event after a restart', async () => {
+  const app = await setUpDriver();
+  app.platform.calendar.requestPermission = async () => false;
+  await addDatedReminder(app);
+
   await app.open('/my-car');
+
   expect(await screen.findByText('Not added to calendar')).toBeOnTheScreen();
 });
 
@@ -57,6 +64,17 @@ it('deletes the calendar event with the account', async () => {
 
   await app.pressButton(t('account.deletion.action'));
   await app.pressButton(t('account.deletion.confirm'));
+
+  await expectEventDates(app, []);
+});
+
+it('deletes the calendar event at the first start after another phone deletes the account', async () => {
+  const app = await setUpDriver();
+  await addDatedReminder(app);
+  await expectEventDates(app, [DUE_DATE]);
+  app.accounts.deleteAccount(app.account);
+
+  await app.open('/');
 
   await expectEventDates(app, []);
 });

@@ -1,41 +1,32 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildStation, registerStationHandlers } from '../../../dev/fake-server/stations';
-import { type AppHarness, setUpApp, t } from '../../../dev/testing/appHarness';
-import { buildChargeSession, buildVehicle } from '../../../dev/testing/recordBuilders';
+import { t } from '../../../dev/testing/appHarness';
+import { type DriverHarness, fillField, setUpDriver } from '../../../dev/testing/carSteps';
+import { buildChargeSession } from '../../../dev/testing/recordBuilders';
 import type { ChargeSession } from '../../services/api/types';
 import { addDaysToDate, addMonthsToDate, getToday } from '../../utils/dates';
 
 const station = buildStation({ dcTryPerKwh: 12.99 });
 
 async function setUp(chargeSessions: ChargeSession[] = []) {
-  const app = await setUpApp();
-  const account = await app.signIn({ vehicles: [buildVehicle()], chargeSessions });
+  const app = await setUpDriver({ chargeSessions });
   const expectServerSessions = (expected: Partial<ChargeSession>[]) =>
-    waitFor(() => expect(account.records.chargeSessions).toMatchObject(expected));
+    waitFor(() => expect(app.account.records.chargeSessions).toMatchObject(expected));
   return { ...app, expectServerSessions };
 }
 
-async function fillField(name: 'kwh' | 'amount' | 'odometer', text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(t(`log.form.${name}`)), text);
-}
-
-async function pickDate({ user }: AppHarness, date: string): Promise<void> {
-  await user.press(await screen.findByRole('button', { name: /^Date: / }));
-  fireEvent.changeText(screen.getByTestId('date-picker-input'), date);
-}
-
-async function saveCharge({ user }: AppHarness, kwh = '30', amount = '300'): Promise<void> {
-  await fillField('kwh', kwh);
-  await fillField('amount', amount);
-  await user.press(screen.getByRole('button', { name: t('common.save') }));
+async function saveCharge(app: DriverHarness, kwh = '30', amount = '300'): Promise<void> {
+  await fillField(t('log.form.kwh'), kwh);
+  await fillField(t('log.form.amount'), amount);
+  await app.pressButton(t('common.save'));
 }
 
 it('saves numbers typed in Turkish notation', async () => {
   const app = await setUp();
   await app.open('/session-form');
 
-  await fillField('odometer', '12.500');
+  await fillField(t('log.form.odometer'), '12.500');
   await saveCharge(app, '42,5', '1.234,56');
 
   await app.expectServerSessions([
@@ -61,7 +52,7 @@ it('refuses a future date', async () => {
   const app = await setUp();
   await app.open('/session-form');
 
-  await pickDate(app, addDaysToDate(getToday(), 2));
+  await app.pickDate(t('log.form.date'), addDaysToDate(getToday(), 2));
   await saveCharge(app);
 
   expect(await screen.findByText(t('common.validation.futureDate'))).toBeOnTheScreen();
@@ -71,35 +62,55 @@ it("returns to the log at the saved session's month", async () => {
   const app = await setUp();
   await app.open('/session-form');
 
-  await pickDate(app, addMonthsToDate(getToday(), -2));
+  await app.pickDate(t('log.form.date'), addMonthsToDate(getToday(), -2));
   await saveCharge(app, '30', '412');
 
   expect(await screen.findByRole('radio', { name: /: ₺412$/ })).toBeChecked();
 });
 
-it('warns about a lower odometer reading and still saves it', async () => {
+it('warns about a lower odometer reading', async () => {
   const app = await setUp([buildChargeSession({ odometerKm: 10_000 })]);
   await app.open('/session-form');
 
-  await fillField('odometer', '9500');
+  await fillField(t('log.form.odometer'), '9500');
+
   expect(await screen.findByText(/is 10,000 km\. Yours is lower/)).toBeOnTheScreen();
+});
+
+it('saves a lower odometer reading', async () => {
+  const app = await setUp([buildChargeSession({ odometerKm: 10_000 })]);
+  await app.open('/session-form');
+
+  await fillField(t('log.form.odometer'), '9500');
   await saveCharge(app);
 
   await app.expectServerSessions([{ odometerKm: 10_000 }, { odometerKm: 9500 }]);
 });
 
-it('suggests the kind and the amount of an earlier station', async () => {
-  const app = await setUp([
-    buildChargeSession({ stationName: 'Ev', kind: 'AC', kwh: 10, amountTry: 31 }),
-  ]);
-  await app.open('/session-form');
+describe('choosing an earlier station', () => {
+  async function chooseEarlierStation(): Promise<DriverHarness> {
+    const app = await setUp([
+      buildChargeSession({ stationName: 'Ev', kind: 'AC', kwh: 10, amountTry: 31 }),
+    ]);
+    await app.open('/session-form');
+    await app.pressButton('Ev');
+    return app;
+  }
 
-  await app.user.press(await screen.findByRole('button', { name: 'Ev' }));
-  await fillField('kwh', '20');
-  await app.user.press(await screen.findByRole('button', { name: 'Fill in ₺62' }));
+  it('selects its kind', async () => {
+    await chooseEarlierStation();
 
-  expect(screen.getByRole('radio', { name: 'AC' })).toBeChecked();
-  expect(screen.getByLabelText(t('log.form.amount'))).toHaveDisplayValue('62');
+    expect(screen.getByRole('radio', { name: 'AC' })).toBeChecked();
+  });
+
+  it('suggests the amount at its last price', async () => {
+    const app = await chooseEarlierStation();
+
+    await fillField(t('log.form.kwh'), '20');
+    await app.pressButton('Fill in ₺62');
+
+    expect(screen.getByLabelText(t('log.form.amount'))).toHaveDisplayValue('62');
+  });
 });
 
 it("starts from a station's name and tariff", async () => {
@@ -107,9 +118,9 @@ it("starts from a station's name and tariff", async () => {
   registerStationHandlers(app.server, [station]);
   await app.open(`/session-form?stationId=${encodeURIComponent(station.id)}`);
 
-  await fillField('kwh', '10');
-  await app.user.press(await screen.findByRole('button', { name: 'Fill in ₺129.90' }));
-  await app.user.press(screen.getByRole('button', { name: t('common.save') }));
+  await fillField(t('log.form.kwh'), '10');
+  await app.pressButton('Fill in ₺129.90');
+  await app.pressButton(t('common.save'));
 
   await app.expectServerSessions([
     { stationId: station.id, stationName: station.name, amountTry: 129.9 },
@@ -121,8 +132,8 @@ it('saves a station chosen from the nearby search', async () => {
   registerStationHandlers(app.server, [station]);
   await app.open('/session-form');
 
-  await app.user.press(await screen.findByRole('button', { name: t('log.station.nearby') }));
-  await app.user.press(await screen.findByRole('button', { name: station.name }));
+  await app.pressButton(t('log.station.nearby'));
+  await app.pressButton(station.name);
   await saveCharge(app);
 
   await app.expectServerSessions([{ stationId: station.id, stationName: station.name }]);
@@ -133,7 +144,7 @@ it('unlinks the station when its name is retyped', async () => {
   const app = await setUp([session]);
   await app.open(`/session-form?sessionId=${session.id}`);
 
-  fireEvent.changeText(await screen.findByLabelText(t('log.station.label')), 'Ev');
+  await fillField(t('log.station.label'), 'Ev');
   await saveCharge(app);
 
   await app.expectServerSessions([{ id: session.id, stationId: null, stationName: 'Ev' }]);
@@ -144,9 +155,7 @@ it('deletes a session after a confirmation', async () => {
   const app = await setUp([session]);
   await app.open(`/session-form?sessionId=${session.id}`);
 
-  await app.user.press(await screen.findByRole('button', { name: t('common.delete') }));
-  await screen.findByText(t('log.form.deleteTitle'));
-  await app.user.press(screen.getAllByRole('button', { name: t('common.delete') }).at(-1)!);
+  await app.deleteOpenRecord();
 
   await app.expectServerSessions([]);
 });
@@ -165,12 +174,11 @@ it('stays open with the typed values when the phone cannot store the edit', asyn
   expect(screen.getByLabelText(t('log.form.kwh'))).toHaveDisplayValue('42,5');
 });
 
-it('leads a driver without a car to add one', async () => {
-  const app = await setUpApp([buildVehicle().model]);
-  await app.signIn();
+it('opens the form once a driver without a car adds one', async () => {
+  const app = await setUpDriver({ vehicles: [] });
   await app.open('/session-form');
 
-  await app.user.press(await screen.findByRole('button', { name: t('log.form.chooseCar') }));
+  await app.pressButton(t('log.form.chooseCar'));
   await app.user.press(await screen.findByRole('radio', { name: 'Togg T10X' }));
 
   expect(await screen.findByLabelText(t('log.form.kwh'))).toBeOnTheScreen();

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FAKE_SIGN_IN_CODE } from '../../../dev/fake-server/accounts';
 import { type AppHarness, setUpApp, t } from '../../../dev/testing/appHarness';
+import { fillField } from '../../../dev/testing/carSteps';
+import { installFakeClock } from '../../../dev/testing/fakeClock';
 import { buildVehicle } from '../../../dev/testing/recordBuilders';
 import { writeSession } from '../../stores/authStore';
 
@@ -9,19 +11,17 @@ const EMAIL = 'driver@example.com';
 const PASSWORD = 'correct password';
 
 async function submitPassword(email: string, password: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(t('account.signIn.email')), email);
-  fireEvent.changeText(screen.getByLabelText(t('account.signIn.password')), password);
+  await fillField(t('account.signIn.email'), email);
+  await fillField(t('account.signIn.password'), password);
   fireEvent(screen.getByLabelText(t('account.signIn.password')), 'submitEditing');
 }
 
 async function requestCode({ user }: AppHarness) {
   await user.press(await screen.findByRole('radio', { name: t('account.signIn.withCode') }));
-  fireEvent.changeText(screen.getByLabelText(t('account.signIn.email')), EMAIL);
+  await fillField(t('account.signIn.email'), EMAIL);
   await user.press(screen.getByRole('button', { name: t('account.signIn.sendCode') }));
   return screen.findByLabelText(t('account.code.label'));
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 it('completes the action that opened it', async () => {
   const app = await setUpApp();
@@ -34,7 +34,7 @@ it('completes the action that opened it', async () => {
   expect(await screen.findByLabelText(t('log.form.kwh'))).toBeOnTheScreen();
 });
 
-it('forgets the action when it is closed', async () => {
+it('cancels the action when it is closed', async () => {
   const app = await setUpApp();
   app.accounts.createAccount({ password: PASSWORD, vehicles: [buildVehicle()] });
   await app.open('/log');
@@ -123,15 +123,24 @@ describe('with a code', () => {
     expect(await screen.findByText(t('errors.codes.invalid_code'))).toBeOnTheScreen();
   });
 
-  it('offers a new code only after the countdown', async () => {
+  it('shows a countdown in place of the resend button', async () => {
+    const app = await setUpApp();
+    await app.open('/sign-in');
+
+    await requestCode(app);
+
+    expect(screen.getByText(/^Request a new code in \d+ s$/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: t('account.code.resend') })).toBeNull();
+  });
+
+  it('sends a new code after the countdown', async () => {
+    const clock = installFakeClock();
     const app = await setUpApp();
     await app.open('/sign-in');
     await requestCode(app);
-    expect(screen.getByRole('button', { name: /^Send again in \d+ s$/ })).toBeDisabled();
 
-    const getRealTime = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 30_000);
-    await app.user.press(await screen.findByRole('button', { name: t('account.code.resend') }));
+    await clock.advanceTime(31_000);
+    await app.user.press(screen.getByRole('button', { name: t('account.code.resend') }));
 
     expect(await screen.findByText(t('account.code.resent'))).toBeOnTheScreen();
   });
@@ -140,16 +149,17 @@ describe('with a code', () => {
 describe('after a 401', () => {
   /** Revokes the token of a driver who has typed a title into the reminder form. */
   async function expireSessionInForm(): Promise<AppHarness> {
+    const clock = installFakeClock();
     const app = await setUpApp();
     const vehicle = buildVehicle();
     const account = await app.signIn({ password: PASSWORD, vehicles: [vehicle] });
     await app.open(`/vehicles/${vehicle.id}/reminder-form`);
-    fireEvent.changeText(await screen.findByLabelText(t('reminders.form.title')), 'Typed title');
+    await fillField(t('reminders.form.title'), 'Typed title');
     account.token = 'replacement-token';
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    // Reconnecting refetches only stale queries.
+    await clock.advanceTime(60_000);
     await act(async () => app.platform.connectivity.setOnline(false));
     await act(async () => app.platform.connectivity.setOnline(true));
-    jest.restoreAllMocks();
     return app;
   }
 
@@ -171,7 +181,7 @@ describe('after a 401', () => {
     expect(await screen.findByLabelText(t('reminders.form.title'))).toHaveDisplayValue('');
   });
 
-  it('opens before the account is deleted', async () => {
+  it('asks for a sign-in before an account deletion', async () => {
     const app = await setUpApp();
     const { user } = app.accounts.createAccount({ password: PASSWORD });
     await writeSession(app.platform.secureStorage, { user, token: null });
@@ -187,11 +197,8 @@ describe('after a 401', () => {
 describe('Set Password', () => {
   async function changePassword(app: AppHarness, currentPassword: string): Promise<void> {
     await app.open('/set-password');
-    fireEvent.changeText(
-      await screen.findByLabelText(t('account.password.current')),
-      currentPassword,
-    );
-    fireEvent.changeText(screen.getByLabelText(t('account.password.new')), 'new password');
+    await fillField(t('account.password.current'), currentPassword);
+    await fillField(t('account.password.new'), 'new password');
     await app.user.press(screen.getByRole('button', { name: t('common.save') }));
   }
 

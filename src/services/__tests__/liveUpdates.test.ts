@@ -68,7 +68,7 @@ it('doubles the delay between reconnections', () => {
   expect(sockets).toHaveLength(3);
 });
 
-it('asks listeners to refetch after a gap', () => {
+it('emits resync after a reconnection', () => {
   const { listener } = setUp();
   getLastSocket().onclose?.();
 
@@ -106,7 +106,7 @@ it("replaces the signed-out driver's connection with an anonymous one", () => {
   expect(sockets[1]?.send).not.toHaveBeenCalled();
 });
 
-it('closes when its last listener leaves', () => {
+it('closes when its last listener unsubscribes', () => {
   setUp().unsubscribe();
 
   expect(getLastSocket().close).toHaveBeenCalled();

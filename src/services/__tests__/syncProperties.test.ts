@@ -12,30 +12,46 @@ const SEED = 20270110;
 const RUN_COUNT = 150;
 const MAX_RECOVERY_STEP_COUNT = 1000;
 
-const vehicleId = fc.constantFrom('car-1', 'car-2');
-const sessionId = fc.constantFrom('session-1', 'session-2', 'session-3');
-const value = fc.integer({ min: 1, max: 200 });
-const kind = fc.constantFrom('read', 'write');
-const outcome = fc.oneof(
+const vehicleIdArbitrary = fc.constantFrom('car-1', 'car-2');
+const sessionIdArbitrary = fc.constantFrom('session-1', 'session-2', 'session-3');
+const valueArbitrary = fc.integer({ min: 1, max: 200 });
+const requestKindArbitrary = fc.constantFrom('read', 'write');
+const outcomeArbitrary = fc.oneof(
   { weight: 5, arbitrary: fc.constant<Outcome>('success') },
   fc.constant<Outcome>('lostResponse'),
   fc.constantFrom<Outcome>('lostRequest', 401, 408, 429, 500, 503),
 );
 const editArbitrary = fc.oneof(
-  fc.record({ type: fc.constant('saveVehicle'), vehicleId, value }),
+  fc.record({
+    type: fc.constant('saveVehicle'),
+    vehicleId: vehicleIdArbitrary,
+    value: valueArbitrary,
+  }),
   {
     weight: 3,
-    arbitrary: fc.record({ type: fc.constant('saveSession'), sessionId, vehicleId, value }),
+    arbitrary: fc.record({
+      type: fc.constant('saveSession'),
+      sessionId: sessionIdArbitrary,
+      vehicleId: vehicleIdArbitrary,
+      value: valueArbitrary,
+    }),
   },
-  fc.record({ type: fc.constant('deleteSession'), sessionId }),
-  fc.record({ type: fc.constant('deleteVehicle'), vehicleId }),
-  fc.record({ type: fc.constant('savePrice'), value }),
+  fc.record({ type: fc.constant('deleteSession'), sessionId: sessionIdArbitrary }),
+  fc.record({ type: fc.constant('deleteVehicle'), vehicleId: vehicleIdArbitrary }),
+  fc.record({ type: fc.constant('savePrice'), value: valueArbitrary }),
 );
 const stepArbitrary = fc.oneof(
   { weight: 6, arbitrary: editArbitrary },
-  { weight: 12, arbitrary: fc.record({ type: fc.constant('answer'), kind, outcome }) },
+  {
+    weight: 12,
+    arbitrary: fc.record({
+      type: fc.constant('respond'),
+      kind: requestKindArbitrary,
+      outcome: outcomeArbitrary,
+    }),
+  },
   // The process ends after a response, once `writeCount` more storage writes have completed.
-  fc.record({ type: fc.constant('crash'), outcome, writeCount: fc.nat(4) }),
+  fc.record({ type: fc.constant('crash'), outcome: outcomeArbitrary, writeCount: fc.nat(4) }),
   { weight: 3, arbitrary: fc.record({ type: fc.constantFrom('wait', 'refetch', 'signIn') }) },
   fc.record({ type: fc.constant('setOnline'), isOnline: fc.boolean() }),
 );
@@ -130,16 +146,16 @@ async function runScenario(steps: Step[]): Promise<void> {
   }
   const signIn = () => app.accounts.signIn({ user, token: `token-${(tokenCount += 1)}` });
   const getState = () => app.accounts.store.getState();
-  const settle = () => jest.advanceTimersByTimeAsync(1);
+  const flushPendingTasks = () => jest.advanceTimersByTimeAsync(1);
 
   async function runStep(step: Step): Promise<unknown> {
     switch (step.type) {
-      case 'answer':
+      case 'respond':
         return network.answerRequests(step.kind, step.outcome);
       case 'crash':
         app.storage.limitWrites(step.writeCount);
         network.answerRequests('write', step.outcome);
-        await settle();
+        await flushPendingTasks();
         app.storage.limitWrites(0);
         app.stop();
         network.dropRequests();
@@ -165,7 +181,7 @@ async function runScenario(steps: Step[]): Promise<void> {
     await signIn();
     for (const step of steps) {
       await runStep(step);
-      await settle();
+      await flushPendingTasks();
       const { vehicles, chargeSessions, settings } = getState().records;
       expect(summarizeRecords(vehicles, chargeSessions, settings)).toEqual(model);
     }
@@ -181,7 +197,7 @@ async function runScenario(steps: Step[]): Promise<void> {
       }
       network.answerRequests('read', 'success');
       network.answerRequests('write', 'success');
-      await settle();
+      await flushPendingTasks();
     }
 
     const { vehicles, 'charge-sessions': sessions } = network.collections;

@@ -10,14 +10,26 @@ async function takePhoto(app: DriverHarness): Promise<void> {
   await app.pressButton(t('car.photo.camera'));
 }
 
-it('warns about an unsent photo at sign-out, and then deletes its file', async () => {
+async function startSignOutWithUnsentPhoto(): Promise<DriverHarness> {
   const app = await setUpDriver();
   app.server.handle('post', '/vehicles/{id}/photo', () => createProblem(503, 'overloaded'));
   await takePhoto(app);
   await screen.findByText(t('car.photo.pending'));
-
   await app.pressButton(t('account.signOut.action'));
-  await screen.findByText(t('account.signOut.unsentMessage', { count: 1 }));
+  return app;
+}
+
+it('warns about an unsent photo before signing out', async () => {
+  await startSignOutWithUnsentPhoto();
+
+  expect(
+    await screen.findByText(t('account.signOut.unsentMessage', { count: 1 })),
+  ).toBeOnTheScreen();
+});
+
+it('deletes the file of an unsent photo at sign-out', async () => {
+  const app = await startSignOutWithUnsentPhoto();
+
   await app.pressButton(t('account.signOut.unsentAction'));
 
   await screen.findByText(t('car.guestTitle'));
@@ -46,7 +58,7 @@ it('sends other edits while an upload stalls', async () => {
   await waitFor(() => expect(app.account.records.settings.language).toBe('en'));
 });
 
-it('says why the server refused a photo', async () => {
+it('shows the reason for a rejected photo', async () => {
   const app = await setUpDriver();
   app.server.handle('post', '/vehicles/{id}/photo', () => createProblem(422, 'invalid_photo'));
 

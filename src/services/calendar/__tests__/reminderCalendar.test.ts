@@ -102,7 +102,7 @@ it("stores none of the reminder's text outside the account", async () => {
   expect(await storage.getItem('calendarEvents/driver')).not.toMatch(/Cabin|Private/);
 });
 
-it('deletes the event once a withdrawn permission returns', async () => {
+it('deletes the event once a revoked permission is granted again', async () => {
   const { calendar, openCalendar, listDates } = await setUp();
   calendar.hasPermission = jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true);
 

@@ -79,7 +79,7 @@ it('keeps the photo of a car that is not on the server yet, without a request', 
   expect(photoSync.getEntry()?.status).toBe('pendingUpload');
 });
 
-it('retries by itself after a server failure', async () => {
+it('retries automatically after a server failure', async () => {
   const { server, restoreServer, startPhotoSync, listPhotoRequests } = await setUp();
   const photoSync = startPhotoSync();
   await photoSync.syncPhotos();

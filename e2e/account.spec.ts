@@ -1,6 +1,8 @@
 import { readData } from '../src/services/api/client';
+import { addDaysToDate, getToday } from '../src/utils/dates';
+import { createReminder, saveForm } from './support/carActions';
 import { expect, test } from './support/fixtures';
-import { logCharge } from './support/logActions';
+import { logCharge, openEmptyLogOffline } from './support/logActions';
 import { createVehicle, DRIVER_CREDENTIALS, signInNewDriver } from './support/signIn';
 
 test('signs in with the mailed code and continues the action', async ({
@@ -32,9 +34,7 @@ test('sends queued edits once the driver signs in again after a 401', async ({
 }) => {
   const account = await signInNewDriver(phone, backend);
   await createVehicle(account);
-  await phone.open('/log');
-  await expect(page.getByText(t('log.emptyTitle'))).toBeVisible();
-  await phone.setOffline(true);
+  await openEmptyLogOffline(phone, t);
   await logCharge(page, t, { kwh: '25', amount: '300' });
   // A password change on another phone revokes this phone's token.
   const body = { currentPassword: DRIVER_CREDENTIALS.password, password: 'second-password' };
@@ -45,4 +45,28 @@ test('sends queued edits once the driver signs in again after a 401', async ({
   await page.keyboard.press('Enter');
 
   await expect.poll(() => backend.runQuery('SELECT id FROM charge_sessions')).toHaveLength(1);
+});
+
+test('deletes the calendar events of an account that another phone deleted', async ({
+  phone,
+  page,
+  backend,
+  t,
+}) => {
+  const account = await signInNewDriver(phone, backend);
+  const { id: vehicleId } = await createVehicle(account);
+  await createReminder(account, {
+    vehicleId,
+    title: 'Muayene',
+    dueDate: addDaysToDate(getToday(), 30),
+  });
+  await phone.open('/my-car');
+  await page.getByRole('button', { name: /^Muayene, / }).click();
+  await saveForm(page, t);
+  expect(await phone.getDeviceState('calendarEvents')).not.toEqual({});
+
+  await account.api.DELETE('/me');
+  await phone.open('/my-car');
+
+  await expect.poll(() => phone.getDeviceState('calendarEvents')).toEqual({});
 });

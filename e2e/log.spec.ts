@@ -1,7 +1,8 @@
 import { readData } from '../src/services/api/client';
 import { addDaysToDate, getToday } from '../src/utils/dates';
+import { getButton, pickDate } from './support/carActions';
 import { expect, test } from './support/fixtures';
-import { fillChargeForm, logCharge, pickChargeDate } from './support/logActions';
+import { fillChargeForm, logCharge, openEmptyLogOffline } from './support/logActions';
 import { createChargeSession, createVehicle, signInNewDriver } from './support/signIn';
 
 test('acceptance 9: sessions of 300 and 450 TRY total 750 TRY', async ({
@@ -54,8 +55,8 @@ test('acceptance 12: a future date is blocked with an error', async ({
   await phone.open('/session-form');
 
   await fillChargeForm(page, t, { kwh: '25', amount: '300' });
-  await pickChargeDate(page, t, addDaysToDate(getToday(), 2));
-  await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+  await pickDate(page, t('log.form.date'), addDaysToDate(getToday(), 2));
+  await getButton(page, t('common.save')).click();
 
   await expect(page.getByText('The date cannot be in the future.')).toBeVisible();
   expect(await readData(account.api.GET('/charge-sessions'))).toEqual([]);
@@ -79,7 +80,7 @@ test('sends a car and charges entered offline exactly once, after a restart', as
   await page.getByRole('button', { name: t('log.form.chooseCar') }).click();
   await page.getByRole('radio').first().click();
   await fillChargeForm(page, t, { kwh: '42,5', amount: '572,69', station: 'Otopark -3' });
-  await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+  await getButton(page, t('common.save')).click();
   await logCharge(page, t, { kwh: '10', amount: '27,31', station: 'Ev' });
 
   await phone.open('/log');
@@ -126,9 +127,7 @@ test('lets the driver move a rejected charge to another car', async ({
   const account = await signInNewDriver(phone, backend);
   const deletedVehicle = await createVehicle(account);
   const remainingVehicle = await createVehicle(account, 'Tesla');
-  await phone.open('/log');
-  await expect(page.getByText(t('log.emptyTitle'))).toBeVisible();
-  await phone.setOffline(true);
+  await openEmptyLogOffline(phone, t);
   await logCharge(page, t, { kwh: '25', amount: '300' });
   await account.api.DELETE('/vehicles/{id}', { params: { path: { id: deletedVehicle.id } } });
 
@@ -136,7 +135,7 @@ test('lets the driver move a rejected charge to another car', async ({
   await expect(page.getByText(t('sync.status.rejected', { count: 1 }))).toBeVisible();
   await page.getByRole('button', { name: t('sync.status.review') }).click();
   await page.getByRole('button', { name: t('sync.correct') }).click();
-  await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+  await getButton(page, t('common.save')).click();
 
   await expect(page.getByText(t('sync.emptyTitle'))).toBeVisible();
   expect(await readData(account.api.GET('/charge-sessions'))).toMatchObject([
@@ -156,10 +155,8 @@ for (const timezoneId of ['UTC', 'America/Los_Angeles']) {
     }) => {
       await createVehicle(await signInNewDriver(phone, backend));
       await page.clock.install({ time: '2027-01-31T21:30:00Z' });
-      await phone.open('/log');
-      await expect(page.getByText(t('log.emptyTitle'))).toBeVisible();
       // The server keeps the real time, and would judge the date by it.
-      await phone.setOffline(true);
+      await openEmptyLogOffline(phone, t);
 
       await logCharge(page, t, { kwh: '25', amount: '300' });
 

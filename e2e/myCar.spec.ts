@@ -1,7 +1,14 @@
 import { readData } from '../src/services/api/client';
 import { addDaysToDate, getToday } from '../src/utils/dates';
 import { formatModelName } from '../src/utils/vehicleModel';
-import { addCar, addPhoto, expectPhotoShown, getButton, saveForm } from './support/carActions';
+import {
+  addPhoto,
+  addVehicle,
+  expectPhotoShown,
+  getButton,
+  pickDate,
+  saveForm,
+} from './support/carActions';
 import { expect, test } from './support/fixtures';
 import { logCharge } from './support/logActions';
 import { createRoutePage } from './support/routePage';
@@ -17,7 +24,7 @@ test('acceptance 3: the car and its photo are shown after a restart', async ({
   await phone.open('/my-car');
   await expect(page.getByText(t('car.emptyTitle'))).toBeVisible();
 
-  const modelName = await addCar(page, t);
+  const modelName = await addVehicle(page, t);
   await addPhoto(page, t);
   await expect(page.getByText(t('car.photo.pending'))).toBeHidden();
   await phone.open('/my-car');
@@ -40,9 +47,7 @@ test('acceptance 11: a dated reminder has a calendar event until it is deleted',
 
   await getButton(page, t('reminders.add')).click();
   await getButton(page, 'Tyre rotation').click();
-  await page.getByRole('button', { name: `${t('reminders.form.dueDate')}: ` }).click();
-  await page.getByTestId('date-picker-input').fill(dueDate);
-  await page.getByTestId('date-picker-confirm').click();
+  await pickDate(page, t('reminders.form.dueDate'), dueDate);
   await saveForm(page, t);
   expect(await listEvents()).toMatchObject([
     { title: expect.stringContaining('Tyre rotation'), date: dueDate },
@@ -77,7 +82,7 @@ test('sends a car, a photo and charges entered offline exactly once, after a res
   await expect(page.getByText(t('car.emptyTitle'))).toBeVisible();
 
   await phone.setOffline(true);
-  const modelName = await addCar(page, t);
+  const modelName = await addVehicle(page, t);
   await addPhoto(page, t);
   await openTab('Log');
   await logCharge(page, t, { kwh: '25', amount: '300' });

@@ -1,5 +1,8 @@
+import { getButton, scrollToTop } from '../support/carActions';
 import { expect, test } from '../support/captureFixtures';
-import { signInNewDriver } from '../support/signIn';
+import { DRIVER_CREDENTIALS, signInNewDriver, signInPhone } from '../support/signIn';
+
+const LONG_EMAIL = 'abdurrahman.karaosmanoglu.filo@example.com';
 
 test('sign in', async ({ phone, page, backend, t, capture }) => {
   const submitButton = page.getByRole('button', { name: t('common.signIn'), exact: true });
@@ -39,4 +42,16 @@ test('set password and expired session', async ({ phone, page, backend, t, captu
   await phone.open('/log');
   await expect(page.getByText(t('account.signIn.expired'))).toBeVisible();
   await capture('sign-in-expired');
+});
+
+test('account section and deletion', async ({ phone, page, backend, t, capture }) => {
+  const credentials = { ...DRIVER_CREDENTIALS, email: LONG_EMAIL };
+  await signInPhone(phone, await backend.createAccount(credentials, { isEditor: true }));
+  await phone.open('/my-car');
+  await expect(page.getByText(t('car.emptyTitle'))).toBeVisible();
+  await scrollToTop(page.getByRole('heading', { name: t('account.section.title'), exact: true }));
+  await capture('account-editor');
+
+  await getButton(page, t('account.deletion.action')).click();
+  await capture('account-deletion');
 });

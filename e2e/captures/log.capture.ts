@@ -1,5 +1,6 @@
-import { addMonthsToDate, getToday } from '../../src/utils/dates';
+import { addMonthsToDate, getMonthOf, getToday } from '../../src/utils/dates';
 import type { Account } from '../support/backend';
+import { getButton, scrollToTop } from '../support/carActions';
 import { expect, test } from '../support/captureFixtures';
 import { fillChargeForm, logCharge } from '../support/logActions';
 import { createChargeSession, createVehicle, signInNewDriver } from '../support/signIn';
@@ -71,9 +72,40 @@ test('log with sessions', async ({ phone, page, backend, t, capture }) => {
   await expect(page.getByTestId('log-savings')).toBeVisible();
   await capture('log');
 
-  await page.getByTestId('log-savings').hover();
-  await page.mouse.wheel(0, 2000);
+  await scrollToTop(page.getByRole('heading', { name: t('log.chart.title') }));
+  await capture('log-chart');
+
+  await scrollToTop(page.getByRole('heading', { name: t('log.sessions'), exact: true }));
   await capture('log-sessions');
+
+  await phone.open(`/log?month=${getMonthOf(addMonthsToDate(getToday(), -6))}`);
+  await expect(page.getByText(t('log.emptyTitle'))).toBeVisible();
+  await capture('log-empty-month');
+});
+
+test('log with large amounts', async ({ phone, page, backend, t, capture }) => {
+  const account = await signInNewDriver(phone, backend);
+  const { id: vehicleId } = await createVehicle(account, 'Mercedes-Benz');
+  await createVehicle(account);
+  await account.api.PUT('/settings', { body: { petrolPriceTryPerL: 54.9 } });
+  for (const monthOffset of [0, 0, -1, -2]) {
+    await createChargeSession(account, {
+      vehicleId,
+      date: addMonthsToDate(getToday(), monthOffset),
+      kwh: 187.25,
+      amountTry: 61_728.39,
+      stationName: LONG_STATION_NAME,
+    });
+  }
+  await phone.open('/log');
+  await expect(page.getByText(t('log.savings.negative'))).toBeVisible();
+  await capture('log-large');
+
+  await scrollToTop(page.getByRole('heading', { name: t('log.chart.title') }));
+  await capture('log-large-chart');
+
+  await scrollToTop(page.getByRole('heading', { name: t('log.sessions'), exact: true }));
+  await capture('log-large-sessions');
 });
 
 test('session form', async ({ phone, page, backend, t, capture }) => {
@@ -85,15 +117,26 @@ test('session form', async ({ phone, page, backend, t, capture }) => {
   await page.getByRole('button', { name: 'Ev', exact: true }).click();
   await page.getByRole('textbox', { name: t('log.form.kwh') }).fill('42,5');
   await page.getByRole('textbox', { name: t('log.form.odometer') }).fill('18.000');
+  await scrollToTop(page.getByText(t('log.form.kwh'), { exact: true }));
   await capture('session-form-suggestion');
 
   await fillChargeForm(page, t, { kwh: '250', amount: '1,2,3' });
-  await page.getByRole('button', { name: t('common.save'), exact: true }).click();
+  await getButton(page, t('common.save')).click();
   await capture('session-form-validation');
 
   await page.getByRole('button', { name: t('log.station.nearby') }).click();
   await expect(page.getByText(/ · [\d.,]+ km$/).first()).toBeVisible();
   await capture('session-form-nearby');
+
+  await page.getByLabel(t('log.station.search')).fill('zzzz');
+  await expect(page.getByText(t('log.station.emptyTitle'))).toBeVisible();
+  await capture('session-form-nearby-empty');
+
+  await phone.setDeviceState({ locationOutcome: 'blocked' });
+  await phone.open('/session-form');
+  await getButton(page, t('log.station.nearby')).click();
+  await expect(page.getByText(t('log.station.noLocationTitle'))).toBeVisible();
+  await capture('session-form-nearby-no-location');
 });
 
 test('unsent edits', async ({ phone, page, backend, t, capture }) => {
@@ -122,4 +165,11 @@ test('unsent edits', async ({ phone, page, backend, t, capture }) => {
   await phone.open('/pending-edits');
   await expect(page.getByText(t('sync.rejectedTitle'))).toBeVisible();
   await capture('pending-edits');
+
+  await scrollToTop(page.getByRole('heading', { name: t('sync.pendingTitle') }));
+  await capture('pending-edits-queued');
+
+  await phone.open('/my-car');
+  await getButton(page, t('account.signOut.action')).click();
+  await capture('sign-out-unsent');
 });

@@ -1,23 +1,23 @@
-import type { Locator } from '@playwright/test';
-
 import { addDaysToDate, getToday } from '../../src/utils/dates';
 import type { Account } from '../support/backend';
-import { addPhoto, createHealthEntry, createReminder, getButton } from '../support/carActions';
+import {
+  addPhoto,
+  createHealthEntry,
+  createReminder,
+  getButton,
+  scrollToTop,
+} from '../support/carActions';
 import { expect, test } from '../support/captureFixtures';
 import { createChargeSession, createVehicle, signInNewDriver } from '../support/signIn';
 
-const getDate = (dayOffset: number): string => addDaysToDate(getToday(), dayOffset);
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView());
-}
+const getRelativeDate = (dayOffset: number): string => addDaysToDate(getToday(), dayOffset);
 
 async function createHealthHistory(account: Account, vehicleId: string, entryCount: number) {
   for (let index = 0; index < entryCount; index += 1) {
     const ratio = index / entryCount;
     await createHealthEntry(account, {
       vehicleId,
-      date: getDate(Math.round(-60 - 600 * (1 - ratio))),
+      date: getRelativeDate(Math.round(-60 - 600 * (1 - ratio))),
       odometerKm: Math.round(1200 + 42_000 * ratio),
       sohPct: Number((99.8 - 7 * Math.sqrt(ratio) + 0.2 * Math.sin(index)).toFixed(1)),
     });
@@ -29,14 +29,18 @@ async function createCarRecords(account: Account): Promise<string> {
   await createHealthHistory(account, vehicleId, 6);
   for (let index = 0; index < 6; index += 1) {
     const odometerKm = 44_000 + index * 260;
-    const date = getDate(index * 7 - 40);
+    const date = getRelativeDate(index * 7 - 40);
     await createChargeSession(account, { vehicleId, date, odometerKm, kwh: 62 });
   }
   const reminders = [
     { title: 'Lastik rotasyonu', dueKm: 45_000, repeatKm: 10_000 },
-    { title: 'Polen filtresi', dueDate: getDate(9), note: 'Aktif karbonlu olanı iste' },
-    { title: 'Periyodik bakım ve fren hidroliği değişimi', dueDate: getDate(140), dueKm: 60_000 },
-    { title: 'Kış lastiği', dueDate: getDate(-40), state: 'done' },
+    { title: 'Polen filtresi', dueDate: getRelativeDate(9), note: 'Aktif karbonlu olanı iste' },
+    {
+      title: 'Periyodik bakım ve fren hidroliği değişimi',
+      dueDate: getRelativeDate(140),
+      dueKm: 60_000,
+    },
+    { title: 'Kış lastiği', dueDate: getRelativeDate(-40), state: 'done' },
   ] as const;
   for (const reminder of reminders) {
     await createReminder(account, { vehicleId, ...reminder });
@@ -121,18 +125,37 @@ test('my car: records and forms', async ({ phone, page, backend, t, capture }) =
   for (const [name, title] of [
     ['reminders', t('reminders.title')],
     ['health', t('car.health.title')],
+    ['consumption', t('car.consumption.title')],
     ['settings', t('settings.title')],
+    ['account', t('account.section.title')],
   ]) {
     await scrollToTop(page.getByRole('heading', { name: title, exact: true }));
     await capture(`my-car-${name}`);
   }
 
+  await getButton(page, t('settings.theme')).click();
+  await capture('my-car-theme');
+
+  await phone.open('/my-car');
+  await getButton(page, t('reminders.showDone', { doneCount: 1 })).click();
+  await scrollToTop(page.getByText(/^Periyodik bakım/));
+  await capture('my-car-reminders-done');
+
   await page.getByRole('button', { name: /^Polen filtresi, / }).click();
   await capture('reminder-form');
+
+  await page.getByRole('textbox', { name: t('reminders.form.repeatMonths') }).fill('0');
+  await page.getByRole('textbox', { name: t('reminders.form.repeatKm') }).fill('15.000');
+  await getButton(page, t('common.save')).click();
+  await scrollToTop(page.getByRole('heading', { name: t('reminders.form.repeat'), exact: true }));
+  await capture('reminder-form-errors');
 
   await phone.open('/driving-settings');
   await expect(page.getByRole('slider')).toHaveCount(3);
   await capture('driving-settings');
+
+  await scrollToTop(page.getByRole('heading', { name: t('settings.trip.title'), exact: true }));
+  await capture('driving-settings-trip');
 
   await phone.open(`/vehicles/${vehicleId}/battery-health-form`);
   await page.getByRole('textbox', { name: t('car.health.form.soh') }).fill('45');
@@ -150,4 +173,8 @@ test('my car: battery health', async ({ phone, page, backend, t, capture }) => {
     await expect(getButton(page, t('car.health.add'))).toBeVisible();
     await capture(`battery-health-${entryCount}`);
   }
+
+  await phone.open('/vehicles/deleted/battery-health');
+  await expect(page.getByText(t('sync.missingTitle'))).toBeVisible();
+  await capture('battery-health-missing');
 });

@@ -14,14 +14,29 @@ export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Scrolls `locator` to the top of its list, now and after each change of the viewport. */
+export function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => {
+    element.style.scrollMarginTop = '24px';
+    element.scrollIntoView();
+    window.onresize = () => setTimeout(() => element.scrollIntoView(), 100);
+  });
+}
+
 /** Saves the open form and waits for it to close. */
 export async function saveForm(page: Page, t: TFunction): Promise<void> {
   await getButton(page, t('common.save')).click();
   await expect(getButton(page, t('common.save'))).toBeHidden();
 }
 
+export async function pickDate(page: Page, label: string, date: string): Promise<void> {
+  await page.getByRole('button', { name: `${label}: ` }).click();
+  await page.getByTestId('date-picker-input').fill(date);
+  await page.getByTestId('date-picker-confirm').click();
+}
+
 /** Adds the model picker's first model from My Car, and resolves to the model's name. */
-export async function addCar(page: Page, t: TFunction): Promise<string> {
+export async function addVehicle(page: Page, t: TFunction): Promise<string> {
   await getButton(page, t('car.form.addTitle')).click();
   await page.getByRole('button', { name: `${t('car.form.model')}: ` }).click();
   const option = page.getByRole('radio').first();

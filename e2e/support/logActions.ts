@@ -1,6 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { getButton, saveForm } from './carActions';
+import type { Phone } from './phone';
+
 export interface ChargeInput {
   kwh: string;
   amount: string;
@@ -15,15 +18,14 @@ export async function fillChargeForm(page: Page, t: TFunction, input: ChargeInpu
 
 /** Logs a charge from the Log tab, and waits for the form to close. */
 export async function logCharge(page: Page, t: TFunction, input: ChargeInput): Promise<void> {
-  await page.getByRole('button', { name: t('log.add'), exact: true }).click();
+  await getButton(page, t('log.add')).click();
   await fillChargeForm(page, t, input);
-  const saveButton = page.getByRole('button', { name: t('common.save'), exact: true });
-  await saveButton.click();
-  await expect(saveButton).toBeHidden();
+  await saveForm(page, t);
 }
 
-export async function pickChargeDate(page: Page, t: TFunction, date: string): Promise<void> {
-  await page.getByRole('button', { name: `${t('log.form.date')}: ` }).click();
-  await page.getByTestId('date-picker-input').fill(date);
-  await page.getByTestId('date-picker-confirm').click();
+/** Opens an empty log, waits until `phone` has read the records, and then cuts its connection. */
+export async function openEmptyLogOffline(phone: Phone, t: TFunction): Promise<void> {
+  await phone.open('/log');
+  await expect(phone.page.getByText(t('log.emptyTitle'))).toBeVisible();
+  await phone.setOffline(true);
 }

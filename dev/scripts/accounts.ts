@@ -14,7 +14,7 @@ export async function signInWithPassword(
     body: JSON.stringify(credentials),
   });
   if (!response.ok) {
-    throw new Error(`sign-in of ${credentials.email} answered ${response.status}`);
+    throw new Error(`sign-in of ${credentials.email} failed with status ${response.status}`);
   }
   return ((await response.json()) as { token: string }).token;
 }

@@ -43,7 +43,7 @@ async function isHealthy(url: string): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-/** Runs `serve` and resolves once /health answers 200. */
+/** Runs `serve` and resolves once /health responds with status 200. */
 export async function startServer(
   { binaryPath, environment }: ServerInstallation,
   port: number,

@@ -9,7 +9,7 @@ export const SheetRegistryContext = createContext<() => () => void>(() => {
 
 /**
  * Hosts sheets, and hides `children` from screen readers while one is open. Sheet content renders
- * here, so it sees only the contexts above this provider.
+ * here, so it can read only the contexts above this provider.
  */
 export function SheetProvider({ children }: { children: ReactNode }): ReactElement {
   const [openSheetCount, setOpenSheetCount] = useState(0);

@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { readCsvRows, type CsvRow } from '../../scripts/csvRows';
+
 const PLACE_SCHEMA = z.object({
   province: z.string().min(1),
   /** Empty for a city or a town, which is the seat of its district. */
@@ -32,26 +34,17 @@ export interface SampleSource {
 }
 
 export function readSampleSource(sourceDirectory: string): SampleSource {
-  const readText = (fileName: string): string =>
-    readFileSync(path.join(sourceDirectory, fileName), 'utf8');
-  const places = parsePlaces(readText('places.csv'));
-  return { places, roads: parseRoads(readText('roads.txt'), places) };
+  const places = readCsvRows(path.join(sourceDirectory, 'places.csv')).map(parsePlace);
+  const roadsText = readFileSync(path.join(sourceDirectory, 'roads.txt'), 'utf8');
+  return { places, roads: parseRoads(roadsText, places) };
 }
 
-/** The file has no quoted cells. */
-function parsePlaces(text: string): SamplePlace[] {
-  const [columns = [], ...rows] = text
-    .trim()
-    .split(/\r?\n/)
-    .map((line) => line.split(','));
-  return rows.map((cells, rowIndex) => {
-    const row = Object.fromEntries(columns.map((column, index) => [column, cells[index]]));
-    const result = PLACE_SCHEMA.safeParse(row);
-    if (!result.success) {
-      throw new Error(`places.csv line ${rowIndex + 2}: ${z.prettifyError(result.error)}`);
-    }
-    return result.data;
-  });
+function parsePlace(row: CsvRow, rowIndex: number): SamplePlace {
+  const result = PLACE_SCHEMA.safeParse(row);
+  if (!result.success) {
+    throw new Error(`places.csv line ${rowIndex + 2}: ${z.prettifyError(result.error)}`);
+  }
+  return result.data;
 }
 
 /** Each paragraph is a road: a `class: label` line, then its places, separated by commas. */

@@ -1,3 +1,4 @@
+import { getCyclicItem } from '../../scripts/arrays';
 import type { SamplePlace, SampleRoad, SampleSource } from './source';
 
 interface EpdkSocket {
@@ -42,12 +43,6 @@ const PRICED_MIXED_STATION_COUNT = 3;
 const FIRST_STATION_OFFSET_KM = 0.4;
 const STATION_SPACING_KM = 0.5;
 const KM_PER_DEGREE = 111.2;
-
-function getCyclicItem<Item>(items: Item[], index: number): Item {
-  const item = items[index % items.length];
-  if (item === undefined) throw new Error('items is empty');
-  return item;
-}
 
 function listAdjacentPlaces(place: SamplePlace, roads: SampleRoad[]): SamplePlace[] {
   const adjacentPlaces = roads.flatMap(({ places }) =>

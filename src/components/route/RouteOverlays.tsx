@@ -9,7 +9,7 @@ import { ModelPickerSheet } from '../catalogue/ModelPickerSheet';
 import { PlaceSearchModal } from '../places/PlaceSearchModal';
 import { Sheet } from '../Sheet';
 import { ChargeSlider } from './ChargeSlider';
-import { OptionsForm } from './OptionsForm';
+import { OptionsSheet } from './OptionsSheet';
 
 function EndpointSearch({
   trip,
@@ -74,15 +74,12 @@ export function RouteOverlays({ trip }: { trip: RouteScreenState }): ReactElemen
         onSelect={({ id }) => trip.selectModel(id)}
         onClose={closeOverlay}
       />
-      <Sheet isOpen={overlay === 'options'} title={t('route.options.title')} onClose={closeOverlay}>
-        <OptionsForm
-          initialOptions={inputs.options}
-          onApply={(options) => {
-            closeOverlay();
-            trip.applyOptions(options);
-          }}
-        />
-      </Sheet>
+      <OptionsSheet
+        isOpen={overlay === 'options'}
+        appliedOptions={inputs.options}
+        onApply={trip.applyOptions}
+        onClose={closeOverlay}
+      />
       <Sheet
         isOpen={overlay === 'replan'}
         title={t('route.replan.action')}

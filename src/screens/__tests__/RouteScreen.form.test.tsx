@@ -152,6 +152,18 @@ it('replans with the applied options', async () => {
   );
 });
 
+it('discards options that were not applied', async () => {
+  const app = await setUpRouteApp();
+  await app.open('/route');
+  await pressButton(app, t('route.options.title'));
+  await app.user.press(await screen.findByRole('radio', { name: '120 kW' }));
+
+  await pressButton(app, t('common.close'));
+  await pressButton(app, t('route.options.title'));
+
+  expect(await screen.findByRole('radio', { name: t('route.options.anyPower') })).toBeChecked();
+});
+
 it('restores the last inputs after a restart', async () => {
   const app = await setUpRouteApp();
   await fillTrip(app);

@@ -8,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
+import { Sheet } from '../Sheet';
 import { Column, Row } from '../Stack';
 import { ChargeSlider } from './ChargeSlider';
 
@@ -125,31 +126,53 @@ function StationSection({ options, onChange }: SectionProps): ReactElement {
   );
 }
 
-interface OptionsFormProps {
-  initialOptions: TripOptions;
+interface OptionsSheetProps {
+  isOpen: boolean;
+  appliedOptions: TripOptions;
   onApply(options: TripOptions): void;
+  /** Also called before `onApply`. */
+  onClose(): void;
 }
 
-export function OptionsForm({ initialOptions, onApply }: OptionsFormProps): ReactElement {
+export function OptionsSheet({
+  isOpen,
+  appliedOptions,
+  onApply,
+  onClose,
+}: OptionsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [options, setOptions] = useState(initialOptions);
-  const sectionProps = { options, onChange: setOptions };
-  return (
-    <Column gap="lg">
-      <ArrivalChargeSection {...sectionProps} />
-      <MinPowerSection {...sectionProps} />
-      <OperatorSection {...sectionProps} />
-      <StationSection {...sectionProps} />
-      <Row>
+  const [draftOptions, setDraftOptions] = useState<TripOptions | null>(null);
+  if (!isOpen && draftOptions) {
+    setDraftOptions(null);
+  }
+  const options = draftOptions ?? appliedOptions;
+  const sectionProps = { options, onChange: setDraftOptions };
+  const footer = (
+    <Row>
+      <Button
+        variant="secondary"
+        label={t('route.options.reset')}
+        onPress={() => setDraftOptions(DEFAULT_TRIP_OPTIONS)}
+      />
+      <Column isFlexible>
         <Button
-          variant="secondary"
-          label={t('route.options.reset')}
-          onPress={() => setOptions(DEFAULT_TRIP_OPTIONS)}
+          label={t('route.options.apply')}
+          onPress={() => {
+            onClose();
+            onApply(options);
+          }}
         />
-        <Column isFlexible>
-          <Button label={t('route.options.apply')} onPress={() => onApply(options)} />
-        </Column>
-      </Row>
-    </Column>
+      </Column>
+    </Row>
+  );
+  return (
+    <Sheet isOpen={isOpen} title={t('route.options.title')} footer={footer} onClose={onClose}>
+      <Column gap="lg">
+        <ArrivalChargeSection {...sectionProps} />
+        <MinPowerSection {...sectionProps} />
+        <OperatorSection {...sectionProps} />
+        <StationSection {...sectionProps} />
+      </Column>
+    </Sheet>
   );
 }

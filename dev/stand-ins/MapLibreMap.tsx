@@ -6,20 +6,19 @@ import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  calculateBounds,
-  calculateFitPadding,
   convertLinesToGeoJson,
   MAP_CAMERA_DURATION_MS,
   type MapCamera,
+  type MapLine,
   type MapMarker,
   type MapProps,
 } from '../../src/platform/map';
 import { MapMarkerElement, MapSummaryElement } from '../../src/platform/MapElements';
-import { createMapStyle, LINE_SOURCE_ID } from './mapStyle';
+import { createMapStyle, LEADER_SOURCE_ID, LINE_SOURCE_ID } from './mapStyle';
 
 /** Set this localStorage key to `true` to simulate a tile failure. */
 const UNAVAILABLE_STORAGE_KEY = 'standIn.mapUnavailable';
-const MIN_ZOOM = 2.5;
+const MIN_ZOOM = 1;
 
 /** Returns null if the failure is simulated or the browser has no WebGL. */
 function createMap(container: HTMLElement, isInteractive: boolean): MapLibre | null {
@@ -67,44 +66,34 @@ function MarkerPortal({ map, marker }: { map: MapLibre; marker: MapMarker }): Re
   return createPortal(<MapMarkerElement marker={marker} />, element);
 }
 
-function useCameraFit(map: MapLibre | null, camera: MapCamera): void {
-  const { north, east, south, west } = calculateBounds(camera.coordinates);
-  const { top, right, bottom, left } = calculateFitPadding(camera.insets);
-  const { isAnimated } = camera;
+function useCamera(map: MapLibre | null, { center, zoom, isAnimated }: MapCamera): void {
+  const { lat, lng } = center;
+  const hasLoaded = useRef(false);
+
+  useEffect(() => map?.on('load', () => (hasLoaded.current = true)).unsubscribe, [map]);
 
   useEffect(() => {
-    if (!map) {
-      return undefined;
-    }
-    const fitCamera = (duration: number): void => {
-      const { clientWidth, clientHeight } = map.getContainer();
-      // The container of a hidden tab has no size.
-      if (clientWidth > left + right && clientHeight > top + bottom) {
-        map.fitBounds([west, south, east, north], {
-          padding: { top, right, bottom, left },
-          duration,
-        });
-      }
+    const duration = isAnimated && hasLoaded.current ? MAP_CAMERA_DURATION_MS : 0;
+    map?.easeTo({ center: [lng, lat], zoom, duration });
+  }, [map, lat, lng, zoom, isAnimated]);
+}
+
+function useLineSource(map: MapLibre | null, sourceId: string, lines: readonly MapLine[]): void {
+  useEffect(() => {
+    const drawLines = (): void => {
+      map?.getSource<GeoJSONSource>(sourceId)?.setData(convertLinesToGeoJson(lines));
     };
-    const isFirstFit = map.getZoom() === MIN_ZOOM;
-    fitCamera(isAnimated && !isFirstFit ? MAP_CAMERA_DURATION_MS : 0);
-    return map.on('resize', () => fitCamera(0)).unsubscribe;
-  }, [map, north, east, south, west, top, right, bottom, left, isAnimated]);
+    drawLines();
+    return map?.on('style.load', drawLines).unsubscribe;
+  }, [map, sourceId, lines]);
 }
 
 /** The browser preview's stand-in for the Mapbox map. */
-export function MapLibreMap({
-  colorScheme,
-  lines,
-  markers,
-  camera,
-  isInteractive,
-  accessibilitySummary,
-  onUnavailable,
-}: MapProps): ReactElement {
+export function MapLibreMap(props: MapProps): ReactElement {
+  const { colorScheme, markers, isInteractive, accessibilitySummary, onZoomChange } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre | null>(null);
-  const reportUnavailable = useEffectEvent(onUnavailable);
+  const reportUnavailable = useEffectEvent(props.onUnavailable);
 
   useEffect(() => {
     const createdMap = containerRef.current && createMap(containerRef.current, isInteractive);
@@ -120,15 +109,14 @@ export function MapLibreMap({
     map?.setStyle(createMapStyle(colorScheme), { diff: false });
   }, [map, colorScheme]);
 
-  useEffect(() => {
-    const drawLines = (): void => {
-      map?.getSource<GeoJSONSource>(LINE_SOURCE_ID)?.setData(convertLinesToGeoJson(lines));
-    };
-    drawLines();
-    return map?.on('style.load', drawLines).unsubscribe;
-  }, [map, lines]);
+  useEffect(
+    () => map?.on('zoom', () => onZoomChange(map.getZoom())).unsubscribe,
+    [map, onZoomChange],
+  );
 
-  useCameraFit(map, camera);
+  useLineSource(map, LINE_SOURCE_ID, props.lines);
+  useLineSource(map, LEADER_SOURCE_ID, props.leaderLines);
+  useCamera(map, props.camera);
 
   return (
     <View style={styles.fill}>

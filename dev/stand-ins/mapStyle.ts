@@ -2,21 +2,23 @@ import type { ExpressionSpecification, LayerSpecification, StyleSpecification } 
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
+import { TURKIYE_BOUNDS } from '../../src/domain/mapCamera';
 import {
+  MAP_LEADER,
   MAP_LINE_CASING_WIDTH,
   MAP_LINE_WIDTH,
   type MapProps,
-  TURKIYE_BOUNDS,
 } from '../../src/platform/map';
 import { CITY_LABELS, type MapLabel, SEA_LABELS } from './mapLabels';
 
 export const LINE_SOURCE_ID = 'lines';
+export const LEADER_SOURCE_ID = 'leaders';
 
 const PALETTES = {
   light: {
     sea: '#CFE5EE',
     land: '#F6F8F3',
-    abroad: '#E7ECE8',
+    foreignLand: '#E7ECE8',
     border: '#B9C8C3',
     city: '#4B5A55',
     seaLabel: '#6B93A6',
@@ -24,7 +26,7 @@ const PALETTES = {
   dark: {
     sea: '#0A161C',
     land: '#1B2622',
-    abroad: '#131B19',
+    foreignLand: '#131B19',
     border: '#33423D',
     city: '#A3B1AC',
     seaLabel: '#4A6B7A',
@@ -35,6 +37,26 @@ const GRID_STEP_DEGREES = 0.01;
 const ROUNDED_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
 // Without a `glyphs` URL, MapLibre draws labels with the browser's fonts.
 const LABEL_FONT = ['Roboto', 'sans-serif'];
+
+const LEADER_LAYERS: LayerSpecification[] = [
+  {
+    id: 'leader',
+    type: 'line',
+    source: LEADER_SOURCE_ID,
+    paint: { 'line-color': ['get', 'color'], 'line-width': MAP_LEADER.width },
+  },
+  {
+    id: 'leader-dot',
+    type: 'circle',
+    source: LEADER_SOURCE_ID,
+    paint: {
+      'circle-color': ['get', 'color'],
+      'circle-radius': MAP_LEADER.dotRadius,
+      'circle-stroke-color': ['get', 'casingColor'],
+      'circle-stroke-width': MAP_LEADER.dotCasingWidth,
+    },
+  },
+];
 
 // An import would make TypeScript infer a type for the whole 3.6 MB file.
 const atlas: Topology<{
@@ -122,6 +144,7 @@ export function createMapStyle(colorScheme: MapProps['colorScheme']): StyleSpeci
       cities: { type: 'geojson', data: convertLabelsToGeoJson(CITY_LABELS) },
       seas: { type: 'geojson', data: convertLabelsToGeoJson(SEA_LABELS) },
       [LINE_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+      [LEADER_SOURCE_ID]: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
     },
     layers: [
       {
@@ -133,7 +156,9 @@ export function createMapStyle(colorScheme: MapProps['colorScheme']): StyleSpeci
         id: 'land',
         type: 'fill',
         source: 'countries',
-        paint: { 'fill-color': ['match', ['get', 'name'], 'Turkey', palette.land, palette.abroad] },
+        paint: {
+          'fill-color': ['match', ['get', 'name'], 'Turkey', palette.land, palette.foreignLand],
+        },
       },
       {
         id: 'borders',
@@ -184,6 +209,7 @@ export function createMapStyle(colorScheme: MapProps['colorScheme']): StyleSpeci
           'text-halo-width': 1.2,
         },
       },
+      ...LEADER_LAYERS,
     ],
   };
 }

@@ -1,33 +1,61 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Size } from '../../domain/mapProjection';
+import { PIN_POINTER_LENGTH } from '../../domain/pinLayout';
 import { maxFontScales } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 
-const PIN_SIZE = 28;
-const POINTER = { halfWidth: 6, height: 8, overlap: 3 };
-const LOCATION_DOT = { size: 18, borderWidth: 3, ringSize: 40, ringOpacity: 0.2 };
+export const MIN_PIN_SIZE: Size = { width: 28, height: 28 };
+const COMPACT_PIN_SIZE: Size = { width: 20, height: 20 };
+const POINTER = { halfWidth: 6, overlap: 3 };
 
-interface MapPinProps {
+export interface PinAppearance {
   /** One of the theme's `pins` colours. */
   color: string;
   label?: string;
   icon?: IconName;
   isSelected?: boolean;
+  /** A small dot that is centred on its coordinate. `label` has at most two digits. */
+  isCompact?: boolean;
 }
 
-/** Marker content for `anchor: 'bottom'`. */
-export function MapPin({ color, label, icon, isSelected = false }: MapPinProps): ReactElement {
+interface MapPinProps extends PinAppearance {
+  hasPointer: boolean;
+  /** Reports the size without the pointer. */
+  onSizeChange(size: Size): void;
+}
+
+export function MapPin({
+  color,
+  label,
+  icon,
+  isSelected = false,
+  isCompact = false,
+  hasPointer,
+  onSizeChange,
+}: MapPinProps): ReactElement {
   const styles = useStyles();
+  const regularVariant = isSelected ? 'bodyStrong' : 'captionStrong';
   return (
     <View style={styles.pin}>
-      <View style={[styles.pill, isSelected && styles.selectedPill, { backgroundColor: color }]}>
+      <View
+        style={[
+          styles.pill,
+          isSelected && styles.selectedPill,
+          isCompact && styles.compactPill,
+          { backgroundColor: color },
+        ]}
+        // A hidden tab reports a width of 0.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onSizeChange(layout)}
+      >
         {icon && <Icon name={icon} size="xs" color="onPin" />}
         {label ? (
           <AppText
-            variant={isSelected ? 'bodyStrong' : 'captionStrong'}
+            variant={isCompact ? 'tabLabel' : regularVariant}
+            allowFontScaling={!isCompact}
             color="onPin"
             numberOfLines={1}
             maxFontSizeMultiplier={maxFontScales.chrome}
@@ -36,18 +64,7 @@ export function MapPin({ color, label, icon, isSelected = false }: MapPinProps):
           </AppText>
         ) : null}
       </View>
-      <View style={[styles.pointer, { borderTopColor: color }]} />
-    </View>
-  );
-}
-
-/** The driver's position or a trip's origin. Marker content for `anchor: 'center'`. */
-export function LocationDot(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.location}>
-      <View style={styles.locationRing} />
-      <View style={styles.locationDot} />
+      {hasPointer && <View style={[styles.pointer, { borderTopColor: color }]} />}
     </View>
   );
 }
@@ -59,8 +76,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
-    minWidth: PIN_SIZE,
-    minHeight: PIN_SIZE,
+    minWidth: MIN_PIN_SIZE.width,
+    minHeight: MIN_PIN_SIZE.height,
     paddingHorizontal: spacing.xs + sizes.border,
     borderRadius: radii.pill,
     borderWidth: sizes.selectedBorder,
@@ -68,34 +85,19 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     boxShadow: shadows.raised,
   },
   selectedPill: { minWidth: sizes.chip, minHeight: sizes.chip, paddingHorizontal: spacing.sm },
+  compactPill: {
+    minWidth: COMPACT_PIN_SIZE.width,
+    minHeight: COMPACT_PIN_SIZE.height,
+    paddingHorizontal: 0,
+    borderWidth: sizes.border,
+    boxShadow: shadows.card,
+  },
   pointer: {
     marginTop: -POINTER.overlap,
-    borderTopWidth: POINTER.height,
+    borderTopWidth: PIN_POINTER_LENGTH + POINTER.overlap,
     borderLeftWidth: POINTER.halfWidth,
     borderRightWidth: POINTER.halfWidth,
     borderLeftColor: colors.transparent,
     borderRightColor: colors.transparent,
-  },
-  location: {
-    width: LOCATION_DOT.ringSize,
-    height: LOCATION_DOT.ringSize,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  locationRing: {
-    position: 'absolute',
-    width: LOCATION_DOT.ringSize,
-    height: LOCATION_DOT.ringSize,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accentGraphic,
-    opacity: LOCATION_DOT.ringOpacity,
-  },
-  locationDot: {
-    width: LOCATION_DOT.size,
-    height: LOCATION_DOT.size,
-    borderRadius: radii.pill,
-    borderWidth: LOCATION_DOT.borderWidth,
-    borderColor: colors.onPin,
-    backgroundColor: colors.accentGraphic,
   },
 }));

@@ -2,10 +2,10 @@ import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import type { RoutePlan, RouteStop } from '../../domain/routePlan';
+import type { RoutePlan } from '../../domain/routePlan';
 import { useTheme } from '../../theme/useTheme';
 import { CHART_HEIGHT, type ChartGeometry } from './batteryChartGeometry';
-import { STOP_NUMBER_SIZE, StopNumber } from './StopNumber';
+import { StopNumber } from './StopNumber';
 
 const LINE_WIDTH = 2.5;
 const OPACITIES = { chargeArea: 0.28, elevation: 0.3, unreachableBand: 0.14 };
@@ -16,20 +16,6 @@ interface BatteryPlotProps {
   geometry: ChartGeometry;
   width: number;
   reservePct: number;
-}
-
-/** Omits each stop whose number would overlap the previous visible number. */
-function selectNumberedStops(stops: RouteStop[], { scaleDistance }: ChartGeometry): RouteStop[] {
-  const numberedStops: RouteStop[] = [];
-  let previousX = -Infinity;
-  for (const stop of stops) {
-    const x = scaleDistance(stop.atKm);
-    if (x - previousX >= STOP_NUMBER_SIZE) {
-      numberedStops.push(stop);
-      previousX = x;
-    }
-  }
-  return numberedStops;
 }
 
 /** The chart's data layer: terrain, charge, unreachable legs, the reserve and the stop numbers. */
@@ -77,16 +63,8 @@ export function BatteryPlot({ plan, geometry, width, reservePct }: BatteryPlotPr
           <Path {...lineProps} key={line} d={line} stroke={colors.destructive} />
         ))}
       </Svg>
-      {selectNumberedStops(plan.stops, geometry).map((stop) => (
-        <StopNumber
-          key={stop.stationId}
-          number={plan.stops.indexOf(stop) + 1}
-          style={{
-            position: 'absolute',
-            left: scaleDistance(stop.atKm) - STOP_NUMBER_SIZE / 2,
-            top: scaleCharge(stop.chargeToPct) - STOP_NUMBER_SIZE,
-          }}
-        />
+      {geometry.stopLabels.map(({ number, left, top }) => (
+        <StopNumber key={number} number={number} style={{ position: 'absolute', left, top }} />
       ))}
     </View>
   );

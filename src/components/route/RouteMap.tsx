@@ -1,19 +1,20 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { decodePolyline, extractUnreachableLines } from '../../domain/routeGeometry';
 import type { RoutePlan } from '../../domain/routePlan';
-import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
 import { useRouteText } from '../../hooks/route/useRouteText';
+import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
 import { useFormat } from '../../hooks/useFormat';
-import type { MapInsets, MapLine, MapMarker } from '../../platform/map';
+import type { MapInsets, MapLine } from '../../platform/map';
+import { sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppMap } from '../map/AppMap';
-import { LocationDot, MapPin } from '../map/MapPin';
-import { StopNumber } from './StopNumber';
+import type { Pin } from '../map/usePinMarkers';
 
-/** Pins would overlap on a route with more stops, so dots replace them. */
-const MAX_PIN_COUNT = 6;
+/** With more stops, or in a compact window, full-size pins would hide the route line. */
+const MAX_FULL_SIZE_PIN_COUNT = 6;
 
 interface RouteMapProps {
   trip: RouteScreenState;
@@ -44,84 +45,70 @@ function useRouteLines(plan: RoutePlan | undefined): MapLine[] {
   }, [plan, colors]);
 }
 
-function useEndpointMarkers({ inputs, endpoints }: RouteScreenState): MapMarker[] {
+function useDestinationPins({ inputs, endpoints }: RouteScreenState): Pin[] {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatEndpoint } = useRouteText();
-  const markers: MapMarker[] = [];
-  if (endpoints.from) {
-    markers.push({
-      id: 'origin',
-      coordinate: endpoints.from,
-      anchor: 'center',
-      content: <LocationDot />,
-      accessibilityLabel: t('route.map.origin', { name: formatEndpoint(inputs.origin) }),
-    });
+  if (!endpoints.to) {
+    return [];
   }
-  if (endpoints.to) {
-    markers.push({
+  return [
+    {
       id: 'destination',
       coordinate: endpoints.to,
-      anchor: 'bottom',
-      content: <MapPin color={colors.pins.destination} icon="flag" />,
+      color: colors.pins.destination,
+      icon: 'flag',
       accessibilityLabel: t('route.map.destination', { name: formatEndpoint(inputs.destination) }),
-    });
-  }
-  return markers;
+    },
+  ];
 }
 
-function useStationMarkers({
-  plan,
-  selectedStationId,
-  onSelectStation,
-}: RouteMapProps): MapMarker[] {
+function useStationPins({ plan, selectedStationId, onSelectStation }: RouteMapProps): Pin[] {
   const { t } = useTranslation();
-  const { pins } = useTheme().colors;
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const stops = plan?.stops ?? [];
-  const markers = stops.map(({ stationId, name, lat, lng }, index): MapMarker => {
-    const isSelected = stationId === selectedStationId;
-    const isPin = isSelected || stops.length <= MAX_PIN_COUNT;
-    return {
-      id: stationId,
-      coordinate: { lat, lng },
-      anchor: isPin ? 'bottom' : 'center',
-      isSelected,
-      content: isPin ? (
-        <MapPin color={pins.free} label={String(index + 1)} isSelected={isSelected} />
-      ) : (
-        <StopNumber number={index + 1} />
-      ),
-      accessibilityLabel: t('route.map.stop', { number: index + 1, name }),
-      onPress: () => onSelectStation(stationId),
-    };
-  });
+  const isCrowded = stops.length > MAX_FULL_SIZE_PIN_COUNT || width < sizes.compactWidth;
+  const pins = stops.map(({ stationId, name, lat, lng }, index): Pin => ({
+    id: stationId,
+    coordinate: { lat, lng },
+    color: colors.pins.free,
+    label: String(index + 1),
+    isSelected: stationId === selectedStationId,
+    isCompact: isCrowded && stationId !== selectedStationId,
+    accessibilityLabel: t('route.map.stop', { number: index + 1, name }),
+    onPress: () => onSelectStation(stationId),
+  }));
   const charger = plan?.nearestCharger;
-  if (charger && !markers.some(({ id }) => id === charger.stationId)) {
-    markers.push({
+  if (charger && !pins.some(({ id }) => id === charger.stationId)) {
+    pins.push({
       id: charger.stationId,
       coordinate: charger,
-      anchor: 'bottom',
-      content: <MapPin color={pins.busy} icon="flash" />,
+      color: colors.pins.busy,
+      icon: 'flash',
       accessibilityLabel: t('route.map.nearestCharger', { name: charger.name }),
       onPress: () => onSelectStation(charger.stationId),
     });
   }
-  return markers;
+  return pins;
 }
 
 export function RouteMap(props: RouteMapProps): ReactElement {
   const { trip, plan, insets } = props;
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
+  const { formatEndpoint } = useRouteText();
   const lines = useRouteLines(plan);
-  const endpointMarkers = useEndpointMarkers(trip);
-  const stationMarkers = useStationMarkers(props);
+  const destinationPins = useDestinationPins(trip);
+  const stationPins = useStationPins(props);
   const { from, to } = trip.endpoints;
+  const originLabel = t('route.map.origin', { name: formatEndpoint(trip.inputs.origin) });
   return (
     <AppMap
       lines={lines}
-      markers={[...endpointMarkers, ...stationMarkers]}
-      // With one endpoint, the whole country says more than a street would.
+      pins={[...destinationPins, ...stationPins]}
+      location={from && { coordinate: from, accessibilityLabel: originLabel }}
+      // With one endpoint, the map shows Türkiye instead of a single street.
       fitCoordinates={lines[0]?.coordinates ?? (from && to ? [from, to] : [])}
       insets={insets}
       accessibilitySummary={

@@ -3,15 +3,14 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
-
-export const STOP_NUMBER_SIZE = 20;
+import { STOP_NUMBER_SIZE } from './batteryChartGeometry';
 
 interface StopNumberProps {
   number: number;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A small numbered dot, for the chart and for a map with many stops. */
+/** A stop's number on the battery chart. */
 export function StopNumber({ number, style }: StopNumberProps): ReactElement {
   const styles = useStyles();
   return (

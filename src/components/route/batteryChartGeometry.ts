@@ -1,6 +1,8 @@
+import type { Point } from '../../domain/mapProjection';
 import type { RoutePlan } from '../../domain/routePlan';
 
 export const CHART_HEIGHT = 168;
+export const STOP_NUMBER_SIZE = 20;
 /** Space for the percentage labels, the stop numbers and the distance labels. */
 const MARGIN = { top: 20, right: 8, bottom: 20, left: 34 };
 /** The share of the plot's height that the highest point of the terrain takes. */
@@ -9,6 +11,12 @@ const ELEVATION_HEIGHT_RATIO = 0.45;
 const MIN_ELEVATION_SCALE_M = 1000;
 
 type ProfilePoint = RoutePlan['profile'][number];
+
+interface StopLabel {
+  number: number;
+  left: number;
+  top: number;
+}
 
 export interface ChartGeometry {
   plot: { left: number; right: number; top: number; bottom: number };
@@ -19,6 +27,7 @@ export interface ChartGeometry {
   /** Null without terrain data. */
   elevationArea: string | null;
   unreachableLines: string[];
+  stopLabels: StopLabel[];
 }
 
 /** Null without terrain data. */
@@ -32,6 +41,22 @@ function selectLegPoints(profile: ProfilePoint[], fromKm: number, toKm: number):
   const startIndex = profile.findLastIndex(({ atKm }) => atKm <= fromKm);
   const endIndex = profile.findIndex(({ atKm }) => atKm >= toKm);
   return profile.slice(Math.max(startIndex, 0), endIndex < 0 ? undefined : endIndex + 1);
+}
+
+/** Raises a label that would overlap an earlier one by one row, and omits it if that fails too. */
+function placeStopLabels(peaks: Point[]): StopLabel[] {
+  const labels: StopLabel[] = [];
+  peaks.forEach(({ x, y }, index) => {
+    const left = x - STOP_NUMBER_SIZE / 2;
+    const isFree = (top: number): boolean =>
+      top >= 0 &&
+      labels.every((label) => Math.hypot(label.left - left, label.top - top) >= STOP_NUMBER_SIZE);
+    const top = [y - STOP_NUMBER_SIZE, y - 2 * STOP_NUMBER_SIZE].find(isFree);
+    if (top !== undefined) {
+      labels.push({ number: index + 1, left, top });
+    }
+  });
+  return labels;
 }
 
 export function calculateChartGeometry(plan: RoutePlan, width: number): ChartGeometry {
@@ -69,5 +94,8 @@ export function calculateChartGeometry(plan: RoutePlan, width: number): ChartGeo
     unreachableLines: plan.legs
       .filter(({ isReachable }) => !isReachable)
       .map(({ fromKm, toKm }) => buildChargeLine(selectLegPoints(plan.profile, fromKm, toKm))),
+    stopLabels: placeStopLabels(
+      plan.stops.map((stop) => ({ x: scaleDistance(stop.atKm), y: scaleCharge(stop.chargeToPct) })),
+    ),
   };
 }

@@ -9,7 +9,6 @@ import { createThemedStyles, useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { AppMap } from '../map/AppMap';
-import { MapPin } from '../map/MapPin';
 import { MetricPanel, type Metric } from '../MetricPanel';
 import { Notice } from '../Notice';
 import { Column, Row } from '../Stack';
@@ -66,13 +65,14 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
         <AppMap
           isInteractive={false}
           accessibilitySummary={mapSummary}
-          markers={[
+          pins={[
             {
               id: station.id,
               coordinate: { lat: station.lat, lng: station.lng },
-              anchor: 'bottom',
               accessibilityLabel: mapSummary,
-              content: <MapPin isSelected icon="flash" color={colors.pins[station.status]} />,
+              color: colors.pins[station.status],
+              icon: 'flash',
+              isSelected: true,
             },
           ]}
         />

@@ -1,6 +1,7 @@
 import Mapbox, {
   Camera,
   type CameraStop,
+  CircleLayer,
   LineLayer,
   MapView,
   MarkerView,
@@ -10,13 +11,13 @@ import { type ComponentType, type ReactElement, useEffect, useMemo, useRef } fro
 import { StyleSheet, View } from 'react-native';
 
 import {
-  calculateBounds,
-  calculateFitPadding,
   convertLinesToGeoJson,
   MAP_CAMERA_DURATION_MS,
+  MAP_LEADER,
   MAP_LINE_CASING_WIDTH,
   MAP_LINE_WIDTH,
   type MapCamera,
+  type MapLine,
   type MapProps,
 } from '../map';
 import { MapMarkerElement, MapSummaryElement } from '../MapElements';
@@ -29,39 +30,62 @@ const MARKER_ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 const ROUNDED_LINE = { lineCap: 'round', lineJoin: 'round' } as const;
 const ORNAMENT_MARGIN = 8;
 
-function useCameraStop(camera: MapCamera): CameraStop {
-  const { north, east, south, west } = calculateBounds(camera.coordinates);
-  const { top, right, bottom, left } = calculateFitPadding(camera.insets);
+function useCameraStop({ center: { lat, lng }, zoom }: MapCamera): CameraStop {
   // A new stop would undo the user's panning, so its identity follows only the values.
-  return useMemo(
-    () => ({
-      bounds: { ne: [east, north], sw: [west, south] },
-      padding: { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
-    }),
-    [north, east, south, west, top, right, bottom, left],
+  return useMemo(() => ({ centerCoordinate: [lng, lat], zoomLevel: zoom }), [lat, lng, zoom]);
+}
+
+function RouteLayers({ lines }: { lines: readonly MapLine[] }): ReactElement {
+  const shape = useMemo(() => convertLinesToGeoJson(lines), [lines]);
+  return (
+    <ShapeSource id="lines" shape={shape}>
+      <LineLayer
+        id="line-casing"
+        style={{
+          ...ROUNDED_LINE,
+          lineColor: ['get', 'casingColor'],
+          lineWidth: MAP_LINE_CASING_WIDTH,
+        }}
+      />
+      <LineLayer
+        id="line"
+        style={{ ...ROUNDED_LINE, lineColor: ['get', 'color'], lineWidth: MAP_LINE_WIDTH }}
+      />
+    </ShapeSource>
   );
 }
 
-function MapboxMap({
-  colorScheme,
-  lines,
-  markers,
-  camera,
-  isInteractive,
-  accessibilitySummary,
-  onUnavailable,
-}: MapProps): ReactElement {
+function LeaderLayers({ lines }: { lines: readonly MapLine[] }): ReactElement {
+  return (
+    <ShapeSource id="leaders" shape={convertLinesToGeoJson(lines)}>
+      <LineLayer id="leader" style={{ lineColor: ['get', 'color'], lineWidth: MAP_LEADER.width }} />
+      <CircleLayer
+        id="leader-dot"
+        style={{
+          circleColor: ['get', 'color'],
+          circleRadius: MAP_LEADER.dotRadius,
+          circleStrokeColor: ['get', 'casingColor'],
+          circleStrokeWidth: MAP_LEADER.dotCasingWidth,
+        }}
+      />
+    </ShapeSource>
+  );
+}
+
+function MapboxMap(props: MapProps): ReactElement {
+  const { colorScheme, markers, camera, isInteractive, onZoomChange, onUnavailable } = props;
   const hasLoaded = useRef(false);
   const cameraStop = useCameraStop(camera);
-  const lineShape = useMemo(() => convertLinesToGeoJson(lines), [lines]);
-  const ornamentBottom = camera.insets.bottom + ORNAMENT_MARGIN;
+  const ornamentBottom = props.insets.bottom + ORNAMENT_MARGIN;
 
   return (
     <View style={styles.fill}>
-      <MapSummaryElement summary={accessibilitySummary} />
+      <MapSummaryElement summary={props.accessibilitySummary} />
       <MapView
         style={styles.fill}
         styleURL={STYLE_URLS[colorScheme]}
+        // The camera and the pin layout are calculated in this projection.
+        projection="mercator"
         // Android cannot clip a SurfaceView to rounded corners or fade it in a screen transition.
         surfaceView={false}
         scrollEnabled={isInteractive}
@@ -74,6 +98,7 @@ function MapboxMap({
         logoPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN }}
         attributionEnabled
         attributionPosition={{ bottom: ornamentBottom, right: ORNAMENT_MARGIN }}
+        onCameraChanged={({ properties }) => onZoomChange(properties.zoom)}
         onDidFinishLoadingMap={() => {
           hasLoaded.current = true;
         }}
@@ -90,20 +115,8 @@ function MapboxMap({
           animationMode={camera.isAnimated ? 'easeTo' : 'none'}
           animationDuration={camera.isAnimated ? MAP_CAMERA_DURATION_MS : 0}
         />
-        <ShapeSource id="lines" shape={lineShape}>
-          <LineLayer
-            id="line-casing"
-            style={{
-              ...ROUNDED_LINE,
-              lineColor: ['get', 'casingColor'],
-              lineWidth: MAP_LINE_CASING_WIDTH,
-            }}
-          />
-          <LineLayer
-            id="line"
-            style={{ ...ROUNDED_LINE, lineColor: ['get', 'color'], lineWidth: MAP_LINE_WIDTH }}
-          />
-        </ShapeSource>
+        <RouteLayers lines={props.lines} />
+        <LeaderLayers lines={props.leaderLines} />
         {markers.map((marker) => (
           <MarkerView
             key={marker.id}

@@ -71,14 +71,15 @@ test('acceptance 5: the missing navigation app is disabled and the other opens',
     .toEqual([expect.stringMatching(/^yandexnavi:.*lat_to=\d+\.\d+&lon_to=\d+\.\d+$/)]);
 });
 
-test('opens on real conditions when Normal would strand, and returns to Normal', async ({
-  route,
-  page,
-}) => {
+test('opens on real conditions when Normal would strand', async ({ route, page }) => {
   await planBodrumTrip(route);
 
   await expect(page.getByText('Planned for real conditions')).toBeVisible();
-  await expect(page.getByText(/km usable: level road at 120 km\/h/)).toBeAttached();
+  await expect(page.getByText(/km usable:\slevel road at 120 km\/h/)).toBeAttached();
+});
+
+test('warns of stranding after a return to Normal', async ({ route, page }) => {
+  await planBodrumTrip(route);
 
   await route.getButton('Back to “Normal”').click();
 
@@ -95,6 +96,38 @@ test('replans without an excluded stop', async ({ route, t }) => {
 
   await expect(route.getButton(t('route.stop.excludeStation'))).toBeHidden();
   await expect(route.stops.first()).not.toContainText(stationName);
+});
+
+test('scrolls to the notice above the previous plan after an offline replan', async ({
+  route,
+  phone,
+  page,
+  t,
+}) => {
+  await planBodrumTrip(route);
+  await route.expandSheet();
+  await phone.setOffline(true);
+
+  await route.getButton(t('route.replan.action')).click();
+  await page.getByRole('button', { name: t('route.replan.submit'), exact: true }).click();
+
+  await expect(page.getByText(t('route.replan.offline'))).toBeInViewport();
+});
+
+test('shows Apply without scrolling on a small phone', async ({ route, page, t }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+
+  await route.getButton(t('route.options.title')).click();
+
+  await expect(route.getButton(t('route.options.apply'))).toBeInViewport({ ratio: 1 });
+});
+
+test('scrolls to the steppers of a tapped preset on a small phone', async ({ route, page, t }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await page.getByRole('radio', { name: t('route.conditions.winter') }).click();
+
+  await expect(route.getButton('Decrease: Temperature')).toBeInViewport();
 });
 
 test('expands the sheet when it is dragged up', async ({ route, page, t }) => {

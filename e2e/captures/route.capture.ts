@@ -99,11 +99,46 @@ test('route plan', async ({ route, page, t, capture }) => {
   await capture('route-options');
 
   await route.getButton(t('route.options.apply')).click();
+  await expect(page.getByText(t('route.replan.loading'))).toBeHidden();
+  // The content is longest in the small window, and a larger one clamps the offset to its end.
+  await page.setViewportSize({ width: 320, height: 568 });
   await scrollToTop(page.getByRole('heading', { name: t('route.assumptions.title') }));
   await capture('route-assumptions');
 
   await route.getButton(t('route.replan.action')).click();
   await capture('route-replan');
+});
+
+test('route replan failures', async ({ route, page, phone, t, capture }) => {
+  await fillBodrumTrip(route);
+  await route.planTrip();
+  await page.route('**/route?*', () => {});
+  await route.getButton(t('route.options.title')).click();
+  await route.getButton(t('route.options.apply')).click();
+  await capture('route-replan-loading');
+
+  await phone.setOffline(true);
+  await route.getButton(t('route.options.title')).click();
+  await route.getButton(t('route.options.apply')).click();
+  await expect(page.getByText(t('route.replan.offline'))).toBeVisible();
+  await capture('route-replan-offline');
+});
+
+test('route plan with 15 or more stops', async ({ route, page, t, capture }) => {
+  await route.choosePlace('origin', 'Edirne');
+  await route.choosePlace('destination', 'Hakkâri');
+  await route.chooseModel(SHORT_RANGE_MODEL);
+  await page.getByRole('radio', { name: t('route.conditions.winter') }).click();
+  await route
+    .getButton(t('route.conditions.increase', { label: t('route.conditions.speed') }))
+    .click({ clickCount: 4 });
+  await route.planTrip();
+  expect(await route.stops.count()).toBeGreaterThanOrEqual(15);
+  await capture('route-longest');
+
+  await route.expandSheet();
+  await scrollToTop(page.getByRole('heading', { name: t('route.chart.title') }));
+  await capture('route-longest-chart');
 });
 
 test('route plan with many stops and long names', async ({ route, page, backend, t, capture }) => {

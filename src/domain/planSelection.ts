@@ -1,4 +1,4 @@
-/** Which of a trip's plans the Route screen shows. It never opens on one that strands the driver. */
+/** Selects the plan to show. The default selection avoids a plan with `expectedLowestPct` < 0. */
 import { hasUnreachableLeg, type PlanSet, type RoutePlan } from './routePlan';
 import { PLAN_MODES, type PlanMode } from './tripInputs';
 

@@ -22,7 +22,7 @@ export type ModeAdvantage =
 /** What `mode` gains over the standard plan on its own objective, or null if nothing comparable. */
 export function calculateModeAdvantage(plans: PlanSet, mode: PlanMode): ModeAdvantage | null {
   const plan = plans[mode];
-  // A plan with an unreachable leg omits the charging that the gap would need.
+  // A plan with an unreachable leg omits the charging that this leg would need.
   if (hasUnreachableLeg(plan) || hasUnreachableLeg(plans.standard)) {
     return null;
   }

@@ -81,14 +81,15 @@ export function countActiveOptions(options: TripOptions): number {
 /** Over the API's limit, the oldest exclusion is dropped. */
 export function excludeStation(options: TripOptions, station: ExcludedStation): TripOptions {
   const { stationId, name } = station;
-  const stations = [...options.excludedStations, { stationId, name }];
+  const otherStations = options.excludedStations.filter((other) => other.stationId !== stationId);
+  const stations = [...otherStations, { stationId, name }];
   const { maxItems } = queryLimits['/route'].excludeStationId;
   return { ...options, excludedStations: stations.slice(-maxItems) };
 }
 
 /** Over the API's limit, the oldest exclusion is dropped. */
 export function excludeOperator(options: TripOptions, operator: string): TripOptions {
-  const operators = [...options.excludedOperators, operator];
+  const operators = [...options.excludedOperators.filter((other) => other !== operator), operator];
   const { maxItems } = queryLimits['/route'].excludeOperator;
   return { ...options, excludedOperators: operators.slice(-maxItems) };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BottomPanel } from '../components/route/BottomPanel';
@@ -13,15 +13,16 @@ import { StopSheet } from '../components/route/StopSheet';
 import { useRouteLayout } from '../hooks/route/useRouteLayout';
 import { useRouteNavigation } from '../hooks/route/useRouteNavigation';
 import { useRouteScreen } from '../hooks/route/useRouteScreen';
+import { useSelectedStationId } from '../hooks/route/useSelectedStationId';
 import type { TabScreenProps } from '../navigation/types';
 
 export function RouteScreen(screenProps: TabScreenProps<'Route'>): ReactElement {
   const trip = useRouteScreen();
   const { view } = trip;
   const layout = useRouteLayout(view.status === 'loading' || view.status === 'ready');
-  const [selectedStationId, selectStation] = useState<string | null>(null);
-  useRouteNavigation(trip, screenProps);
   const plan = view.status === 'ready' ? view.plans[view.mode] : undefined;
+  const [selectedStationId, setSelectedStationId] = useSelectedStationId(plan);
+  useRouteNavigation(trip, screenProps);
 
   function openStationDetail(stationId: string): void {
     screenProps.navigation.navigate('StationDetail', { stationId });
@@ -33,17 +34,17 @@ export function RouteScreen(screenProps: TabScreenProps<'Route'>): ReactElement 
         return <RouteForm trip={trip} layout={layout} />;
       case 'loading':
         return (
-          <PlanSheet layout={layout}>
+          <PlanSheet layout={layout} submissionId={trip.submissionId}>
             <PlanDetailsSkeleton />
           </PlanSheet>
         );
       case 'ready':
         return (
-          <PlanSheet layout={layout}>
+          <PlanSheet layout={layout} submissionId={trip.submissionId}>
             <PlanDetails
               trip={trip}
-              shown={view}
-              onSelectStation={selectStation}
+              view={view}
+              onSelectStation={setSelectedStationId}
               onOpenStationDetail={openStationDetail}
             />
           </PlanSheet>
@@ -63,11 +64,11 @@ export function RouteScreen(screenProps: TabScreenProps<'Route'>): ReactElement 
       onLayout={({ nativeEvent }) => layout.setScreenHeight(nativeEvent.layout.height)}
     >
       <RouteMap
-        trip={trip}
+        trip={trip.shownTrip}
         plan={plan}
         selectedStationId={selectedStationId}
         insets={layout.mapInsets}
-        onSelectStation={selectStation}
+        onSelectStation={setSelectedStationId}
       />
       <RouteTopBar trip={trip} onHeightChange={layout.setTopBarHeight} />
       {trip.isRestored && renderBottomContent()}
@@ -76,7 +77,7 @@ export function RouteScreen(screenProps: TabScreenProps<'Route'>): ReactElement 
         trip={trip}
         plan={plan}
         stationId={selectedStationId}
-        onSelectStation={selectStation}
+        onSelectStation={setSelectedStationId}
         onOpenStationDetail={openStationDetail}
       />
     </View>

@@ -60,7 +60,11 @@ function RecentPlaceList({ onSelect }: Pick<PlaceRowProps, 'onSelect'>): ReactEl
   }
   return (
     <>
-      <Row justify="space-between" canWrap style={{ paddingLeft: spacing.md }}>
+      <Row
+        justify="space-between"
+        canWrap
+        style={{ paddingLeft: spacing.md, paddingRight: spacing.xs }}
+      >
         <AppText role="heading" variant="captionStrong" color="muted">
           {t('route.placeSearch.recent')}
         </AppText>

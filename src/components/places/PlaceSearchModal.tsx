@@ -43,11 +43,11 @@ function PlaceSearch({
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
   const suggestions = usePlaceSuggestions(text, bias);
-  const { rememberPlace } = useRecentPlaces();
+  const { saveRecentPlace } = useRecentPlaces();
 
   function selectPlace({ name, description, lat, lng }: SelectedPlace): void {
     const place = { name, description, lat, lng };
-    rememberPlace(place);
+    saveRecentPlace(place);
     onClose();
     onSelect(place);
   }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { RouteLayout } from '../../hooks/route/useRouteLayout';
@@ -9,11 +9,17 @@ interface BottomPanelProps {
   layout: RouteLayout;
   /** Stays visible while `children` scroll. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A panel over the map that is as high as its content, and scrolls on a small screen. */
-export function BottomPanel({ layout, footer, children }: BottomPanelProps): ReactElement {
+export function BottomPanel({
+  layout,
+  footer,
+  scrollViewRef,
+  children,
+}: BottomPanelProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useTabBarInset();
   return (
@@ -21,7 +27,11 @@ export function BottomPanel({ layout, footer, children }: BottomPanelProps): Rea
       style={[styles.panel, { maxHeight: layout.maxPanelHeight, paddingBottom }]}
       onLayout={({ nativeEvent }) => layout.setPanelHeight(nativeEvent.layout.height)}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -15,7 +15,7 @@ const MIN_TILE_WIDTH = 88;
 interface ChoiceTileProps {
   title: string;
   icon: IconName;
-  /** What `children` say, for screen readers. */
+  /** The text of `children`, for screen readers. */
   details: string[];
   isSelected: boolean;
   onPress(): void;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -26,13 +26,13 @@ const PRESET_ICONS: Record<ConditionPreset, IconName> = {
 const SPEED_STEP_KMH = 5;
 const TEMPERATURE_STEP_C = 5;
 
-function PresetTile({
-  trip,
-  preset,
-}: {
+interface PresetTileProps {
   trip: TripInputsState;
   preset: ConditionPreset;
-}): ReactElement {
+  onSelect(preset: ConditionPreset): void;
+}
+
+function PresetTile({ trip, preset, onSelect }: PresetTileProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const rangeKm = usePresetRange(trip.model?.id, getPresetConditions(trip.inputs, preset));
@@ -43,7 +43,7 @@ function PresetTile({
       icon={PRESET_ICONS[preset]}
       details={range ? [t('route.conditions.range', { range })] : []}
       isSelected={trip.inputs.preset === preset}
-      onPress={() => trip.updateInputs({ preset })}
+      onPress={() => onSelect(preset)}
     >
       <AppText variant="headline" color={range ? 'heading' : 'muted'}>
         {range ?? t('route.conditions.unknownRange')}
@@ -52,12 +52,24 @@ function PresetTile({
   );
 }
 
-export function ConditionPresets({ trip }: { trip: TripInputsState }): ReactElement {
+interface ConditionPresetsProps {
+  trip: TripInputsState;
+  /** Called when a tapped preset adds the steppers, which a small screen must scroll to. */
+  onSteppersShown(): void;
+}
+
+export function ConditionPresets({ trip, onSteppersShown }: ConditionPresetsProps): ReactElement {
   const { t } = useTranslation();
   const { formatSpeed } = useFormat();
   const { formatTemperature } = useRouteText();
   const { preset, presetConditions } = trip.inputs;
   const conditions = getPresetConditions(trip.inputs, preset);
+  const [isPresetTapped, setIsPresetTapped] = useState(false);
+
+  function selectPreset(nextPreset: ConditionPreset): void {
+    setIsPresetTapped(true);
+    trip.updateInputs({ preset: nextPreset });
+  }
 
   function updateConditions(changes: Partial<Conditions>): void {
     trip.updateInputs({
@@ -70,11 +82,11 @@ export function ConditionPresets({ trip }: { trip: TripInputsState }): ReactElem
       <AppText variant="bodyStrong">{t('route.conditions.label')}</AppText>
       <Row role="radiogroup" aria-label={t('route.conditions.label')} align="stretch" canWrap>
         {CONDITION_PRESETS.map((option) => (
-          <PresetTile key={option} trip={trip} preset={option} />
+          <PresetTile key={option} trip={trip} preset={option} onSelect={selectPreset} />
         ))}
       </Row>
       {conditions && (
-        <Row align="stretch" canWrap>
+        <Row align="stretch" canWrap onLayout={() => isPresetTapped && onSteppersShown()}>
           <Stepper
             label={t('route.conditions.speed')}
             value={conditions.speedKmh}

@@ -48,7 +48,7 @@ function ModeCard({
 
   function formatNote(): string | undefined {
     if (isIncomplete) {
-      return t('route.modes.hasGap');
+      return t('route.modes.outOfRange');
     }
     if (mode === 'standard' && plan.stops.length > 0) {
       return t('route.modes.chargeTarget', { percent: formatPercent(chargeToPct) });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CURRENT_LOCATION, PLAN_MODES } from '../../domain/tripInputs';
 import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
-import type { ShownPlans } from '../../hooks/route/useTripPlans';
+import type { PlanView } from '../../hooks/route/useRouteView';
 import { Button } from '../Button';
 import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { Column, Row } from '../Stack';
@@ -11,38 +11,41 @@ import { BatteryChart } from './BatteryChart';
 import { CHART_HEIGHT } from './batteryChartGeometry';
 import { ModeCards } from './ModeCards';
 import { PlanAssumptions } from './PlanAssumptions';
-import { PlanNotices } from './PlanNotices';
+import { PlanErrors, PlanNotices } from './PlanNotices';
 import { PlanSummary } from './PlanSummary';
+import { ReplanNotice } from './ReplanNotice';
 import { StopTimeline } from './StopTimeline';
 
 const SKELETON_HEIGHTS = { modeCard: 88, summary: 116 };
 
 interface PlanDetailsProps {
   trip: RouteScreenState;
-  shown: ShownPlans;
+  view: PlanView;
   onSelectStation(stationId: string): void;
   onOpenStationDetail(stationId: string): void;
 }
 
 export function PlanDetails({
   trip,
-  shown,
+  view,
   onSelectStation,
   onOpenStationDetail,
 }: PlanDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const plan = shown.plans[shown.mode];
+  const plan = view.plans[view.mode];
   return (
     <Column gap="xl">
       <Column gap="sm">
-        <ModeCards plans={shown.plans} selectedMode={shown.mode} onSelect={trip.selectMode} />
+        {view.replan && <ReplanNotice replan={view.replan} onRetry={trip.planTrip} />}
+        <ModeCards plans={view.plans} selectedMode={view.mode} onSelect={trip.selectMode} />
+        <PlanErrors trip={trip} view={view} onSelectStation={onSelectStation} />
         <PlanSummary plan={plan} />
-        <PlanNotices trip={trip} shown={shown} onSelectStation={onSelectStation} />
+        <PlanNotices trip={trip} view={view} onSelectStation={onSelectStation} />
       </Column>
       <BatteryChart plan={plan} />
       <StopTimeline
         plan={plan}
-        inputs={trip.inputs}
+        inputs={view.inputs}
         onSelectStop={onSelectStation}
         onOpenStationDetail={onOpenStationDetail}
       />

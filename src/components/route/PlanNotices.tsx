@@ -1,51 +1,50 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { assessChargeRisk } from '../../domain/planSelection';
+import { assessChargeRisk, type ConditionsBasis } from '../../domain/planSelection';
 import { hasUnreachableLeg, isDestinationReachable } from '../../domain/routePlan';
 import { countStationFilters } from '../../domain/tripInputs';
 import { useSettings } from '../../hooks/data/useRecords';
 import { useFaultyStop } from '../../hooks/route/useFaultyStop';
 import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
-import type { ShownPlans } from '../../hooks/route/useTripPlans';
+import type { PlanView } from '../../hooks/route/useRouteView';
 import { useFormat } from '../../hooks/useFormat';
 import { Notice } from '../Notice';
 
+type NoticeAction = ComponentProps<typeof Notice>['action'];
+
 interface PlanNoticesProps {
   trip: RouteScreenState;
-  shown: ShownPlans;
+  view: PlanView;
   onSelectStation(stationId: string): void;
 }
 
-function ConditionsNotice({ trip, shown }: PlanNoticesProps): ReactElement | null {
+function ConditionsNotice({ trip, view }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const { arrivalReservePct } = useSettings();
-  const plan = shown.plans[shown.mode];
-  const preset = t(`route.conditions.${trip.inputs.preset}`);
+  const plan = view.plans[view.mode];
+  const preset = t(`route.conditions.${view.inputs.preset}`);
+  // Another basis needs the plans of the latest submission, which a pending replan lacks.
+  const createAction = (label: string, basis: ConditionsBasis): NoticeAction =>
+    view.replan ? undefined : { label, onPress: () => trip.selectBasis(basis) };
 
-  if (shown.basis === 'expected') {
+  if (view.basis === 'expected') {
     return (
       <Notice
         icon="shield-checkmark"
         title={t('route.notices.switchedTitle')}
         message={
-          shown.isRequestedPlanStranding
+          view.isRequestedPlanStranding
             ? t('route.notices.switchedMessage', { preset })
             : t('route.notices.expectedMessage')
         }
-        action={{
-          label: t('route.notices.returnToPreset', { preset }),
-          onPress: () => trip.selectBasis('requested'),
-        }}
+        action={createAction(t('route.notices.returnToPreset', { preset }), 'requested')}
       />
     );
   }
 
-  const action = {
-    label: t('route.notices.useExpected'),
-    onPress: () => trip.selectBasis('expected'),
-  };
+  const action = createAction(t('route.notices.useExpected'), 'expected');
   switch (assessChargeRisk(plan, arrivalReservePct)) {
     case 'none':
       return null;
@@ -74,14 +73,10 @@ function ConditionsNotice({ trip, shown }: PlanNoticesProps): ReactElement | nul
   }
 }
 
-function UnreachableNotice({
-  trip,
-  shown,
-  onSelectStation,
-}: PlanNoticesProps): ReactElement | null {
+function UnreachableNotice({ trip, view, onSelectStation }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  const plan = shown.plans[shown.mode];
+  const plan = view.plans[view.mode];
 
   if (plan.nearestCharger) {
     const { stationId, name, distanceKm } = plan.nearestCharger;
@@ -101,7 +96,7 @@ function UnreachableNotice({
   if (!hasUnreachableLeg(plan)) {
     return null;
   }
-  const hasFilters = countStationFilters(trip.inputs.options) > 0;
+  const hasFilters = countStationFilters(view.inputs.options) > 0;
   return (
     <Notice
       tone="error"
@@ -116,10 +111,10 @@ function UnreachableNotice({
   );
 }
 
-function DestinationChargerNotice({ trip, shown }: PlanNoticesProps): ReactElement | null {
+function DestinationChargerNotice({ trip, view }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
-  const plan = shown.plans[shown.mode];
+  const plan = view.plans[view.mode];
   const charger = plan.destinationCharger;
   if (!charger || charger.isReachable || !isDestinationReachable(plan)) {
     return null;
@@ -141,28 +136,37 @@ function DestinationChargerNotice({ trip, shown }: PlanNoticesProps): ReactEleme
 }
 
 /** The plan does not change by itself, because the driver may already be following it. */
-function FaultyStopNotice({ trip, shown }: PlanNoticesProps): ReactElement | null {
+function FaultyStopNotice({ trip, view }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation();
-  const stop = useFaultyStop(shown.plans[shown.mode].stops);
+  const stop = useFaultyStop(view.plans[view.mode].stops);
   return stop ? (
     <Notice
       tone="error"
       title={t('route.notices.faultyStopTitle')}
       message={t('route.notices.faultyStopMessage', { name: stop.name })}
-      action={{ label: t('route.replan.submit'), onPress: trip.planTrip }}
+      action={view.replan ? undefined : { label: t('route.replan.submit'), onPress: trip.planTrip }}
     />
   ) : null;
 }
 
-/** Everything that the driver must know before trusting the plan, most urgent first. */
+/** Problems that make the plan unusable. They precede the summary, to be seen without scrolling. */
+export function PlanErrors(props: PlanNoticesProps): ReactElement {
+  return (
+    <>
+      {/* The key discards the reports that the server has already applied to newer plans. */}
+      <FaultyStopNotice key={props.view.submissionId} {...props} />
+      <UnreachableNotice {...props} />
+    </>
+  );
+}
+
+/** The plan's warnings, in descending severity. */
 export function PlanNotices(props: PlanNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const { mode } = props.shown;
+  const { mode } = props.view;
   const { preferredMode } = props.trip.inputs;
   return (
     <>
-      <FaultyStopNotice {...props} />
-      <UnreachableNotice {...props} />
       <ConditionsNotice {...props} />
       <DestinationChargerNotice {...props} />
       {mode !== preferredMode && (

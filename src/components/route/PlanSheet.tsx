@@ -1,5 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
@@ -12,13 +15,19 @@ import { SheetBackground, SheetHandle } from '../SheetModal';
 
 interface PlanSheetProps {
   layout: RouteLayout;
+  /** A change scrolls to the top, where the status of the new submission is shown. */
+  submissionId: number | undefined;
   children: ReactNode;
 }
 
-/** The draggable sheet over the map. Its handle is also a button, for those who cannot drag. */
-export function PlanSheet({ layout, children }: PlanSheetProps): ReactElement {
+/** The draggable sheet over the map. Its handle is also a button, for assistive technology. */
+export function PlanSheet({ layout, submissionId, children }: PlanSheetProps): ReactElement {
   const { t } = useTranslation();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [submissionId]);
   const tabBarInset = useTabBarInset();
   const { sheetIndex, setSheetIndex } = layout;
   const [collapsedHeight, halfHeight, expandedHeight] = layout.sheetHeights;
@@ -71,6 +80,7 @@ export function PlanSheet({ layout, children }: PlanSheetProps): ReactElement {
       animatedIndex={animatedIndex}
     >
       <BottomSheetScrollView
+        ref={scrollViewRef}
         contentContainerStyle={{
           paddingHorizontal: spacing.lg,
           paddingBottom: tabBarInset + spacing.sm,

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { isDestinationReachable, type RoutePlan } from '../../domain/routePlan';
 import { useRouteText } from '../../hooks/route/useRouteText';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
+import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { HighlightCard } from '../Card';
@@ -39,10 +40,13 @@ export function PlanSummary({ plan }: { plan: RoutePlan }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatPercent } = useFormat();
   const { formatPlanCost } = useRouteText();
+  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  // Rounded first, so that the two durations add up to the total shown.
+  const stopDurationMin = Math.round(plan.totalDurationMin) - Math.round(plan.durationMin);
   return (
     <HighlightCard style={styles.card}>
       <Row accessible justify="space-between" canWrap>
-        <AppText variant="largeFigure" color="onHighlight">
+        <AppText variant={isCompact ? 'title' : 'largeFigure'} color="onHighlight">
           {formatDuration(plan.totalDurationMin)}
         </AppText>
         <Column>
@@ -52,11 +56,7 @@ export function PlanSummary({ plan }: { plan: RoutePlan }): ReactElement {
           <AppText variant="captionStrong" color="onHighlightAccent">
             {plan.stops.length === 0
               ? t('route.summary.noStops')
-              : t('route.summary.stopTime', {
-                  duration: formatDuration(
-                    Math.round(plan.totalDurationMin) - Math.round(plan.durationMin),
-                  ),
-                })}
+              : t('route.summary.stopTime', { duration: formatDuration(stopDurationMin) })}
           </AppText>
         </Column>
       </Row>
@@ -73,7 +73,7 @@ export function PlanSummary({ plan }: { plan: RoutePlan }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   figures: {
     paddingTop: spacing.sm,

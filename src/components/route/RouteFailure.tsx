@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CURRENT_LOCATION } from '../../domain/tripInputs';
 import { useErrorMessage } from '../../hooks/data/useErrorMessage';
-import type { RouteScreenState, RouteView } from '../../hooks/route/useRouteScreen';
+import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
+import type { PendingStatus } from '../../hooks/route/useRouteView';
 import type { LocationFailure } from '../../platform/location';
 import { usePlatform } from '../../platform/PlatformContext';
 import { Button } from '../Button';
@@ -49,7 +50,7 @@ function LocationFailureState({
 
 interface RouteFailureProps {
   trip: RouteScreenState;
-  view: Exclude<RouteView, { status: 'editing' | 'loading' | 'ready' }>;
+  view: Exclude<PendingStatus, { status: 'loading' }>;
 }
 
 export function RouteFailure({ trip, view }: RouteFailureProps): ReactElement {

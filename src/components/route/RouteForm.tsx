@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { useIsOnline } from '../../hooks/data/useIsOnline';
 import type { RouteLayout } from '../../hooks/route/useRouteLayout';
@@ -22,6 +23,7 @@ interface RouteFormProps {
 export function RouteForm({ trip, layout }: RouteFormProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { inputs, setOverlay } = trip;
   const footer = (
     <Row>
@@ -37,7 +39,7 @@ export function RouteForm({ trip, layout }: RouteFormProps): ReactElement {
     </Row>
   );
   return (
-    <BottomPanel layout={layout} footer={footer}>
+    <BottomPanel layout={layout} footer={footer} scrollViewRef={scrollViewRef}>
       {!isOnline && (
         <Notice
           tone="warning"
@@ -60,7 +62,10 @@ export function RouteForm({ trip, layout }: RouteFormProps): ReactElement {
           chargePct={inputs.startPct}
           onChange={(startPct) => trip.updateInputs({ startPct })}
         />
-        <ConditionPresets trip={trip} />
+        <ConditionPresets
+          trip={trip}
+          onSteppersShown={() => scrollViewRef.current?.scrollToEnd()}
+        />
       </Column>
     </BottomPanel>
   );

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { decodePolyline, extractUnreachableLines } from '../../domain/routeGeometry';
 import type { RoutePlan } from '../../domain/routePlan';
 import { useRouteText } from '../../hooks/route/useRouteText';
-import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
+import type { TripDescription } from '../../hooks/route/useRouteView';
 import { useFormat } from '../../hooks/useFormat';
 import type { MapInsets, MapLine } from '../../platform/map';
 import { sizes } from '../../theme/tokens';
@@ -17,7 +17,7 @@ import type { Pin } from '../map/usePinMarkers';
 const MAX_FULL_SIZE_PIN_COUNT = 6;
 
 interface RouteMapProps {
-  trip: RouteScreenState;
+  trip: TripDescription;
   plan: RoutePlan | undefined;
   selectedStationId: string | null;
   insets: Partial<MapInsets>;
@@ -45,7 +45,7 @@ function useRouteLines(plan: RoutePlan | undefined): MapLine[] {
   }, [plan, colors]);
 }
 
-function useDestinationPins({ inputs, endpoints }: RouteScreenState): Pin[] {
+function useDestinationPins({ inputs, endpoints }: TripDescription): Pin[] {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatEndpoint } = useRouteText();

@@ -34,7 +34,8 @@ function TripBar({ trip }: { trip: RouteScreenState }): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const { formatEndpoint } = useRouteText();
-  const { inputs, model } = trip;
+  const { inputs, model } = trip.shownTrip;
+  const isPreviousPlan = trip.view.status === 'ready' && trip.view.replan !== null;
   const title = `${formatEndpoint(inputs.origin)} → ${formatEndpoint(inputs.destination)}`;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.chrome };
   return (
@@ -51,11 +52,16 @@ function TripBar({ trip }: { trip: RouteScreenState }): ReactElement {
             {title}
           </AppText>
           <AppText variant="caption" color="muted" {...textProps}>
+            {isPreviousPlan && (
+              <AppText variant="captionStrong" tone="warning" {...textProps}>
+                {t('route.replan.previousPlan')} ·{' '}
+              </AppText>
+            )}
             {formatPercent(inputs.startPct)} · {model && formatModelName(model)}
           </AppText>
         </Column>
       </Touchable>
-      <OptionsButton options={inputs.options} onPress={() => trip.setOverlay('options')} />
+      <OptionsButton options={trip.inputs.options} onPress={() => trip.setOverlay('options')} />
     </Row>
   );
 }

@@ -45,15 +45,17 @@ export function StopCard({ stop, number, onPress }: StopCardProps): ReactElement
       onPress={onPress}
       style={styles.card}
     >
-      <Row align="flex-start">
-        <Column isFlexible gap="xxs">
-          <AppText variant="bodyStrong">{name}</AppText>
-          <AppText variant="caption" color="muted">
-            {formatStopEquipment(stop)}
+      <Column>
+        <Row align="flex-start">
+          <AppText variant="bodyStrong" style={styles.name}>
+            {name}
           </AppText>
-        </Column>
-        <Icon name="navigate-circle" size="xl" color="accentGraphic" />
-      </Row>
+          <Icon name="navigate-circle" size="lg" color="accentGraphic" />
+        </Row>
+        <AppText variant="caption" color="muted">
+          {formatStopEquipment(stop)}
+        </AppText>
+      </Column>
       <Column gap="xs">
         <Row justify="space-between" canWrap style={styles.figures}>
           <AppText variant="headline">{formatChargeSpan(stop)}</AppText>
@@ -90,6 +92,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.inset,
   },
+  name: { flex: 1, paddingVertical: spacing.xxs },
   figures: { rowGap: 0 },
   track: {
     flexDirection: 'row',

@@ -68,7 +68,7 @@ function StopActions({
   const { backup, operator } = stop;
   const { options } = trip.inputs;
 
-  function replanWith(nextOptions: TripOptions): void {
+  function replanWithOptions(nextOptions: TripOptions): void {
     onSelectStation(null);
     trip.applyOptions(nextOptions);
   }
@@ -90,12 +90,12 @@ function StopActions({
       <OptionRow
         label={t('route.stop.excludeStation')}
         leading={<IconTile icon="close-circle-outline" size="sm" tone="error" />}
-        onPress={() => replanWith(excludeStation(options, stop))}
+        onPress={() => replanWithOptions(excludeStation(options, stop))}
       />
       <OptionRow
         label={t('route.stop.excludeOperator', { operator })}
         leading={<IconTile icon="ban-outline" size="sm" tone="error" />}
-        onPress={() => replanWith(excludeOperator(options, operator))}
+        onPress={() => replanWithOptions(excludeOperator(options, operator))}
       />
     </>
   );

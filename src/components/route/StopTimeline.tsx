@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isDestinationReachable, type RouteLeg, type RoutePlan } from '../../domain/routePlan';
-import type { TripInputs } from '../../domain/tripInputs';
+import type { EndpointRole, TripInputs } from '../../domain/tripInputs';
 import { useRouteText } from '../../hooks/route/useRouteText';
 import { useFormat } from '../../hooks/useFormat';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -14,7 +14,7 @@ import { Touchable } from '../Touchable';
 import { StopCard } from './StopCard';
 import { TimelineRow } from './TimelineRow';
 
-/** A shorter gap between an endpoint and the road is not worth mentioning. */
+/** `originGapKm` and `destinationGapKm` are shown only above this value. */
 const MAX_HIDDEN_GAP_KM = 1;
 
 interface StopTimelineProps {
@@ -91,13 +91,7 @@ function LegDetails({
   );
 }
 
-function GapNote({
-  role,
-  gapKm,
-}: {
-  role: 'origin' | 'destination';
-  gapKm: number;
-}): ReactElement | null {
+function GapNote({ role, gapKm }: { role: EndpointRole; gapKm: number }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   return gapKm > MAX_HIDDEN_GAP_KM ? (

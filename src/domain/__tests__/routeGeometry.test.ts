@@ -3,7 +3,7 @@ import { extractUnreachableLines } from '../routeGeometry';
 
 const buildMeridianLine = (latitudes: number[]) => latitudes.map((lat) => ({ lat, lng: 30 }));
 
-function buildPlanWithGap(fromKm: number, toKm: number) {
+function buildPlanWithUnreachableLeg(fromKm: number, toKm: number) {
   const legs = [
     buildRouteLeg({ fromKm: 0, toKm: fromKm }),
     buildRouteLeg({ fromKm, toKm, isReachable: false }),
@@ -15,7 +15,7 @@ describe('extractUnreachableLines', () => {
   it('cuts the line by distance and not by point count', () => {
     const line = buildMeridianLine([36, 36.5, 38, 40]);
 
-    expect(extractUnreachableLines(buildPlanWithGap(100, 300), line)).toEqual([
+    expect(extractUnreachableLines(buildPlanWithUnreachableLeg(100, 300), line)).toEqual([
       buildMeridianLine([37, 38, 39]),
     ]);
   });
@@ -23,7 +23,7 @@ describe('extractUnreachableLines', () => {
   it('skips repeated points', () => {
     const line = buildMeridianLine([36, 38, 38, 40]);
 
-    expect(extractUnreachableLines(buildPlanWithGap(200, 400), line)).toEqual([
+    expect(extractUnreachableLines(buildPlanWithUnreachableLeg(200, 400), line)).toEqual([
       buildMeridianLine([38, 40]),
     ]);
   });

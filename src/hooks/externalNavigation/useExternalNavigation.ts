@@ -17,7 +17,7 @@ interface ExternalNavigation {
   shareLocation(): void;
 }
 
-/** A link that any phone, or a car maker's app, can open. */
+/** `name` and an HTTPS link, which opens without a navigation app. */
 function buildShareText({ name, lat, lng }: NavigationTarget): string {
   return `${name}\nhttps://www.google.com/maps/search/?api=1&query=${lat.toFixed(6)},${lng.toFixed(6)}`;
 }

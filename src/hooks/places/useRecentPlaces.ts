@@ -12,7 +12,7 @@ const RECENT_PLACES: StoredValueDefinition<SelectedPlace[]> = {
 
 interface RecentPlaces {
   recentPlaces: SelectedPlace[];
-  rememberPlace(place: SelectedPlace): void;
+  saveRecentPlace(place: SelectedPlace): void;
   clearRecentPlaces(): void;
 }
 
@@ -20,7 +20,7 @@ export function useRecentPlaces(): RecentPlaces {
   const { value = [], updateValue } = useStoredValue(RECENT_PLACES);
   return {
     recentPlaces: value,
-    rememberPlace: (place) => updateValue((places) => addRecentPlace(places, place)),
+    saveRecentPlace: (place) => updateValue((places) => addRecentPlace(places, place)),
     clearRecentPlaces: () => updateValue(() => []),
   };
 }

@@ -7,9 +7,9 @@ import { spacing } from '../../theme/tokens';
 
 /** The sheet's handle and the mode cards. */
 const COLLAPSED_CONTENT_HEIGHT = 136;
+/** The same and the plan summary, in a compact window. */
+const MIN_HALF_CONTENT_HEIGHT = 246;
 const HALF_SHEET_RATIO = 0.57;
-/** The camera cannot fit a route into less than this. */
-const MIN_MAP_HEIGHT = 120;
 
 export const SHEET_INDEX = { collapsed: 0, half: 1, expanded: 2 } as const;
 
@@ -34,22 +34,23 @@ export function useRouteLayout(isSheetShown: boolean): RouteLayout {
   const [topBarHeight, setTopBarHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const [sheetIndex, setSheetIndex] = useState<number>(SHEET_INDEX.half);
-  // Each new plan opens at half height, wherever the previous one was left.
+  // Each new plan opens at half height, regardless of the previous sheetIndex.
   if (!isSheetShown && sheetIndex !== SHEET_INDEX.half) {
     setSheetIndex(SHEET_INDEX.half);
   }
 
   const topInset = safeArea.top + spacing.sm + topBarHeight;
   const expandedHeight = screenHeight - topInset - spacing.sm;
-  const halfHeight = Math.round(screenHeight * HALF_SHEET_RATIO);
-  const collapsedHeight = Math.min(tabBarInset + COLLAPSED_CONTENT_HEIGHT, halfHeight - spacing.lg);
+  const halfHeight = Math.max(
+    Math.round(screenHeight * HALF_SHEET_RATIO),
+    tabBarInset + MIN_HALF_CONTENT_HEIGHT,
+  );
+  const collapsedHeight = tabBarInset + COLLAPSED_CONTENT_HEIGHT;
 
   const sheetHeight = sheetIndex === SHEET_INDEX.collapsed ? collapsedHeight : halfHeight;
-  const maxBottomInset = screenHeight - topInset - MIN_MAP_HEIGHT;
-  const bottomInset = Math.min(isSheetShown ? sheetHeight : panelHeight, maxBottomInset);
 
   return {
-    mapInsets: { top: topInset, bottom: bottomInset },
+    mapInsets: { top: topInset, bottom: isSheetShown ? sheetHeight : panelHeight },
     sheetHeights: [collapsedHeight, halfHeight, expandedHeight],
     sheetIndex,
     maxPanelHeight: expandedHeight,

@@ -10,14 +10,11 @@ import {
   type PlanMode,
   type TripOptions,
 } from '../../domain/tripInputs';
-import type { LocationFailure } from '../../platform/location';
 import { useSettings } from '../data/useRecords';
-import { type TripEndpoints, useTripEndpoints } from './useTripEndpoints';
+import { type RouteView, type TripDescription, useRouteView } from './useRouteView';
+import { useTripEndpoints } from './useTripEndpoints';
 import { type TripInputsState, useTripInputs } from './useTripInputs';
-import { type TripPlans, useTripPlans } from './useTripPlans';
-
-export type RouteView =
-  { status: 'editing' } | { status: 'locationFailure'; failure: LocationFailure } | TripPlans;
+import { useTripPlans } from './useTripPlans';
 
 /** The picker or sheet that is open above the screen. */
 export type RouteOverlay = EndpointRole | 'model' | 'options' | 'replan';
@@ -25,6 +22,8 @@ export type RouteOverlay = EndpointRole | 'model' | 'options' | 'replan';
 /** One request to plan, with the driver's choices among its plans. */
 interface Submission {
   id: number;
+  /** The submission that came from the form. */
+  tripId: number;
   /** The submission that read the current location, which is when `startPct` was true. */
   locationRequestId: number;
   isModePinned: boolean;
@@ -33,7 +32,10 @@ interface Submission {
 
 export interface RouteScreenState extends TripInputsState {
   view: RouteView;
-  endpoints: TripEndpoints;
+  /** The inputs of the plans in `view`, or the current inputs if it has none. */
+  shownTrip: TripDescription;
+  /** Changes with each request to plan. Undefined while the form is shown. */
+  submissionId: number | undefined;
   overlay: RouteOverlay | null;
   setOverlay(overlay: RouteOverlay | null): void;
   setEndpoint(role: EndpointRole, endpoint: Endpoint): void;
@@ -46,6 +48,16 @@ export interface RouteScreenState extends TripInputsState {
   /** Replans if a plan is shown. */
   applyOptions(options: TripOptions): void;
   replanFromHere(startPct: number): void;
+}
+
+function findMissingInput({ inputs, model }: TripInputsState): RouteOverlay | null {
+  if (!inputs.destination) {
+    return 'destination';
+  }
+  if (!inputs.origin) {
+    return 'origin';
+  }
+  return model ? null : 'model';
 }
 
 export function useRouteScreen(): RouteScreenState {
@@ -69,42 +81,41 @@ export function useRouteScreen(): RouteScreenState {
       : undefined,
     { isModePinned: false, pinnedBasis: null, ...submission, preferredMode },
   );
-  const isShowingExpected = plans.status === 'ready' && plans.basis === 'expected';
+  const basis = plans.status === 'ready' ? plans.basis : submission?.pinnedBasis;
 
-  function findMissingInput(): RouteOverlay | null {
-    if (!inputs.destination) {
-      return 'destination';
-    }
-    if (!inputs.origin) {
-      return 'origin';
-    }
-    return model ? null : 'model';
-  }
-
-  // A sign-out removes the trip's inputs. The next trip must not inherit the start position.
-  if (submission && tripInputs.isRestored && findMissingInput()) {
+  const missingInput = findMissingInput(tripInputs);
+  // A sign-out removes the trip's inputs. The next trip must not inherit its position or plans.
+  const isTripCleared = tripInputs.isRestored && missingInput !== null;
+  if (submission && isTripCleared) {
     setSubmission(null);
   }
 
-  function selectView(): RouteView {
-    if (!submission || findMissingInput()) {
-      return { status: 'editing' };
-    }
-    return locationFailure ? { status: 'locationFailure', failure: locationFailure } : plans;
-  }
+  const currentTrip = { inputs, model, endpoints };
+  const view = useRouteView(
+    submission && !missingInput
+      ? {
+          tripId: submission.tripId,
+          result: locationFailure ? { status: 'locationFailure', failure: locationFailure } : plans,
+          description: currentTrip,
+          pinnedMode: submission.isModePinned ? preferredMode : null,
+        }
+      : null,
+    isTripCleared,
+  );
 
   /**
-   * A replan keeps the expected conditions; a return to the requested ones is checked afresh. It
-   * also keeps the start position unless `isNewStart`: further along, `startPct` would be too high.
+   * A replan keeps the `expected` basis, but reassesses a pinned `requested` one. It keeps the start
+   * position unless `isNewStart`, because `startPct` would be too high at a later position.
    */
   function submitTrip({ isNewStart }: { isNewStart: boolean }): void {
     submissionCount.current += 1;
     const id = submissionCount.current;
     setSubmission({
       id,
+      tripId: submission?.tripId ?? id,
       locationRequestId: submission && !isNewStart ? submission.locationRequestId : id,
       isModePinned: false,
-      pinnedBasis: isShowingExpected ? 'expected' : null,
+      pinnedBasis: basis === 'expected' ? 'expected' : null,
     });
   }
 
@@ -114,14 +125,14 @@ export function useRouteScreen(): RouteScreenState {
 
   return {
     ...tripInputs,
-    view: selectView(),
-    endpoints,
+    view,
+    shownTrip: view.status === 'ready' ? view : currentTrip,
+    submissionId: submission?.id,
     overlay,
     setOverlay,
     setEndpoint: (role, endpoint) => updateInputs({ [role]: endpoint }),
     swapEndpoints: () => updateInputs({ origin: inputs.destination, destination: inputs.origin }),
     planTrip() {
-      const missingInput = findMissingInput();
       setOverlay(missingInput);
       if (!missingInput) {
         submitTrip({ isNewStart: locationFailure !== null });
@@ -133,7 +144,7 @@ export function useRouteScreen(): RouteScreenState {
       // Without the pin, another mode could switch all three cards back to other conditions.
       updateSubmission({
         isModePinned: true,
-        ...(isShowingExpected && { pinnedBasis: 'expected' }),
+        ...(basis === 'expected' && { pinnedBasis: 'expected' }),
       });
     },
     selectBasis: (pinnedBasis) => updateSubmission({ pinnedBasis }),

@@ -18,6 +18,8 @@ import { useSettings } from '../data/useRecords';
 
 export interface ShownPlans {
   status: 'ready';
+  /** The `submissionId` of the request that `plans` answer. */
+  submissionId: number;
   /** All three modes share `basis`, so that their figures are comparable. */
   plans: PlanSet;
   mode: PlanMode;
@@ -26,15 +28,14 @@ export interface ShownPlans {
   isRequestedPlanStranding: boolean;
 }
 
-export type TripPlans =
-  | ShownPlans
+export type MissingPlans =
   | { status: 'loading' }
   | { status: 'offline' }
   | { status: 'notFound' }
   | { status: 'error'; error: Error };
 
 export interface PlanRequest {
-  /** Each submission asks the server again, because station reports change. */
+  /** Part of the query key, so that each submission refetches with the current status reports. */
   submissionId: number;
   query: RouteQuery;
   conditions: Conditions | null;
@@ -60,7 +61,7 @@ function usePlanSet(
           return { standard, fastest, cheapest };
         }
       : skipToken,
-    // A plan must not change under a driver who returns from a navigation app.
+    // No refetch on focus: the plan must be the same when the driver returns from a navigation app.
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -77,7 +78,7 @@ function buildModeQueries(
   };
 }
 
-function describeMissingPlans({ error, fetchStatus }: UseQueryResult<PlanSet>): TripPlans {
+function describeMissingPlans({ error, fetchStatus }: UseQueryResult<PlanSet>): MissingPlans {
   if (fetchStatus === 'paused') {
     return { status: 'offline' };
   }
@@ -91,30 +92,39 @@ function describeMissingPlans({ error, fetchStatus }: UseQueryResult<PlanSet>): 
 }
 
 /** Plans `request` in every mode, and again for the expected conditions if any plan is at risk. */
-export function useTripPlans(request: PlanRequest | undefined, choice: PlanChoice): TripPlans {
+export function useTripPlans(
+  request: PlanRequest | undefined,
+  choice: PlanChoice,
+): ShownPlans | MissingPlans {
   const { arrivalReservePct } = useSettings();
-  const requested = usePlanSet(
+  const requestedResult = usePlanSet(
     request?.submissionId,
     request && buildModeQueries(request.query, () => request.conditions),
   );
-  const requestedPlans = requested.data;
+  const requestedPlans = requestedResult.data;
   const basis = requestedPlans ? selectBasis(requestedPlans, choice) : 'requested';
   const isAnyPlanAtRisk = PLAN_MODES.some(
     (mode) =>
       requestedPlans && assessChargeRisk(requestedPlans[mode], arrivalReservePct) !== 'none',
   );
-  const expected = usePlanSet(
+  const expectedResult = usePlanSet(
     request?.submissionId,
     request && requestedPlans && (isAnyPlanAtRisk || basis === 'expected')
       ? buildModeQueries(request.query, (mode) => requestedPlans[mode].expectedConditions)
       : undefined,
   );
 
-  const shown = basis === 'expected' ? expected : requested;
-  if (!requestedPlans || !shown.data) {
-    return describeMissingPlans(shown);
+  const shownResult = basis === 'expected' ? expectedResult : requestedResult;
+  if (!request || !requestedPlans || !shownResult.data) {
+    return describeMissingPlans(shownResult);
   }
-  const mode = selectMode(shown.data, choice);
-  const isRequestedPlanStranding = isStranding(requestedPlans[mode]);
-  return { status: 'ready', plans: shown.data, mode, basis, isRequestedPlanStranding };
+  const mode = selectMode(shownResult.data, choice);
+  return {
+    status: 'ready',
+    submissionId: request.submissionId,
+    plans: shownResult.data,
+    mode,
+    basis,
+    isRequestedPlanStranding: isStranding(requestedPlans[mode]),
+  };
 }

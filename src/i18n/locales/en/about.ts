@@ -19,7 +19,7 @@ export const about: typeof turkish = {
     map: { title: 'Map', text: '© Mapbox, © OpenStreetMap' },
     catalogue: {
       title: 'Catalogue',
-      text: 'Importers’ price lists, ASTRA (Swiss) and VCA (UK) type approvals, veldu-rafbil (MIT), Gaia EVDB (CC BY-SA 4.0), Kilowatt, dolubatarya and the motoring press. Each model’s page names its sources.',
+      text: 'Each make’s Turkish price list; Swiss (ASTRA) and British (VCA) type approvals; the Icelandic guide Veldu Rafbíl (MIT); the databases Gaia EVDB (CC BY-SA 4.0) and Kilowatt Open EV Data; dolubatarya.com, EV Türkiye and the motoring press. Each model’s page names its sources.',
     },
     tariffs: {
       title: 'Charging prices',

@@ -14,7 +14,7 @@ export const about = {
     map: { title: 'Harita', text: '© Mapbox, © OpenStreetMap' },
     catalogue: {
       title: 'Katalog',
-      text: 'İthalatçı fiyat listeleri, ASTRA (İsviçre) ve VCA (Birleşik Krallık) tip onayları, veldu-rafbil (MIT), Gaia EVDB (CC BY-SA 4.0), Kilowatt, dolubatarya ve otomobil basını. Her modelin kaynakları kendi sayfasındadır.',
+      text: 'Markaların Türkiye fiyat listeleri; İsviçre (ASTRA) ve Birleşik Krallık (VCA) tip onayları; İzlandalı elektrikli araç rehberi Veldu Rafbíl (MIT); Gaia EVDB (CC BY-SA 4.0) ve Kilowatt Open EV Data veri tabanları; dolubatarya.com, EV Türkiye ve otomobil basını. Her modelin kaynakları kendi sayfasındadır.',
     },
     tariffs: {
       title: 'Şarj fiyatları',

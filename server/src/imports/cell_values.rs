@@ -13,6 +13,7 @@ const DATE_FORMATS: [&str; 3] = ["%Y-%m-%d", "%Y/%m/%d", "%d.%m.%Y"];
 /// Parses `42,5`, `42.5` or `1.234,56`. Rejects `1.234`, which has two readings.
 pub fn parse_decimal(text: &str) -> Result<Decimal> {
     let number = strip_currency(text);
+    reject_exponent(number)?;
     match (parse_grouped_digits(number), parse_fraction(number)) {
         (Some(integer), Some(fraction)) => bail!(
             "{text:?} is ambiguous: write {integer} without a separator, or {} with at most two decimals",
@@ -26,6 +27,7 @@ pub fn parse_decimal(text: &str) -> Result<Decimal> {
 /// Parses `1500000`, `1.500.000`, `12 500` or `1.500.000,00`.
 pub fn parse_integer(text: &str) -> Result<i32> {
     let number = strip_currency(text);
+    reject_exponent(number)?;
     let value = parse_grouped_digits(number)
         .or_else(|| parse_fraction(number))
         .filter(Decimal::is_integer)
@@ -56,6 +58,15 @@ fn strip_currency(text: &str) -> &str {
         .find_map(|symbol| text.strip_prefix(symbol).or(text.strip_suffix(symbol)))
         .unwrap_or(text)
         .trim()
+}
+
+/// A spreadsheet saves the rounded figure that it displays, so `2.5E+06` may stand for 2,549,000.
+fn reject_exponent(number: &str) -> Result<()> {
+    ensure!(
+        !number.contains("E+") && !number.contains("E-"),
+        "{number:?} is in scientific notation, which may be rounded; format the column as a number"
+    );
+    Ok(())
 }
 
 fn is_digits(text: &str) -> bool {
@@ -115,6 +126,13 @@ mod tests {
         for text in ["1,2,3", "1.23.456", "-5", "1e3", "NaN", ",", "12 5"] {
             assert!(parse_decimal(text).is_err(), "{text}");
         }
+    }
+
+    #[test]
+    fn names_scientific_notation_as_cause() {
+        let error = parse_integer("2,5E+06").unwrap_err();
+
+        assert!(error.to_string().contains("scientific notation"));
     }
 
     #[test]

@@ -12,7 +12,7 @@ use text_folding::fold_text;
 use utoipa::ToSchema;
 
 use super::cell_values::{parse_date, parse_decimal, parse_integer};
-use super::text_file::read_text_file;
+use super::text_file::{normalize_text, read_text_file};
 use crate::extract::validate_against_schema;
 use crate::problem::{ApiResult, FieldError, FieldErrorCode};
 
@@ -204,7 +204,7 @@ fn parse_cell(cell: &str, cell_type: CellType) -> Result<Value> {
                 !cell.contains('\n'),
                 "the value spans several lines; check its quotes"
             );
-            json!(cell.split_whitespace().collect::<Vec<_>>().join(" "))
+            json!(normalize_text(cell))
         }
         CellType::Keyword => json!(fold_text(cell)),
         CellType::Integer => json!(parse_integer(cell)?),

@@ -1,4 +1,4 @@
-//! Reads an import file as text.
+//! Reads and normalises the text of an import file.
 
 use std::path::Path;
 
@@ -14,4 +14,11 @@ pub fn read_text_file(path: &Path) -> Result<String> {
         path.display()
     );
     Ok(text.into_owned())
+}
+
+/// Collapses whitespace and control characters, of which PostgreSQL rejects NUL.
+pub fn normalize_text(text: &str) -> String {
+    let words = text.split(|character: char| character.is_whitespace() || character.is_control());
+    let words: Vec<&str> = words.filter(|word| !word.is_empty()).collect();
+    words.join(" ")
 }

@@ -99,6 +99,20 @@ async fn reads_tariffs_as_turkish_excel_saves_them() {
 }
 
 #[tokio::test]
+async fn replaces_control_characters_in_text() {
+    let app = TestApp::start().await;
+
+    import_models(&app, "Togg,T10X\u{1b}V2,400,,60,,,,,1500000,2027-01-02,")
+        .await
+        .unwrap();
+
+    assert_eq!(
+        list_property(&app, "/vehicle-models", "model").await,
+        ["T10X V2"]
+    );
+}
+
+#[tokio::test]
 async fn names_line_and_column_of_each_invalid_model_value() {
     let app = TestApp::start().await;
     let rows = "Kia,EV3,605,,\"1,2,3\",,,,,2450000,2026-12-31,\r\n\r\nKia,EV9,5630,,99.8,,,,,6540000,2026-12-31,";

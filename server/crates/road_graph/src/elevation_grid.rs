@@ -42,8 +42,9 @@ struct Header(HashMap<String, String>);
 
 impl Header {
     fn parse(text: &str) -> Self {
-        let text = text.to_ascii_uppercase();
-        let fields = (text.lines())
+        let text = text.trim_start_matches('\u{feff}').to_ascii_uppercase();
+        let fields = text
+            .split(['\r', '\n'])
             .filter_map(|line| line.trim().split_once(char::is_whitespace))
             .map(|(key, value)| (key.to_owned(), value.trim().to_owned()));
         Self(fields.collect())
@@ -80,8 +81,9 @@ impl ElevationGrid {
             let actual = cells.len();
             return Err(ElevationError::SizeMismatch { actual, expected });
         }
-        let decode_cell = match header.parse_field("BYTEORDER") {
-            Ok('M') => i16::from_be_bytes,
+        let decode_cell = match header.parse_field::<String>("BYTEORDER") {
+            // `M` is also written `MOTOROLA` and `MSBFIRST`.
+            Ok(byte_order) if byte_order.starts_with('M') => i16::from_be_bytes,
             _ => i16::from_le_bytes,
         };
         Ok(Self {

@@ -103,9 +103,10 @@ fn convert_location(id: String, location: Location, default_operator: &str) -> U
         Some(state) => format!("{} {} / {state}", location.address, location.city),
         None => format!("{} / {}", location.address, location.city),
     };
+    let name = location.name.filter(|name| !name.trim().is_empty());
     UncheckedStation {
         id,
-        name: location.name.unwrap_or(location.address),
+        name: name.unwrap_or(location.address),
         operator: location
             .operator
             .map_or(default_operator.to_owned(), |details| details.name),

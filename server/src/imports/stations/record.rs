@@ -10,6 +10,8 @@ use serde::Deserialize;
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 
+use crate::imports::text_file::normalize_text;
+
 const MAX_ID_LENGTH: usize = 100;
 const MAX_POWER_KW: f64 = 2000.0;
 
@@ -135,13 +137,4 @@ pub fn deserialize_items<T: DeserializeOwned>(items: Vec<Value>) -> Result<Vec<T
             .map_err(|error| anyhow!("station {} in the file: {error}", index + 1))
     });
     results.collect()
-}
-
-/// Collapses whitespace and control characters, of which PostgreSQL rejects NUL.
-fn normalize_text(text: &str) -> String {
-    let words = text.split(|character: char| character.is_whitespace() || character.is_control());
-    words
-        .filter(|word| !word.is_empty())
-        .collect::<Vec<_>>()
-        .join(" ")
 }

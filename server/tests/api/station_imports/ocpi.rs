@@ -68,6 +68,19 @@ async fn imports_ocpi_fields() {
 }
 
 #[tokio::test]
+async fn names_ocpi_location_with_blank_name_after_its_street() {
+    let app = TestApp::start().await;
+    let location = build_ocpi_location(json!({ "name": " " }));
+
+    app.run_import(&OCPI_COMMAND, location.to_string())
+        .await
+        .unwrap();
+
+    let station = app.get_json(&get_station_path("TR/VLT/1")).await;
+    assert_eq!(station["name"], "Moda Cd. 1");
+}
+
+#[tokio::test]
 async fn skips_unpublished_ocpi_location() {
     let app = TestApp::start().await;
     let location = build_ocpi_location(json!({ "publish": false }));

@@ -109,13 +109,34 @@ fn grid_interpolates_between_cell_centres() {
     );
 }
 
+/// Parses cells of 300 m in big-endian order, and samples the centre.
+fn sample_big_endian_grid(header: &str) -> Option<f32> {
+    let cells = [300_i16; 4].map(i16::to_be_bytes);
+    let grid = ElevationGrid::parse(header, cells.as_flattened()).unwrap();
+    grid.sample_elevation_m(GRID_CENTRE)
+}
+
 #[test]
 fn grid_reads_big_endian_cells() {
-    let cells = [300_i16; 4].map(i16::to_be_bytes);
+    for byte_order in ["ORDER M", "ORDER MOTOROLA", "ORDER msbfirst"] {
+        let header = HEADER.replace("ORDER I", byte_order);
 
-    let grid = ElevationGrid::parse(&HEADER.replace("ORDER I", "ORDER M"), cells.as_flattened());
+        assert_eq!(sample_big_endian_grid(&header), Some(300.0), "{byte_order}");
+    }
+}
 
-    assert_eq!(grid.unwrap().sample_elevation_m(GRID_CENTRE), Some(300.0));
+#[test]
+fn grid_reads_first_field_after_byte_order_mark() {
+    let header = format!("\u{feff}{}", HEADER.replace("ORDER I", "ORDER M"));
+
+    assert_eq!(sample_big_endian_grid(&header), Some(300.0));
+}
+
+#[test]
+fn grid_reads_header_with_carriage_returns() {
+    let header = HEADER.replace("ORDER I", "ORDER M").replace('\n', "\r");
+
+    assert_eq!(sample_big_endian_grid(&header), Some(300.0));
 }
 
 #[test]

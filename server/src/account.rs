@@ -79,7 +79,7 @@ async fn set_password(
         .await?
         .pop()
         .ok_or_else(Problem::unauthorized)?;
-    SignInResponse::issue(&state, user, SignInMethod::Password, false).map(Json)
+    SignInResponse::with_new_token(&state, user, SignInMethod::Password, false).map(Json)
 }
 
 async fn authorize_password_change(

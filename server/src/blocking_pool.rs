@@ -17,7 +17,7 @@ pub struct BlockingPool {
 
 impl BlockingPool {
     pub fn new(worker_count: usize, queue_capacity: usize) -> Result<Self, ThreadPoolBuildError> {
-        // Without a handler a panic aborts the process. `run` reports it to the caller.
+        // Without a handler a panic aborts the process. `run_task` reports it to the caller.
         let builder = ThreadPoolBuilder::new().panic_handler(drop);
         Ok(Self {
             workers: builder.num_threads(worker_count).build()?,
@@ -27,12 +27,15 @@ impl BlockingPool {
 
     /// Runs `task` once a worker is free, unless the request has been cancelled by then. Fails
     /// with 503 if the queue is full.
-    pub async fn run<T: Send + 'static>(
+    pub async fn run_task<T: Send + 'static>(
         &self,
         task: impl FnOnce() -> T + Send + 'static,
     ) -> ApiResult<T> {
-        let admission =
-            (self.admissions.clone().try_acquire_owned()).map_err(|_| Problem::overloaded())?;
+        let admission = self
+            .admissions
+            .clone()
+            .try_acquire_owned()
+            .map_err(|_| Problem::overloaded())?;
         let (sender, receiver) = oneshot::channel();
         self.workers.spawn(move || {
             if !sender.is_closed() {
@@ -42,7 +45,9 @@ impl BlockingPool {
                 sender.send(output).ok();
             }
         });
-        (receiver.await).map_err(|_| Problem::internal("a blocking task panicked"))
+        receiver
+            .await
+            .map_err(|_| Problem::internal("a blocking task panicked"))
     }
 }
 
@@ -55,10 +60,10 @@ mod tests {
     async fn runs_next_task_after_a_panic() {
         let pool = BlockingPool::new(1, 1).unwrap();
 
-        let panicked_result = pool.run(|| panic!("expected by the test")).await;
+        let panicked_result = pool.run_task(|| panic!("expected by the test")).await;
 
         assert!(panicked_result.is_err());
-        assert_eq!(pool.run(|| 7).await.unwrap(), 7);
+        assert_eq!(pool.run_task(|| 7).await.unwrap(), 7);
     }
 
     #[tokio::test]
@@ -67,8 +72,8 @@ mod tests {
         let (sender, receiver) = std::sync::mpsc::channel();
 
         let (first_result, second_result) =
-            tokio::join!(pool.run(move || receiver.recv()), async {
-                let result = pool.run(|| ()).await;
+            tokio::join!(pool.run_task(move || receiver.recv()), async {
+                let result = pool.run_task(|| ()).await;
                 sender.send(()).unwrap();
                 result
             });

@@ -9,7 +9,7 @@ pub trait Clock: Send + Sync {
     fn now(&self) -> DateTime<Utc>;
 
     /// The current date in Türkiye.
-    fn today(&self) -> NaiveDate {
+    fn get_turkey_date(&self) -> NaiveDate {
         convert_to_turkey_date(self.now())
     }
 }

@@ -26,11 +26,14 @@ pub struct DatabaseArgs {
 }
 
 impl DatabaseArgs {
-    pub async fn connect(&self) -> anyhow::Result<DatabaseConnection> {
+    pub async fn open_pool(&self) -> anyhow::Result<DatabaseConnection> {
         // SeaORM's own error for a malformed URL would print the password.
         let is_postgres_url = self.database_url.starts_with("postgres://")
             || self.database_url.starts_with("postgresql://");
-        let target = (self.database_url.parse::<PgConnectOptions>().ok())
+        let target = self
+            .database_url
+            .parse::<PgConnectOptions>()
+            .ok()
             .filter(|_| is_postgres_url)
             .ok_or_else(|| anyhow!("DATABASE_URL is not a valid postgres:// URL"))?;
 

@@ -23,7 +23,7 @@ async fn main() -> ExitCode {
         .with_ansi(stderr().is_terminal())
         .init();
 
-    match Cli::parse().run().await {
+    match Cli::parse().run_command().await {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("error: {error:#}");

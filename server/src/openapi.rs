@@ -23,7 +23,10 @@ pub fn render_document() -> serde_json::Result<String> {
     let mut document = BaseDocument::openapi().merge_from(create_api_router().into_openapi());
     document.info.license = None;
     let bearer_scheme = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));
-    (document.components.get_or_insert_default()).add_security_scheme("bearer", bearer_scheme);
+    document
+        .components
+        .get_or_insert_default()
+        .add_security_scheme("bearer", bearer_scheme);
 
     let problem_content = Content::new(Some(Ref::from_schema_name("Problem")));
     let problem_response = ResponseBuilder::new()

@@ -109,7 +109,7 @@ pub async fn delete_record<E: OwnedEntity>(
 }
 
 pub fn reject_future_date(state: &AppState, date: NaiveDate) -> ApiResult<()> {
-    let today = state.clock.today();
+    let today = state.clock.get_turkey_date();
     if date > today {
         let message = format!("date must not be after {today}, the current date in Türkiye");
         return Err(Problem::invalid_field(

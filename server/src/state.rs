@@ -48,7 +48,7 @@ impl AppContext {
     ) -> anyhow::Result<AppState> {
         let token_keys = TokenKeys::new(&config.jwt_secret)?;
         let mailer = Mailer::new(&config)?;
-        let database = config.database.connect().await?;
+        let database = config.database.open_pool().await?;
         let worker_count = get_core_count().get().div_ceil(CORES_PER_AUXILIARY_WORKER);
         Ok(Arc::new(Self {
             snapshots: SnapshotCache::new(database.clone(), clock.clone(), routing_data.clone()),
@@ -71,7 +71,7 @@ impl AppContext {
     }
 
     pub fn require_routing_data(&self) -> ApiResult<&Arc<RoutingData>> {
-        (self.routing_data.as_ref()).ok_or_else(|| {
+        self.routing_data.as_ref().ok_or_else(|| {
             Problem::new(
                 ErrorCode::ServiceUnavailable,
                 "the routing data is not loaded",

@@ -179,9 +179,15 @@ async fn delete_tariff(
 async fn list_operators(State(state): State<AppState>) -> ApiResult<Json<Vec<Operator>>> {
     let snapshot = state.snapshots.get_current().await?;
     let (stations, tariffs) = (&snapshot.stations, &snapshot.tariffs);
-    let with_stations = (stations.list_operators())
-        .map(|(key, operator)| (&operator.name, operator.station_count, tariffs.find(key)));
-    let without_stations = (tariffs.iter())
+    let with_stations = stations.list_operators().map(|(key, operator)| {
+        (
+            &operator.name,
+            operator.station_count,
+            tariffs.find_tariff(key),
+        )
+    });
+    let without_stations = tariffs
+        .iter()
         .filter(|tariff| stations.find_operator(&tariff.operator_key).is_none())
         .map(|tariff| (&tariff.operator, 0, Some(tariff)));
     let mut entries: Vec<_> = with_stations.chain(without_stations).collect();

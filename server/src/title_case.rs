@@ -89,8 +89,9 @@ fn is_vowel(letter: char) -> bool {
 /// (`OHT`).
 fn is_abbreviation(word: &str) -> bool {
     let letters: Vec<char> = word.chars().collect();
-    let has_adjacent_consonants =
-        (letters.windows(2)).any(|pair| !is_vowel(pair[0]) && !is_vowel(pair[1]));
+    let has_adjacent_consonants = letters
+        .windows(2)
+        .any(|pair| !is_vowel(pair[0]) && !is_vowel(pair[1]));
     !word.contains(is_vowel)
         || (letters.len() <= MAX_ABBREVIATION_LENGTH && has_adjacent_consonants)
 }
@@ -101,7 +102,9 @@ fn uppercase_initial(word: &str) -> String {
         'i' => 'İ',
         _ => letter,
     });
-    (initial.into_iter().flat_map(char::to_uppercase))
+    initial
+        .into_iter()
+        .flat_map(char::to_uppercase)
         .chain(letters)
         .collect()
 }
@@ -115,13 +118,14 @@ fn lowercase_after_initial(word: &str) -> String {
         'I' => lowercase_i,
         _ => letter,
     });
-    (initial.into_iter())
+    initial
+        .into_iter()
         .chain(remainder.flat_map(char::to_lowercase))
         .collect()
 }
 
-/// Whether `I` in the upper-case `word` stands for `ı`. It does in a word with a Turkish letter, and
-/// where vowel harmony allows it: `AYDIN` and `GIDA`, but not `HILTON`, `CITY` or `CHARGING`.
+/// Whether `I` in the upper-case `word` stands for `ı`. It does in a word with a Turkish letter,
+/// and where vowel harmony allows it: `AYDIN` and `GIDA`, but not `HILTON`, `CITY` or `CHARGING`.
 fn has_dotless_i(word: &str) -> bool {
     let stem = word.split(APOSTROPHES).next().unwrap_or(word);
     let is_english = stem.contains(ENGLISH_LETTERS)
@@ -133,7 +137,8 @@ fn has_dotless_i(word: &str) -> bool {
         return true;
     }
     let letters: Vec<char> = stem.chars().collect();
-    let has_adjacent_vowel = (letters.windows(2))
+    let has_adjacent_vowel = letters
+        .windows(2)
         .any(|pair| pair.contains(&'I') && is_vowel(pair[0]) && is_vowel(pair[1]));
     if has_adjacent_vowel {
         return false;
@@ -144,7 +149,9 @@ fn has_dotless_i(word: &str) -> bool {
         // `TIP` and `YIL`, but not `HILL` or `KING`.
         ['I'] => letters.len() <= 3,
         ['I', second, ..] if !is_back_unrounded(second) => false,
-        _ => (vowels.windows(2)).all(|pair| pair[1] != 'I' || is_back_unrounded(pair[0])),
+        _ => vowels
+            .windows(2)
+            .all(|pair| pair[1] != 'I' || is_back_unrounded(pair[0])),
     }
 }
 

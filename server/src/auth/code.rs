@@ -102,7 +102,7 @@ pub async fn verify_code(
         .await?;
     transaction.commit().await?;
 
-    SignInResponse::issue(&state, user, SignInMethod::Code, new_user.is_some()).map(Json)
+    SignInResponse::with_new_token(&state, user, SignInMethod::Code, new_user.is_some()).map(Json)
 }
 
 /// The hash is keyed, because an unkeyed hash of six digits is reversed by enumeration.
@@ -160,7 +160,9 @@ async fn consume_code(
         .exec_with_returning(transaction)
         .await?;
     let mac = create_code_mac(state, email, code)?;
-    let is_match = (rows.first()).is_some_and(|row| mac.verify_slice(&row.code_hash).is_ok());
+    let is_match = rows
+        .first()
+        .is_some_and(|row| mac.verify_slice(&row.code_hash).is_ok());
     if is_match {
         Entity::delete_by_id(email).exec(transaction).await?;
     }
@@ -172,10 +174,10 @@ async fn mark_email_verified(
     email: &str,
     claims: Option<Claims>,
 ) -> ApiResult<user::Model> {
-    let user = (user::Entity::find_by_email(email)
+    let user = user::Entity::find_by_email(email)
         .lock_exclusive()
         .one(transaction)
-        .await?)
+        .await?
         .ok_or_else(Problem::unauthorized)?;
     if user.is_email_verified {
         return Ok(user);

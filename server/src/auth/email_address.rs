@@ -6,8 +6,11 @@ use crate::problem::{ApiResult, FieldErrorCode, Problem};
 pub fn parse_email_address(text: &str) -> ApiResult<Address> {
     let text = text.trim().to_ascii_lowercase();
     // Quoted local parts and IP literals would give one mailbox several spellings.
-    let is_plain = (text.chars()).all(|c| c.is_ascii_graphic() && !matches!(c, '"' | '[' | ':'));
-    (text.parse::<Address>().ok())
+    let is_plain = text
+        .chars()
+        .all(|c| c.is_ascii_graphic() && !matches!(c, '"' | '[' | ':'));
+    text.parse::<Address>()
+        .ok()
         .filter(|address| is_plain && address.domain().contains('.'))
         .ok_or_else(|| {
             let message = "email must be an address such as name@example.com";

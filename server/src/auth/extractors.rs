@@ -31,7 +31,9 @@ pub fn get_bearer_token(headers: &HeaderMap) -> Option<&str> {
 /// Fails with `AccountDeleted`, on which the app erases its local data, only for a `token` that
 /// has a valid signature and has not expired.
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Session> {
-    let claims = (state.token_keys.verify_token(token, state.clock.now()))
+    let claims = state
+        .token_keys
+        .verify_token(token, state.clock.now())
         .ok_or_else(Problem::unauthorized)?;
     let user = user::Entity::find_by_id(claims.sub)
         .one(&state.database)

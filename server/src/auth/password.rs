@@ -47,14 +47,15 @@ pub async fn sign_in_with_password(
     let mut user = find_user().await?;
     if user.is_none() {
         if let Some(user) = register_user(&state, &email, &input).await? {
-            return SignInResponse::issue(&state, user, SignInMethod::Password, true).map(Json);
+            return SignInResponse::with_new_token(&state, user, SignInMethod::Password, true)
+                .map(Json);
         }
         // A concurrent request created the account first.
         user = find_user().await?;
     }
     match user {
         Some(user) if verify_password(&state, &user, input.password).await? => {
-            SignInResponse::issue(&state, user, SignInMethod::Password, false).map(Json)
+            SignInResponse::with_new_token(&state, user, SignInMethod::Password, false).map(Json)
         }
         _ => Err(Problem::new(
             ErrorCode::InvalidCredentials,
@@ -84,7 +85,7 @@ pub async fn hash_password(state: &AppState, password: String) -> ApiResult<Stri
     );
     let hasher = Argon2::from(params.map_err(Problem::internal)?);
     let compute_hash = move || hasher.hash_password(password.as_bytes());
-    let hash = state.password_pool.run(compute_hash).await?;
+    let hash = state.password_pool.run_task(compute_hash).await?;
     Ok(hash.map_err(Problem::internal)?.to_string())
 }
 
@@ -101,7 +102,7 @@ pub async fn verify_password(
         Some(hash) => {
             let hash = PasswordHash::new(hash).map_err(Problem::internal)?;
             let compare = move || Argon2::default().verify_password(password.as_bytes(), &hash);
-            state.password_pool.run(compare).await?.is_ok()
+            state.password_pool.run_task(compare).await?.is_ok()
         }
     };
     if is_match {

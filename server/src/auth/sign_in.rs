@@ -50,7 +50,7 @@ pub struct SignInResponse {
 }
 
 impl SignInResponse {
-    pub fn issue(
+    pub fn with_new_token(
         state: &AppState,
         user: user::Model,
         method: SignInMethod,

@@ -41,7 +41,7 @@ impl Throttle {
             .filter(Column::ExpiresAt.gt(state.clock.now()))
             .one(&state.database)
             .await?;
-        self.reject_above(state, counter, self.max_attempts - 1)
+        self.require_count_at_most(state, counter, self.max_attempts - 1)
     }
 
     /// Counts one attempt atomically, and fails if it exceeds the limit.
@@ -58,7 +58,7 @@ impl Throttle {
             .from_raw_sql(statement)
             .one(&state.database)
             .await?;
-        self.reject_above(state, counter, self.max_attempts)
+        self.require_count_at_most(state, counter, self.max_attempts)
     }
 
     /// Reverts one `record_attempt`.
@@ -87,8 +87,13 @@ impl Throttle {
         (self.action.to_owned(), email.to_owned())
     }
 
-    fn reject_above(&self, state: &AppState, counter: Option<Model>, count: i32) -> ApiResult<()> {
-        let Some(counter) = counter.filter(|counter| counter.attempt_count > count) else {
+    fn require_count_at_most(
+        &self,
+        state: &AppState,
+        counter: Option<Model>,
+        max_count: i32,
+    ) -> ApiResult<()> {
+        let Some(counter) = counter.filter(|counter| counter.attempt_count > max_count) else {
             return Ok(());
         };
         let detail = format!(

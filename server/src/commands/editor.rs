@@ -16,10 +16,12 @@ pub struct Args {
     database: DatabaseArgs,
 }
 
-pub async fn run(args: Args, is_editor: bool) -> anyhow::Result<()> {
+pub async fn set_editor_rights(args: Args, is_editor: bool) -> anyhow::Result<()> {
     let email = parse_email_address(&args.email)?.to_string();
-    let database = args.database.connect().await?;
-    let mut row = (user::Entity::find_by_email(&email).one(&database).await?)
+    let database = args.database.open_pool().await?;
+    let mut row = user::Entity::find_by_email(&email)
+        .one(&database)
+        .await?
         .with_context(|| format!("no account has the address {email}; sign in once to create it"))?
         .into_active_model();
     row.is_editor = Set(is_editor);

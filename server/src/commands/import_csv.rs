@@ -14,13 +14,13 @@ pub struct Args {
 }
 
 pub async fn run_vehicle_model_import(args: Args) -> anyhow::Result<()> {
-    let summary = import_vehicle_models(&args.database.connect().await?, &args.file).await?;
+    let summary = import_vehicle_models(&args.database.open_pool().await?, &args.file).await?;
     println!("Vehicle models: {summary}");
     Ok(())
 }
 
 pub async fn run_tariff_import(args: Args) -> anyhow::Result<()> {
-    let summary = import_tariffs(&args.database.connect().await?, &args.file).await?;
+    let summary = import_tariffs(&args.database.open_pool().await?, &args.file).await?;
     println!("Tariffs: {summary}");
     Ok(())
 }

@@ -24,7 +24,7 @@ pub struct Args {
     routing_data_path: PathBuf,
 }
 
-pub fn run(args: Args) -> anyhow::Result<()> {
+pub fn run_osm_import(args: Args) -> anyhow::Result<()> {
     #[cfg(all(target_os = "linux", target_env = "gnu"))]
     pin_mmap_threshold();
 
@@ -36,16 +36,16 @@ pub fn run(args: Args) -> anyhow::Result<()> {
         .with_style(ProgressStyle::with_template(PROGRESS_TEMPLATE)?)
         .with_finish(ProgressFinish::AndClear);
     progress.enable_steady_tick(PROGRESS_TICK_INTERVAL);
-    let data = RoutingData::import(&args.file, args.elevation.as_deref(), &progress)?;
+    let data = RoutingData::import_pbf(&args.file, args.elevation.as_deref(), &progress)?;
     progress.set_message("Writing the file");
-    data.save(output_path).with_context(describe_failure)?;
+    data.save_file(output_path).with_context(describe_failure)?;
     progress.finish_and_clear();
 
     println!(
         "Wrote {}: {} junctions, {} edges, {} places, {} elevation",
         output_path.display(),
-        data.road_graph.junction_count(),
-        data.road_graph.edge_count(),
+        data.road_graph.count_junctions(),
+        data.road_graph.count_edges(),
         data.place_index.count_places(),
         if data.road_graph.has_elevation() {
             "with"

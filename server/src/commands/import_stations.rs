@@ -28,7 +28,7 @@ pub struct Args {
     database: DatabaseArgs,
 }
 
-pub async fn run(args: Args) -> anyhow::Result<()> {
+pub async fn run_station_import(args: Args) -> anyhow::Result<()> {
     let source = args.source.as_deref().unwrap_or(DEFAULT_SOURCE);
     ensure!(!source.trim().is_empty(), "--source must not be blank");
     let import = StationImport {
@@ -37,7 +37,7 @@ pub async fn run(args: Args) -> anyhow::Result<()> {
         source,
         allow_mass_deactivation: args.allow_mass_deactivation,
     };
-    let summary = import_stations(&args.database.connect().await?, import).await?;
+    let summary = import_stations(&args.database.open_pool().await?, import).await?;
     println!("Stations of {source}: {summary}");
     Ok(())
 }

@@ -6,8 +6,8 @@ pub struct Args {
     database: DatabaseArgs,
 }
 
-pub async fn run(args: Args) -> anyhow::Result<()> {
-    run_migrations(&args.database.connect().await?).await?;
+pub async fn migrate_database(args: Args) -> anyhow::Result<()> {
+    run_migrations(&args.database.open_pool().await?).await?;
     println!("The database schema is up to date.");
     Ok(())
 }

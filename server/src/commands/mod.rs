@@ -40,17 +40,17 @@ enum Command {
 }
 
 impl Cli {
-    pub async fn run(self) -> anyhow::Result<()> {
+    pub async fn run_command(self) -> anyhow::Result<()> {
         match self.command {
-            Command::Migrate(args) => migrate::run(args).await,
-            Command::Serve(args) => serve::run(*args).await,
-            Command::ImportOsm(args) => import_osm::run(args),
-            Command::ImportStations(args) => import_stations::run(args).await,
+            Command::Migrate(args) => migrate::migrate_database(args).await,
+            Command::Serve(args) => serve::run_server(*args).await,
+            Command::ImportOsm(args) => import_osm::run_osm_import(args),
+            Command::ImportStations(args) => import_stations::run_station_import(args).await,
             Command::ImportVehicleModels(args) => import_csv::run_vehicle_model_import(args).await,
             Command::ImportTariffs(args) => import_csv::run_tariff_import(args).await,
-            Command::GrantEditor(args) => editor::run(args, true).await,
-            Command::RevokeEditor(args) => editor::run(args, false).await,
-            Command::ExportOpenapi => export_openapi::run(),
+            Command::GrantEditor(args) => editor::set_editor_rights(args, true).await,
+            Command::RevokeEditor(args) => editor::set_editor_rights(args, false).await,
+            Command::ExportOpenapi => export_openapi::print_document(),
         }
     }
 }

@@ -28,10 +28,10 @@ pub struct Args {
     config: Config,
 }
 
-pub async fn run(Args { config }: Args) -> anyhow::Result<()> {
+pub async fn run_server(Args { config }: Args) -> anyhow::Result<()> {
     let bind_address = config.bind_address;
     let routing_data = load_routing_data(&config.routing_data_path)?;
-    require_current_schema(&config.database.connect().await?).await?;
+    require_current_schema(&config.database.open_pool().await?).await?;
     let state = AppContext::create(config, Arc::new(SystemClock), routing_data).await?;
     // Loaded before listening, so that the first requests do not wait for it.
     state.snapshots.get_current().await?;
@@ -78,7 +78,7 @@ async fn require_current_schema(database: &DatabaseConnection) -> anyhow::Result
 
 /// A missing file disables only the endpoints that need it; an unusable one stops the start-up.
 fn load_routing_data(path: &Path) -> anyhow::Result<Option<Arc<RoutingData>>> {
-    match RoutingData::load(path) {
+    match RoutingData::load_file(path) {
         Ok(routing_data) => Ok(Some(Arc::new(routing_data))),
         Err(error) if error.is_missing_file() => {
             tracing::warn!(

@@ -46,8 +46,9 @@ impl EventHub {
     /// Starts listening on a connection of its own, which it restores whenever it is lost.
     pub async fn start(config: &Config) -> anyhow::Result<Self> {
         let database_url = config.database.database_url.clone();
-        let listener =
-            (connect_listener(&database_url).await).context("cannot LISTEN for events")?;
+        let listener = connect_listener(&database_url)
+            .await
+            .context("cannot LISTEN for events")?;
         let sender = broadcast::Sender::new(BUFFER_CAPACITY);
         tokio::spawn(run_listener(listener, database_url, sender.clone()));
         Ok(Self {
@@ -57,25 +58,6 @@ impl EventHub {
         })
     }
 
-    /// Sends `event` to every client of every replica. In a transaction, it is sent on commit.
-    pub async fn publish(
-        &self,
-        connection: &impl ConnectionTrait,
-        event: &LiveEvent,
-    ) -> Result<(), DbErr> {
-        notify_replicas(connection, None, event).await
-    }
-
-    /// Like `publish`, but only to the clients authenticated as `user_id`.
-    pub async fn publish_to_user(
-        &self,
-        connection: &impl ConnectionTrait,
-        user_id: Uuid,
-        event: &LiveEvent,
-    ) -> Result<(), DbErr> {
-        notify_replicas(connection, Some(user_id), event).await
-    }
-
     /// Closes every socket, so that clients reconnect to another replica.
     pub async fn close_sockets(&self) {
         self.shutdown.send_replace(());
@@ -83,7 +65,7 @@ impl EventHub {
     }
 
     /// Returns `None` at `MAX_WEBSOCKET_CONNECTIONS`.
-    pub(super) fn subscribe(&self) -> Option<Subscription> {
+    pub(super) fn create_subscription(&self) -> Option<Subscription> {
         Some(Subscription {
             _permit: self.subscription_permits.clone().try_acquire_owned().ok()?,
             envelopes: self.sender.subscribe(),
@@ -92,18 +74,36 @@ impl EventHub {
     }
 }
 
+/// Sends `event` to every client of every replica. In a transaction, it is sent on commit.
+pub async fn publish_event(
+    connection: &impl ConnectionTrait,
+    event: LiveEvent,
+) -> Result<(), DbErr> {
+    let envelope = Envelope {
+        recipient_id: None,
+        event,
+    };
+    notify_replicas(connection, envelope).await
+}
+
+/// Like `publish_event`, but only to the clients authenticated as `user_id`.
+pub async fn publish_personal_event(
+    connection: &impl ConnectionTrait,
+    user_id: Uuid,
+    event: LiveEvent,
+) -> Result<(), DbErr> {
+    let envelope = Envelope {
+        recipient_id: Some(user_id),
+        event,
+    };
+    notify_replicas(connection, envelope).await
+}
+
 async fn notify_replicas(
     connection: &impl ConnectionTrait,
-    recipient_id: Option<Uuid>,
-    event: &LiveEvent,
+    envelope: Envelope,
 ) -> Result<(), DbErr> {
-    let event = event.clone();
-    let payload = json!(Envelope {
-        recipient_id,
-        event
-    })
-    .to_string();
-    let values = [CHANNEL.into(), payload.into()];
+    let values = [CHANNEL.into(), json!(envelope).to_string().into()];
     let statement =
         Statement::from_sql_and_values(DbBackend::Postgres, "SELECT pg_notify($1, $2)", values);
     connection.execute_raw(statement).await.map(drop)
@@ -157,7 +157,9 @@ async fn forward_notifications(
         };
         let notification = received?.context("connection closed")?;
         match serde_json::from_str(notification.payload()) {
-            Ok(envelope) => drop(sender.send(Arc::new(envelope))),
+            Ok(envelope) => {
+                sender.send(Arc::new(envelope)).ok();
+            }
             Err(error) => tracing::warn!(%error, "cannot parse an event notification"),
         }
     }

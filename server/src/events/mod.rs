@@ -5,7 +5,7 @@ mod socket;
 
 use chrono::{DateTime, Utc};
 use entity::status_report::ReportedStatus;
-pub use hub::EventHub;
+pub use hub::{EventHub, publish_event, publish_personal_event};
 use serde::{Deserialize, Serialize};
 pub use socket::{ClientMessage, create_router};
 use utoipa::ToSchema;

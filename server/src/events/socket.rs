@@ -55,7 +55,10 @@ async fn open_event_socket(
 ) -> ApiResult<Response> {
     let upgrade =
         upgrade.map_err(|error| Problem::new(ErrorCode::MalformedRequest, error.body_text()))?;
-    let subscription = state.events.subscribe().ok_or_else(Problem::overloaded)?;
+    let subscription = state
+        .events
+        .create_subscription()
+        .ok_or_else(Problem::overloaded)?;
     let credentials =
         get_bearer_token(&headers).and_then(|token| verify_credentials(&state, token));
     Ok(upgrade

@@ -88,8 +88,10 @@ fn check_string(text: &str, schema: &Value) -> Result<(), Violation> {
         let requirement = "must not contain a NUL character";
         return Err((Code::InvalidFormat, requirement.into()));
     }
-    let is_date =
-        || (text.parse::<NaiveDate>()).is_ok_and(|date| YEAR_RANGE.contains(&date.year()));
+    let is_date = || {
+        text.parse::<NaiveDate>()
+            .is_ok_and(|date| YEAR_RANGE.contains(&date.year()))
+    };
     if schema["format"] == "date" && !is_date() {
         let requirement = format!("must be a YYYY-MM-DD date with a year in {YEAR_RANGE:?}");
         return Err((Code::InvalidFormat, requirement));

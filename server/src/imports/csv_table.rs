@@ -116,20 +116,9 @@ impl<Input: DeserializeOwned + ToSchema + 'static, Row> TableFormat<Input, Row> 
                 .records()
                 .collect::<Result<_, _>>()?;
             let mut records = records.into_iter();
-            let header = records.find(|record| {
-                record
-                    .iter()
-                    .filter_map(|cell| self.find_column(cell))
-                    .count()
-                    >= MIN_HEADER_MATCHES
-            });
-            if let Some(header) = header {
-                return Ok((
-                    header,
-                    records
-                        .filter(|record| !record.as_slice().is_empty())
-                        .collect(),
-                ));
+            if let Some(header) = records.find(|record| self.is_header(record)) {
+                let rows = records.filter(|record| !record.as_slice().is_empty());
+                return Ok((header, rows.collect()));
             }
         }
         let names: Vec<&str> = self.columns.iter().map(|(name, _)| *name).collect();
@@ -139,23 +128,25 @@ impl<Input: DeserializeOwned + ToSchema + 'static, Row> TableFormat<Input, Row> 
         )
     }
 
+    /// The known column of each cell of `record` that names one.
+    fn list_column_names(&self, record: &StringRecord) -> Vec<&'static str> {
+        let columns = record.iter().filter_map(|cell| self.find_column(cell));
+        columns.map(|(name, _)| name).collect()
+    }
+
+    fn is_header(&self, record: &StringRecord) -> bool {
+        self.list_column_names(record).len() >= MIN_HEADER_MATCHES
+    }
+
     fn check_header(&self, header: &StringRecord) -> Result<()> {
-        let found: Vec<_> = header
-            .iter()
-            .filter_map(|cell| self.find_column(cell))
-            .collect();
+        let header_names = self.list_column_names(header);
         for (name, _) in self.columns {
-            match found
-                .iter()
-                .filter(|(found_name, _)| found_name == name)
-                .count()
-            {
-                0 if !self.optional_columns.contains(name) => {
-                    bail!("the header lacks column {name}")
-                }
-                0 | 1 => {}
-                _ => bail!("the header repeats column {name}"),
-            }
+            let match_count = header_names.iter().filter(|entry| *entry == name).count();
+            ensure!(
+                match_count > 0 || self.optional_columns.contains(name),
+                "the header lacks column {name}"
+            );
+            ensure!(match_count <= 1, "the header repeats column {name}");
         }
         Ok(())
     }
@@ -181,7 +172,9 @@ impl<Input: DeserializeOwned + ToSchema + 'static, Row> TableFormat<Input, Row> 
                 continue;
             };
             match parse_cell(cell, cell_type) {
-                Ok(value) => _ = object.insert(name.to_owned(), value),
+                Ok(value) => {
+                    object.insert(name.to_owned(), value);
+                }
                 Err(error) => errors.extend(create_errors(name, error.to_string())),
             }
         }

@@ -12,7 +12,7 @@ use sea_orm::{
 use uuid::Uuid;
 
 use crate::auth::email_address::parse_email_address;
-use crate::events::LiveEvent;
+use crate::events::{LiveEvent, publish_personal_event};
 use crate::mail::templates::render_reminder_mail;
 use crate::mail::{Mail, MailError};
 use crate::problem::{ApiResult, Problem};
@@ -54,7 +54,7 @@ async fn claim_reminders(
     transaction: &DatabaseTransaction,
     sql: &str,
 ) -> ApiResult<Vec<Model>> {
-    let today = state.clock.today();
+    let today = state.clock.get_turkey_date();
     let date_range = [(today - MAX_DELAY).into(), today.into()];
     let statement = Statement::from_sql_and_values(DbBackend::Postgres, sql, date_range);
     Ok(Entity::find()
@@ -70,10 +70,7 @@ async fn publish_events(state: &AppState) -> ApiResult<()> {
             reminder_id: reminder.id,
             title: reminder.title,
         };
-        state
-            .events
-            .publish_to_user(&transaction, reminder.user_id, &event)
-            .await?;
+        publish_personal_event(&transaction, reminder.user_id, event).await?;
     }
     Ok(transaction.commit().await?)
 }
@@ -96,7 +93,8 @@ async fn claim_next_mail(state: &AppState) -> ApiResult<Option<ClaimedMail>> {
     let user = user::Entity::find_by_id(reminder.user_id)
         .one(&transaction)
         .await?;
-    let (user, due_date) = (user.zip(reminder.due_date))
+    let (user, due_date) = user
+        .zip(reminder.due_date)
         .ok_or_else(|| Problem::internal("a claimed reminder has no user or no due_date"))?;
     let language = load_settings(&transaction, user.id).await?.language;
     transaction.commit().await?;

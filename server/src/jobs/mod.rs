@@ -15,20 +15,10 @@ const EVERY_MINUTE: &str = "0 * * * * *";
 
 pub async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
     let scheduler = JobScheduler::new().await?;
-    scheduler
-        .add(create_job(
-            state,
-            "delete_expired_entries",
-            delete_expired_entries,
-        )?)
-        .await?;
-    scheduler
-        .add(create_job(
-            state,
-            "notify_due_reminders",
-            notify_due_reminders,
-        )?)
-        .await?;
+    let expiry_job = create_job(state, "delete_expired_entries", delete_expired_entries)?;
+    let reminder_job = create_job(state, "notify_due_reminders", notify_due_reminders)?;
+    scheduler.add(expiry_job).await?;
+    scheduler.add(reminder_job).await?;
     scheduler.start().await?;
     Ok(scheduler)
 }

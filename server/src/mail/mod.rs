@@ -68,7 +68,8 @@ impl Mailer {
             .map_err(|error| MailError::Rejected(error.to_string()))?;
 
         // lettre's own timeout covers only connecting.
-        let result = (tokio::time::timeout(self.timeout, self.transport.send(message)).await)
+        let result = tokio::time::timeout(self.timeout, self.transport.send(message))
+            .await
             .map_err(|_| MailError::Unavailable(format!("no reply in {:?}", self.timeout)))?;
         result
             .map(drop)

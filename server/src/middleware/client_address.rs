@@ -10,7 +10,9 @@ pub fn resolve_client_address(
     headers: &HeaderMap,
     trusted_proxies: &[IpNet],
 ) -> IpAddr {
-    let mut forwarded_entries = (headers.get_all("x-forwarded-for").iter())
+    let mut forwarded_entries = headers
+        .get_all("x-forwarded-for")
+        .iter()
         .flat_map(|value| value.as_bytes().split(|byte| *byte == b','))
         .rev();
     let mut address = peer_address.to_canonical();

@@ -48,13 +48,11 @@ pub async fn limit_rate(
         path if path.starts_with("/auth/") || path == "/me/password" => &state.rate_limiters.auth,
         _ => &state.rate_limiters.general,
     };
-    let key =
-        match resolve_client_address(peer.ip(), request.headers(), &state.config.trusted_proxies) {
-            IpAddr::V6(address) => {
-                Ipv6Addr::from_bits(address.to_bits() & IPV6_NETWORK_MASK).into()
-            }
-            address => address,
-        };
+    let trusted_proxies = &state.config.trusted_proxies;
+    let key = match resolve_client_address(peer.ip(), request.headers(), trusted_proxies) {
+        IpAddr::V6(address) => Ipv6Addr::from_bits(address.to_bits() & IPV6_NETWORK_MASK).into(),
+        address => address,
+    };
     if let Err(rejection) = limiter.check_key(&key) {
         let problem = Problem::new(ErrorCode::RateLimited, "too many requests from this client");
         return Err(problem.with_retry_after(rejection.wait_time_from(limiter.clock().now())));

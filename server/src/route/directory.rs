@@ -1,4 +1,4 @@
-//! What the planner asks about a charger. A charger's id is its position in the `StationIndex`.
+//! What the planner asks about a charger. A charger's id is its index in the `StationIndex`.
 
 use std::cell::OnceCell;
 
@@ -59,7 +59,9 @@ impl ChargerDirectory for RequestDirectory<'_> {
 
     fn get_highest_price_try_per_kwh(&self) -> f64 {
         *self.highest_price_try_per_kwh.get_or_init(|| {
-            (self.snapshot.tariffs.iter())
+            self.snapshot
+                .tariffs
+                .iter()
                 .flat_map(|tariff| [tariff.dc_try_per_kwh, tariff.high_power_dc_try_per_kwh])
                 .flatten()
                 .max()

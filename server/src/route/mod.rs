@@ -69,7 +69,7 @@ async fn plan_on_worker(
 ) -> ApiResult<RoutePlan> {
     let worker_state = state.clone();
     let task = move || compute_plan(&worker_state, &snapshot, &query);
-    state.routing_pool.run(task).await?
+    state.routing_pool.run_task(task).await?
 }
 
 fn compute_plan(
@@ -81,7 +81,8 @@ fn compute_plan(
     let model = require_model(snapshot, query.model_id)?;
     let request = query.to_plan_request(model, state.clock.as_ref())?;
     let directory = RequestDirectory::new(snapshot, query, state.clock.now());
-    let plan = (state.planners)
+    let plan = state
+        .planners
         .run_with_planner(graph, |planner| {
             planner.plan_trip(graph, &snapshot.chargers, &directory, &request)
         })
@@ -124,7 +125,7 @@ async fn estimate_route_range(
 }
 
 fn require_model(snapshot: &Snapshot, model_id: Uuid) -> ApiResult<&vehicle_model::Model> {
-    snapshot.vehicle_models.get(model_id).ok_or_else(|| {
+    snapshot.vehicle_models.find_model(model_id).ok_or_else(|| {
         let message = format!("modelId {model_id} is not in the catalogue");
         Problem::invalid_field("modelId", FieldErrorCode::NotFound, message)
     })

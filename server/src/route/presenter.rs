@@ -49,10 +49,10 @@ impl PlanPresenter<'_> {
             },
             destination_charger: plan
                 .destination_charger
-                .map(|found| self.present_destination_charger(found)),
+                .map(|charger| self.present_destination_charger(charger)),
             nearest_charger: plan
                 .nearest_charger
-                .map(|found| self.present_nearest_charger(found)),
+                .map(|charger| self.present_nearest_charger(charger)),
             polyline: plan.polyline,
         }
     }
@@ -63,8 +63,8 @@ impl PlanPresenter<'_> {
             usable_range_km: round_to_tenth(plan.usable_range_km),
             wltp_combined_km: self.request.vehicle.wltp_range_km as i32,
             range_factor: self.request.range_factor,
-            speed_kmh: conditions.map(|given| given.speed_kmh),
-            temperature_c: conditions.map(|given| given.temperature_c),
+            speed_kmh: conditions.map(|conditions| conditions.speed_kmh),
+            temperature_c: conditions.map(|conditions| conditions.temperature_c),
             has_elevation: self.has_elevation,
         }
     }
@@ -100,12 +100,12 @@ impl PlanPresenter<'_> {
             energy_kwh: round_to_hundredth(stop.energy_kwh),
             price_try_per_kwh: stop.price_try_per_kwh,
             cost_try: stop.cost_try,
-            backup: stop.backup.map(|found| self.present_backup(found)),
+            backup: stop.backup.map(|charger| self.present_backup(charger)),
         }
     }
 
-    fn present_backup(&self, found: ChargerDistance) -> BackupStation {
-        let station = &self.stations[found.charger_id];
+    fn present_backup(&self, charger: ChargerDistance) -> BackupStation {
+        let station = &self.stations[charger.charger_id];
         BackupStation {
             station_id: station.id.clone(),
             name: station.name.clone(),
@@ -113,28 +113,28 @@ impl PlanPresenter<'_> {
             lat: station.coordinate.lat,
             lng: station.coordinate.lng,
             power_kw: station.get_max_ccs_power_kw().unwrap_or_default(),
-            distance_km: round_to_hundredth(found.distance_km),
+            distance_km: round_to_hundredth(charger.distance_km),
         }
     }
 
-    fn present_destination_charger(&self, found: ChargerDistance) -> DestinationCharger {
-        let station = &self.stations[found.charger_id];
+    fn present_destination_charger(&self, charger: ChargerDistance) -> DestinationCharger {
+        let station = &self.stations[charger.charger_id];
         DestinationCharger {
             station_id: station.id.clone(),
             name: station.name.clone(),
-            distance_km: round_to_hundredth(found.distance_km),
-            is_reachable: found.is_reachable,
+            distance_km: round_to_hundredth(charger.distance_km),
+            is_reachable: charger.is_reachable,
         }
     }
 
-    fn present_nearest_charger(&self, found: ChargerDistance) -> NearestCharger {
-        let station = &self.stations[found.charger_id];
+    fn present_nearest_charger(&self, charger: ChargerDistance) -> NearestCharger {
+        let station = &self.stations[charger.charger_id];
         NearestCharger {
             station_id: station.id.clone(),
             name: station.name.clone(),
             lat: station.coordinate.lat,
             lng: station.coordinate.lng,
-            distance_km: round_to_hundredth(found.distance_km),
+            distance_km: round_to_hundredth(charger.distance_km),
         }
     }
 }

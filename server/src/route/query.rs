@@ -100,7 +100,9 @@ impl RouteQuery {
                 message,
             ));
         }
-        let month = self.month.unwrap_or_else(|| clock.today().month());
+        let month = self
+            .month
+            .unwrap_or_else(|| clock.get_turkey_date().month());
         Ok(PlanRequest {
             origin: parse_coordinate("from", &self.from)?,
             destination: parse_coordinate("to", &self.to)?,

@@ -48,7 +48,7 @@ impl FileError {
 }
 
 impl RoutingData {
-    pub fn load(path: &Path) -> Result<Self, FileError> {
+    pub fn load_file(path: &Path) -> Result<Self, FileError> {
         read_file(path).map_err(|reason| FileError {
             path: path.to_owned(),
             reason,
@@ -56,7 +56,7 @@ impl RoutingData {
     }
 
     /// Replaces `path` atomically: after a failure or a crash it holds its previous content.
-    pub fn save(&self, path: &Path) -> io::Result<()> {
+    pub fn save_file(&self, path: &Path) -> io::Result<()> {
         let mut builder = tempfile::Builder::new();
         builder.prefix(".routing-data-");
         // A temporary file is private by default, but the server may run as another user.
@@ -77,7 +77,7 @@ impl RoutingData {
         Ok(())
     }
 
-    /// Creates the directory of `path` and checks that [`Self::save`] can write to it.
+    /// Creates the directory of `path` and checks that [`Self::save_file`] can write to it.
     pub fn prepare_directory(path: &Path) -> io::Result<()> {
         let directory = get_parent_directory(path);
         std::fs::create_dir_all(directory)?;
@@ -86,7 +86,7 @@ impl RoutingData {
 }
 
 fn get_parent_directory(path: &Path) -> &Path {
-    (path.parent())
+    path.parent()
         .filter(|parent| !parent.as_os_str().is_empty())
         .unwrap_or(Path::new("."))
 }

@@ -12,7 +12,7 @@ impl RoutingData {
     /// Builds the data from an OSM PBF file and, optionally, an ESRI BIL terrain grid.
     ///
     /// `progress` gets a message for each step, and fills once for each pass over the PBF file.
-    pub fn import(
+    pub fn import_pbf(
         pbf_path: &Path,
         elevation_path: Option<&Path>,
         progress: &ProgressBar,

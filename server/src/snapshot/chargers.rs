@@ -4,7 +4,7 @@ use stop_planner::{Charger, ChargerIndex};
 
 use super::{Station, StationIndex};
 
-/// Snaps every station with a CCS connector to the roads. A charger's id is its position in
+/// Snaps every station with a CCS connector to the roads. A charger's id is its index in
 /// `stations`.
 pub(super) fn build_charger_index(graph: &RoadGraph, stations: &StationIndex) -> ChargerIndex {
     let chargers = stations.iter().enumerate().filter_map(|(id, station)| {
@@ -22,7 +22,8 @@ pub(super) fn build_charger_index(graph: &RoadGraph, stations: &StationIndex) ->
 impl Station {
     /// The power of each CCS connector that states one.
     pub fn list_ccs_powers_kw(&self) -> impl Iterator<Item = f64> {
-        (self.connectors.iter())
+        self.connectors
+            .iter()
             .filter(|connector| connector.is_dc && connector.connector_type == ConnectorType::Ccs)
             .map(|connector| connector.power_kw)
             .filter(|&power_kw| power_kw > 0.0)

@@ -5,7 +5,7 @@ use station_ranking::{Candidate, RankingIndex};
 
 use super::{ChargeKind, StationIndex, TariffIndex};
 
-/// The ranking index of each charge kind. A `station_index` is a position in the `StationIndex`.
+/// The ranking index of each charge kind. A `station_index` is an index in the `StationIndex`.
 #[derive(Default)]
 pub struct Rankings {
     ac: RankingIndex,
@@ -20,13 +20,16 @@ impl Rankings {
             .zip(0..)
             .collect();
         let build_index = |kind| {
-            let candidates = (stations.iter().enumerate())
+            let candidates = stations
+                .iter()
+                .enumerate()
                 .filter(|(_, station)| station.get_max_power_kw(kind).is_some())
                 .map(|(station_index, station)| Candidate {
                     station_index,
                     operator_index: operator_indexes[station.operator_key.as_str()],
                     coordinate: station.coordinate,
-                    price_try_per_kwh: (tariffs.find_station_price(station, kind))
+                    price_try_per_kwh: tariffs
+                        .find_station_price(station, kind)
                         .and_then(|price| price.to_f64()),
                 });
             RankingIndex::new(candidates.collect())

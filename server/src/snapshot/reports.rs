@@ -61,10 +61,4 @@ impl ReportIndex {
             None => StationStatus::Unknown,
         }
     }
-
-    /// Ids of the stations whose displayed status is faulty.
-    pub fn list_faulty_station_ids(&self, now: DateTime<Utc>) -> impl Iterator<Item = &str> {
-        (self.reports_by_station_id.keys().map(String::as_str))
-            .filter(move |id| self.get_status(id, now) == StationStatus::Faulty)
-    }
 }

@@ -68,7 +68,8 @@ impl From<Model> for Station {
 impl Station {
     /// `None` without a connector of `kind`.
     pub fn get_max_power_kw(&self, kind: ChargeKind) -> Option<f64> {
-        (self.connectors.iter())
+        self.connectors
+            .iter()
             .filter(|connector| connector.is_dc == (kind == ChargeKind::Dc))
             .map(|connector| connector.power_kw)
             .reduce(f64::max)
@@ -128,7 +129,9 @@ impl StationIndex {
                 .operator
                 .clone_from(&operators_by_key[&station.operator_key].name);
         }
-        let positions = (stations.iter().enumerate())
+        let positions = stations
+            .iter()
+            .enumerate()
             .map(|(index, station)| GeomWithData::new(station.coordinate.to_cartesian_km(), index));
         Self {
             position_tree: RTree::bulk_load(positions.collect()),
@@ -139,10 +142,9 @@ impl StationIndex {
 
     /// Lazily lists the index of every station, nearest to `origin` first.
     pub fn list_nearest(&self, origin: Coordinate) -> impl Iterator<Item = usize> {
-        (self
-            .position_tree
-            .nearest_neighbor_iter(origin.to_cartesian_km()))
-        .map(|entry| entry.data)
+        self.position_tree
+            .nearest_neighbor_iter(origin.to_cartesian_km())
+            .map(|entry| entry.data)
     }
 
     pub fn iter(&self) -> std::slice::Iter<'_, Station> {
@@ -190,7 +192,8 @@ fn collect_operators(stations: &[Station]) -> BTreeMap<String, StationOperator> 
 /// An address ends with its province: `… Çay / AFYONKARAHİSAR`.
 fn is_misplaced(row: &Model, place_index: &PlaceIndex) -> bool {
     let coordinate = Coordinate::new(row.lat, row.lng);
-    (row.address.rsplit_once('/'))
+    row.address
+        .rsplit_once('/')
         .and_then(|(_, province)| place_index.measure_province_distance_km(province, coordinate))
         .is_some_and(|distance_km| distance_km > MAX_PROVINCE_DISTANCE_KM)
 }

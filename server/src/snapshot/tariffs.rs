@@ -25,7 +25,7 @@ impl TariffIndex {
         self.rows_by_operator_key.values()
     }
 
-    pub fn find(&self, operator_key: &str) -> Option<&Model> {
+    pub fn find_tariff(&self, operator_key: &str) -> Option<&Model> {
         self.rows_by_operator_key.get(operator_key)
     }
 
@@ -33,7 +33,7 @@ impl TariffIndex {
     /// a connector or such a price.
     pub fn find_station_price(&self, station: &Station, kind: ChargeKind) -> Option<Decimal> {
         let power_kw = station.get_max_power_kw(kind)?;
-        let tariff = self.find(&station.operator_key)?;
+        let tariff = self.find_tariff(&station.operator_key)?;
         match (kind, tariff.high_power_threshold_kw) {
             (ChargeKind::Ac, _) => tariff.ac_try_per_kwh,
             (ChargeKind::Dc, Some(threshold_kw)) if power_kw >= f64::from(threshold_kw) => {

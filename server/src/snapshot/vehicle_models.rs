@@ -16,7 +16,7 @@ impl VehicleModelIndex {
     }
 
     /// Also finds an inactive model, which its owners still plan with.
-    pub fn get(&self, id: Uuid) -> Option<&Model> {
+    pub fn find_model(&self, id: Uuid) -> Option<&Model> {
         self.rows.iter().find(|row| row.id == id)
     }
 

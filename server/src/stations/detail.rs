@@ -88,7 +88,7 @@ pub async fn load_station_detail(
         station: StationView::new(&station, &snapshot, state.clock.now()),
         tariff: snapshot
             .tariffs
-            .find(&station.operator_key)
+            .find_tariff(&station.operator_key)
             .map(Tariff::from),
         connectors: station.connectors,
         reports: reports.collect(),

@@ -11,7 +11,7 @@ use uuid::Uuid;
 
 use super::detail::{StationDetail, load_station_detail, select_reports};
 use crate::auth::AuthenticatedUser;
-use crate::events::LiveEvent;
+use crate::events::{LiveEvent, publish_event};
 use crate::extract::{Json, Path};
 use crate::owned_records::lock_owner;
 use crate::problem::{ApiResult, ErrorCode, Problem};
@@ -40,7 +40,9 @@ pub async fn create_status_report(
     Path(id): Path<String>,
     Json(input): Json<StatusReportInput>,
 ) -> ApiResult<Json<StationDetail>> {
-    let station = (station::Entity::find_by_id(id).one(&state.database).await?)
+    let station = station::Entity::find_by_id(id)
+        .one(&state.database)
+        .await?
         .filter(|station| station.active)
         .ok_or_else(|| Problem::not_found("station"))?;
 
@@ -66,7 +68,7 @@ pub async fn create_status_report(
         status: report.status,
         reported_at: report.created_at,
     };
-    state.events.publish(&transaction, &event).await?;
+    publish_event(&transaction, event).await?;
     transaction.commit().await?;
 
     load_station_detail(&state, station).await.map(Json)

@@ -77,7 +77,9 @@ pub async fn list_best_stations(
     Ok(Json(BestStations {
         ranked_stations: summarize_stations(&ranked, &snapshot, now),
         unpriced_stations: summarize_stations(&unpriced, &snapshot, now),
-        station_data_updated_at: (ranked.iter().chain(&unpriced))
+        station_data_updated_at: ranked
+            .iter()
+            .chain(&unpriced)
             .map(|entry| snapshot.stations[entry.station_index].cached_at)
             .min(),
     }))
@@ -96,7 +98,7 @@ pub async fn list_nearby_stations(
     let stations = snapshot.stations.clone();
     let nearest = state
         .routing_pool
-        .run(move || find_nearest_stations(&stations, &query))
+        .run_task(move || find_nearest_stations(&stations, &query))
         .await?;
     Ok(Json(summarize_stations(
         &nearest,
@@ -118,18 +120,24 @@ fn find_nearest_stations(
         score: None,
     };
     let mut matches: Vec<RankedStation> = if words.is_empty() {
-        (stations.list_nearest(origin).take(NEARBY_STATION_COUNT))
+        stations
+            .list_nearest(origin)
+            .take(NEARBY_STATION_COUNT)
             .map(measure_station)
             .filter(|entry| entry.distance_km <= SEARCH_RADIUS_KM)
             .collect()
     } else {
-        (stations.iter().enumerate())
+        stations
+            .iter()
+            .enumerate()
             .filter(|(_, station)| words.iter().all(|word| station.search_text.contains(word)))
             .map(|(station_index, _)| measure_station(station_index))
             .collect()
     };
     matches.sort_by(|first, second| {
-        (first.distance_km.total_cmp(&second.distance_km))
+        first
+            .distance_km
+            .total_cmp(&second.distance_km)
             .then(first.station_index.cmp(&second.station_index))
     });
     matches.truncate(NEARBY_STATION_COUNT);

@@ -71,7 +71,9 @@ impl Vehicle {
             model_id: row.model_id,
             nickname: row.nickname,
             is_primary: row.is_primary,
-            photo_url: (row.photo_version).map(|version| photo::format_url(row.id, version)),
+            photo_url: row
+                .photo_version
+                .map(|version| photo::format_url(row.id, version)),
             model: model.into(),
         }
     }
@@ -112,9 +114,9 @@ async fn put_vehicle(
     Path(id): Path<Uuid>,
     Json(input): Json<VehicleInput>,
 ) -> ApiResult<Json<Vehicle>> {
-    let model = (vehicle_model::Entity::find_by_id(input.model_id)
+    let model = vehicle_model::Entity::find_by_id(input.model_id)
         .one(&state.database)
-        .await?)
+        .await?
         .ok_or_else(|| {
             let message = "modelId is not a vehicle model";
             Problem::invalid_field("modelId", FieldErrorCode::NotFound, message)

@@ -57,9 +57,9 @@ async fn get_photo(
     Path(id): Path<Uuid>,
 ) -> ApiResult<impl IntoResponse> {
     require_vehicle(&state.database, user.id, id).await?;
-    let photo = (vehicle_photo::Entity::find_by_id(id)
+    let photo = vehicle_photo::Entity::find_by_id(id)
         .one(&state.database)
-        .await?)
+        .await?
         .ok_or_else(|| Problem::not_found("photo"))?;
     let headers = [
         (header::CONTENT_TYPE, "image/jpeg"),
@@ -81,7 +81,10 @@ async fn upload_photo(
     let multipart = multipart
         .map_err(|error| Problem::new(ErrorCode::UnsupportedMediaType, error.body_text()))?;
     let PhotoInput { photo } = read_photo_input(multipart).await?;
-    let jpeg = (state.photo_pool.run(move || sanitize_jpeg(&photo)).await?)
+    let jpeg = state
+        .photo_pool
+        .run_task(move || sanitize_jpeg(&photo))
+        .await?
         .map_err(|error| Problem::new(ErrorCode::InvalidPhoto, error.to_string()))?;
 
     let version = Uuid::new_v4();
@@ -110,9 +113,9 @@ async fn require_vehicle(
     user_id: Uuid,
     id: Uuid,
 ) -> ApiResult<vehicle::Model> {
-    (vehicle::Entity::find_owned(user_id, id)
+    vehicle::Entity::find_owned(user_id, id)
         .one(connection)
-        .await?)
+        .await?
         .ok_or_else(|| Problem::not_found("vehicle"))
 }
 
@@ -124,8 +127,9 @@ async fn replace_photo(
 ) -> ApiResult<()> {
     let (version, jpeg) = version_and_jpeg.unzip();
     let transaction = lock_owner(state, user_id).await?;
-    let mut vehicle =
-        (require_vehicle(&transaction, user_id, vehicle_id).await?).into_active_model();
+    let mut vehicle = require_vehicle(&transaction, user_id, vehicle_id)
+        .await?
+        .into_active_model();
     vehicle.photo_version = Set(version);
     vehicle.update(&transaction).await?;
     vehicle_photo::Entity::delete_by_id(vehicle_id)

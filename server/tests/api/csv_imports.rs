@@ -1,8 +1,8 @@
 use serde_json::{Value, json};
 
 use crate::support::TestApp;
-use crate::support::catalogue::{merge_json, pluck_property};
 use crate::support::cli::{CommandResult, assert_contains};
+use crate::support::json::{collect_property, merge_json};
 
 const MODEL_HEADER: &str = "make,model,wltpCombinedKm,wltpCityKm,batteryKwh,accel0to100S,dcChargeMin,dcChargeFromPct,dcMaxKw,priceTry,priceDate,source";
 const TARIFF_HEADER: &str =
@@ -26,7 +26,7 @@ fn format_model_row(price_try: u32, price_date: &str) -> String {
 }
 
 async fn list_property(app: &TestApp, path: &str, name: &str) -> Vec<Value> {
-    pluck_property(&app.get_json(path).await, name)
+    collect_property(&app.get_json(path).await, name)
 }
 
 /// Asserts that `path` lists one item, which has `expected_properties`.
@@ -39,22 +39,26 @@ async fn assert_only_item(app: &TestApp, path: &str, expected_properties: Value)
 }
 
 #[tokio::test]
-async fn imports_bundled_files() {
+async fn imports_bundled_models() {
     let app = TestApp::start().await;
 
     app.run_command(&["import-vehicle-models", "data/vehicle-models.csv"])
         .await
         .unwrap();
+
+    assert!(list_property(&app, "/vehicle-models", "id").await.len() >= 60);
+}
+
+#[tokio::test]
+async fn imports_bundled_tariffs() {
+    let app = TestApp::start().await;
+
     app.run_command(&["import-tariffs", "data/tariffs.csv"])
         .await
         .unwrap();
 
-    assert!(list_property(&app, "/vehicle-models", "id").await.len() >= 60);
-    assert!(
-        list_property(&app, "/tariffs", "operator")
-            .await
-            .contains(&json!("ZES"))
-    );
+    let operators = list_property(&app, "/tariffs", "operator").await;
+    assert!(operators.contains(&json!("ZES")));
 }
 
 #[tokio::test]

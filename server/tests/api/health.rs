@@ -1,19 +1,21 @@
+use serde_json::json;
+
 use crate::support::{ProblemAssertions, TestApp};
 
 #[tokio::test]
-async fn answers_unknown_path_with_problem() {
+async fn states_version_when_ready() {
     let app = TestApp::start().await;
 
-    let response = app.server.get("/unknown").await;
+    let health = app.get_json("/health").await;
 
-    response.assert_problem(404, "not_found");
+    assert_eq!(health, json!({ "version": env!("CARGO_PKG_VERSION") }));
 }
 
 #[tokio::test]
-async fn answers_unsupported_method_with_problem() {
-    let app = TestApp::start().await;
+async fn is_unavailable_without_routing_data() {
+    let app = TestApp::start_custom(None, |_| {}).await;
 
-    let response = app.server.post("/health").await;
+    let response = app.server.get("/health").await;
 
-    response.assert_problem(405, "method_not_allowed");
+    response.assert_problem(503, "service_unavailable");
 }

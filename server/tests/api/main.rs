@@ -19,4 +19,5 @@ mod station_imports;
 mod station_search;
 mod status_reports;
 mod tariffs;
+mod unknown_routes;
 mod vehicle_models;

@@ -19,10 +19,15 @@ const KNOWN_KEYWORDS: &str = "$ref allOf oneOf type format enum properties requi
 fn list_keywords(schema: &Value) -> Vec<&str> {
     let properties = schema["properties"].as_object().into_iter().flatten();
     let variants = ["allOf", "oneOf"].map(|keyword| schema[keyword].as_array());
-    let subschemas = (properties.map(|(_, property)| property))
+    let subschemas = properties
+        .map(|(_, property)| property)
         .chain(variants.into_iter().flatten().flatten())
         .chain(schema.get("items"));
-    (schema.as_object().unwrap().keys().map(String::as_str))
+    schema
+        .as_object()
+        .unwrap()
+        .keys()
+        .map(String::as_str)
         .chain(subschemas.flat_map(list_keywords))
         .collect()
 }
@@ -30,7 +35,8 @@ fn list_keywords(schema: &Value) -> Vec<&str> {
 #[test]
 fn schemas_use_only_enforced_keywords() {
     let (document, operations) = (parse_document(), list_operations());
-    let parameter_schemas = (operations.iter())
+    let parameter_schemas = operations
+        .iter()
         .filter_map(|operation| operation.definition["parameters"].as_array())
         .flatten()
         .map(|parameter| &parameter["schema"]);

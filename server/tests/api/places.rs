@@ -2,7 +2,7 @@ use geodesy::Coordinate;
 use place_index::{PlaceIndexBuilder, PlaceInput, PlaceKind};
 use serde_json::{Value, json};
 
-use crate::support::{ProblemAssertions, TestApp, create_minimal_routing_data};
+use crate::support::{ProblemAssertions, TestApp, create_routing_data_with_places};
 
 /// Bodrum, and ten shops named Migros on latitude 39 at longitudes 30 to 39.
 async fn start_app() -> TestApp {
@@ -17,9 +17,7 @@ async fn start_app() -> TestApp {
             coordinate,
         ));
     }
-    let mut routing_data = std::sync::Arc::into_inner(create_minimal_routing_data()).unwrap();
-    routing_data.place_index = builder.build();
-    TestApp::start_with_routing_data(routing_data).await
+    TestApp::start_with_routing_data(create_routing_data_with_places(builder.build())).await
 }
 
 #[tokio::test]

@@ -18,7 +18,7 @@ const PROVINCE_COUNT: usize = 81;
 
 async fn start_sample_app() -> TestApp {
     let directory = Path::new(SAMPLE_DIRECTORY);
-    let routing_data = RoutingData::import(
+    let routing_data = RoutingData::import_pbf(
         &directory.join("turkey.osm.pbf"),
         None,
         &ProgressBar::hidden(),

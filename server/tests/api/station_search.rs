@@ -1,13 +1,13 @@
-use elektrota_server::routing_data::RoutingData;
+use std::sync::Arc;
+
 use entity::station::{ConnectorType, Model};
 use geodesy::Coordinate;
 use place_index::{PlaceIndexBuilder, PlaceInput, PlaceKind};
 use serde_json::{Value, json};
-use std::sync::Arc;
 
-use crate::support::catalogue::pluck_property;
+use crate::support::json::collect_property;
 use crate::support::stations::{build_connectors, build_station, get_station_path};
-use crate::support::{ProblemAssertions, TestApp, create_minimal_routing_data};
+use crate::support::{ProblemAssertions, TestApp, create_routing_data_with_places};
 
 const BEST_DC_PATH: &str = "/stations/best?lat=41&lng=29&kind=DC";
 const NEARBY_PATH: &str = "/stations/nearby?lat=41&lng=29";
@@ -22,7 +22,7 @@ async fn start_app(stations: impl IntoIterator<Item = Model>) -> TestApp {
 }
 
 async fn get_ranked_property(app: &TestApp, name: &str) -> Vec<Value> {
-    pluck_property(&app.get_json(BEST_DC_PATH).await["rankedStations"], name)
+    collect_property(&app.get_json(BEST_DC_PATH).await["rankedStations"], name)
 }
 
 fn build_operator_station(id: &str, lat: f64, operator: &str) -> Model {
@@ -122,7 +122,7 @@ async fn requires_connector_of_requested_kind() {
         let best = app
             .get_json(&format!("/stations/best?lat=41&lng=29&kind={kind}"))
             .await;
-        assert_eq!(pluck_property(&best["rankedStations"], "id"), [kind]);
+        assert_eq!(collect_property(&best["rankedStations"], "id"), [kind]);
         assert_eq!(best["unpricedStations"], json!([]));
     }
 }
@@ -136,7 +136,7 @@ async fn lists_station_without_price_of_requested_kind_as_unpriced() {
     let best = app.get_json(BEST_DC_PATH).await;
 
     assert_eq!(best["rankedStations"], json!([]));
-    assert_eq!(pluck_property(&best["unpricedStations"], "id"), ["A"]);
+    assert_eq!(collect_property(&best["unpricedStations"], "id"), ["A"]);
 }
 
 #[tokio::test]
@@ -186,14 +186,8 @@ async fn excludes_station_far_from_its_province() {
     let mut places = PlaceIndexBuilder::default();
     let town = PlaceInput::new("Çay", PlaceKind::Town, Coordinate::new(38.59, 31.03));
     places.add_place(town.with_province("Afyonkarahisar"));
-    let road_graph = Arc::into_inner(create_minimal_routing_data())
-        .unwrap()
-        .road_graph;
-    let app = TestApp::start_with_routing_data(RoutingData {
-        road_graph,
-        place_index: places.build(),
-    })
-    .await;
+    let routing_data = create_routing_data_with_places(places.build());
+    let app = TestApp::start_with_routing_data(routing_data).await;
     let stations = [("A", 41.01, "Çay / AFYONKARAHİSAR"), ("B", 41.02, "No:5/C")];
     app.insert_stations(stations.map(|(id, lat, address)| Model {
         address: address.into(),
@@ -204,7 +198,7 @@ async fn excludes_station_far_from_its_province() {
 
     assert_eq!(get_ranked_property(&app, "id").await, ["B"]);
     assert_eq!(
-        pluck_property(&app.get_json(NEARBY_PATH).await, "id"),
+        collect_property(&app.get_json(NEARBY_PATH).await, "id"),
         ["B"]
     );
 }
@@ -231,7 +225,7 @@ async fn lists_nearby_stations_by_distance_within_25_km() {
     let app = start_app(stations.map(|(id, lat)| build_station(id, lat, 29.0))).await;
 
     assert_eq!(
-        pluck_property(&app.get_json(NEARBY_PATH).await, "id"),
+        collect_property(&app.get_json(NEARBY_PATH).await, "id"),
         ["B", "A"]
     );
 }
@@ -246,7 +240,7 @@ async fn matches_folded_query_words_at_any_distance() {
 
     let stations = app.get_json(&format!("{NEARBY_PATH}&q=ZES+igdir")).await;
 
-    assert_eq!(pluck_property(&stations, "id"), ["B"]);
+    assert_eq!(collect_property(&stations, "id"), ["B"]);
 }
 
 #[tokio::test]

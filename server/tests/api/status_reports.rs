@@ -7,7 +7,7 @@ use serde_json::{Value, json};
 use tokio::task::JoinSet;
 use tokio::time::timeout;
 
-use crate::support::catalogue::pluck_property;
+use crate::support::json::collect_property;
 use crate::support::stations::build_station;
 use crate::support::{
     EventSocket, ProblemAssertions, ServerProcess, TestApp, TestUser, WAIT_TIMEOUT,
@@ -23,7 +23,7 @@ async fn start_app() -> (TestApp, TestUser) {
 }
 
 async fn list_reported_statuses(app: &TestApp) -> Vec<Value> {
-    pluck_property(&app.get_json("/stations/0").await["reports"], "status")
+    collect_property(&app.get_json("/stations/0").await["reports"], "status")
 }
 
 async fn report_ten_stations(app: &TestApp, driver: &TestUser) {
@@ -95,9 +95,9 @@ async fn status_turns_unknown_at_60_minutes() {
     app.report_status(&driver, "0", "faulty").await;
 
     app.clock
-        .advance(TimeDelta::minutes(60) - TimeDelta::seconds(1));
+        .advance_time(TimeDelta::minutes(60) - TimeDelta::seconds(1));
     assert_eq!(app.get_json("/stations/0").await["status"], "faulty");
-    app.clock.advance(TimeDelta::seconds(1));
+    app.clock.advance_time(TimeDelta::seconds(1));
     assert_eq!(app.get_json("/stations/0").await["status"], "unknown");
 }
 
@@ -105,7 +105,7 @@ async fn status_turns_unknown_at_60_minutes() {
 async fn replaces_own_report_within_10_minutes() {
     let (app, driver) = start_app().await;
     app.report_status(&driver, "0", "faulty").await;
-    app.clock.advance(TimeDelta::minutes(9));
+    app.clock.advance_time(TimeDelta::minutes(9));
 
     app.report_status(&driver, "0", "free").await;
 
@@ -116,7 +116,7 @@ async fn replaces_own_report_within_10_minutes() {
 async fn adds_second_report_after_10_minutes() {
     let (app, driver) = start_app().await;
     app.report_status(&driver, "0", "faulty").await;
-    app.clock.advance(TimeDelta::minutes(10));
+    app.clock.advance_time(TimeDelta::minutes(10));
 
     app.report_status(&driver, "0", "free").await;
 
@@ -172,12 +172,12 @@ async fn rejects_eleventh_station_until_hour_has_passed() {
     let (app, driver) = start_app().await;
     report_ten_stations(&app, &driver).await;
 
-    app.clock.advance(TimeDelta::minutes(45));
+    app.clock.advance_time(TimeDelta::minutes(45));
     let response = app.report_status(&driver, "10", "free").await;
     response.assert_problem(429, "report_limit_reached");
     response.assert_header("retry-after", "900");
 
-    app.clock.advance(TimeDelta::minutes(15));
+    app.clock.advance_time(TimeDelta::minutes(15));
     app.report_status(&driver, "10", "free")
         .await
         .assert_status_ok();

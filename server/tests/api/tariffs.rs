@@ -76,7 +76,7 @@ async fn lists_operators_without_tariff_first_then_oldest_prices() {
     }))
     .await;
     let older_id = app.create_tariff(json!({ "operator": "Trugo" })).await;
-    app.clock.advance(TimeDelta::days(1));
+    app.clock.advance_time(TimeDelta::days(1));
     let newer_id = app.create_tariff(json!({})).await;
 
     let expected_operators = json!([

@@ -1,7 +1,8 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use crate::support::catalogue::{build_vehicle_model, pluck_property};
+use crate::support::catalogue::build_vehicle_model;
+use crate::support::json::collect_property;
 use crate::support::{ProblemAssertions, TestApp};
 
 async fn put_new_model(app: &TestApp, overrides: Value) -> axum_test::TestResponse {
@@ -39,7 +40,10 @@ async fn sorts_models_by_folded_name() {
 
     let models = app.get_json("/vehicle-models").await;
 
-    assert_eq!(pluck_property(&models, "make"), ["Škoda", "smart", "Togg"]);
+    assert_eq!(
+        collect_property(&models, "make"),
+        ["Škoda", "smart", "Togg"]
+    );
 }
 
 #[tokio::test]
@@ -54,7 +58,7 @@ async fn shows_price_change_in_next_read_on_second_replica() {
         .await;
 
     let models = replica.get_json("/vehicle-models").await;
-    assert_eq!(pluck_property(&models, "priceTry"), [1_600_000]);
+    assert_eq!(collect_property(&models, "priceTry"), [1_600_000]);
 }
 
 #[tokio::test]

@@ -41,7 +41,8 @@ pub fn get_national_routing_data() -> Arc<RoutingData> {
     static DATA: LazyLock<Arc<RoutingData>> = LazyLock::new(|| {
         let pbf_path = get_data_path("turkey.osm.pbf");
         let elevation_path = get_data_path("elevation/turkey_elevation.bil");
-        let data = RoutingData::import(&pbf_path, Some(&elevation_path), &ProgressBar::hidden());
+        let data =
+            RoutingData::import_pbf(&pbf_path, Some(&elevation_path), &ProgressBar::hidden());
         Arc::new(data.unwrap())
     });
     DATA.clone()
@@ -50,7 +51,7 @@ pub fn get_national_routing_data() -> Arc<RoutingData> {
 /// Imports `osm/{name}.osm.pbf`.
 pub fn import_city_extract(name: &str) -> RoutingData {
     let pbf_path = get_data_path(&format!("osm/{name}.osm.pbf"));
-    RoutingData::import(&pbf_path, None, &ProgressBar::hidden()).unwrap()
+    RoutingData::import_pbf(&pbf_path, None, &ProgressBar::hidden()).unwrap()
 }
 
 pub fn read_provinces() -> Vec<Province> {
@@ -58,7 +59,8 @@ pub fn read_provinces() -> Vec<Province> {
 }
 
 pub fn read_reference_trips() -> Vec<ReferenceTrip> {
-    let provinces: HashMap<u8, Province> = (read_provinces().into_iter())
+    let provinces: HashMap<u8, Province> = read_provinces()
+        .into_iter()
         .map(|province| (province.plate, province))
         .collect();
     read_csv::<(u8, u8, f64)>("reference/kgm-distances.csv")

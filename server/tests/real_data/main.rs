@@ -10,5 +10,6 @@ pub mod fixtures;
 
 mod places;
 mod plans;
+mod responses;
 mod roads;
 mod stations;

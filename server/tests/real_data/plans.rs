@@ -1,104 +1,38 @@
 //! Plans between province seats over HTTP. Run with `--nocapture` to see the measured figures.
 
-#[path = "../../crates/stop_planner/tests/planning/replay.rs"]
-mod replay;
-
 use geodesy::Coordinate;
-use serde::Deserialize;
 
 use crate::fixtures::{calculate_median, read_provinces, read_reference_trips};
+use crate::responses::{Conditions, Plan, START_PCT, VehicleModel};
 use crate::stations::start_national_app;
 use crate::support::TestApp;
 
-const START_PCT: f64 = 90.0;
 const RESERVE_PCT: f64 = 10.0;
-const RANGE_FACTOR: f64 = 0.85;
 const LONG_TRIP_COUNT: usize = 300;
 
 type Trip = (Coordinate, Coordinate);
 
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct Car {
-    id: String,
-    wltp_combined_km: f64,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct Plan {
-    distance_km: f64,
-    total_duration_min: f64,
-    cost_try: Option<f64>,
-    energy_kwh: f64,
-    polyline: String,
-    legs: Vec<Reachability>,
-    stops: Vec<Stop>,
-    destination_charger: Reachability,
-    expected_lowest_pct: f64,
-    expected_conditions: Conditions,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct Reachability {
-    is_reachable: bool,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct Stop {
-    lat: f64,
-    lng: f64,
-    charge_to_pct: f64,
-}
-
-#[derive(Deserialize)]
-#[serde(rename_all = "camelCase")]
-struct Conditions {
-    speed_kmh: f64,
-    temperature_c: f64,
-}
-
-impl Plan {
-    fn is_reachable(&self) -> bool {
-        self.legs.iter().all(|leg| leg.is_reachable)
-    }
-
-    /// The lowest arrival on a leg marked reachable, from the polyline and the flat factor alone.
-    fn replay_lowest_arrival_pct(&self, car: &Car) -> f64 {
-        let stops: Vec<_> = self
-            .stops
-            .iter()
-            .map(|stop| Coordinate::new(stop.lat, stop.lng))
-            .collect();
-        let km_per_pct = car.wltp_combined_km * RANGE_FACTOR / 100.0;
-        std::iter::once(START_PCT)
-            .chain(self.stops.iter().map(|stop| stop.charge_to_pct))
-            .zip(replay::measure_leg_distances_km(&self.polyline, &stops))
-            .zip(&self.legs)
-            .filter(|(_, leg)| leg.is_reachable)
-            .map(|((departure_pct, distance_km), _)| departure_pct - distance_km / km_per_pct)
-            .fold(f64::INFINITY, f64::min)
-    }
-}
-
 /// The server on the national data, and its catalogue in order of range.
-async fn start_planning_app() -> (TestApp, Vec<Car>) {
+async fn start_planning_app() -> (TestApp, Vec<VehicleModel>) {
     let app = start_national_app().await;
     let catalogue_path = concat!(env!("CARGO_MANIFEST_DIR"), "/data/vehicle-models.csv");
     app.run_command(&["import-vehicle-models", catalogue_path])
         .await
         .unwrap();
-    let mut cars: Vec<Car> = app.server.get("/vehicle-models").await.json();
-    cars.sort_by(|first, second| first.wltp_combined_km.total_cmp(&second.wltp_combined_km));
-    (app, cars)
+    let mut models: Vec<VehicleModel> = app.server.get("/vehicle-models").await.json();
+    models.sort_by(|first, second| first.wltp_combined_km.total_cmp(&second.wltp_combined_km));
+    (app, models)
 }
 
-async fn request_plan(app: &TestApp, (from, to): Trip, car: &Car, options: &str) -> Plan {
+async fn request_plan(
+    app: &TestApp,
+    (from, to): Trip,
+    model: &VehicleModel,
+    options: &str,
+) -> Plan {
     let path = format!(
         "/route?from={},{}&to={},{}&modelId={}&startPct={START_PCT}&{options}",
-        from.lat, from.lng, to.lat, to.lng, car.id
+        from.lat, from.lng, to.lat, to.lng, model.id
     );
     let response = app.server.get(&path).await;
     response.assert_status_ok();
@@ -106,7 +40,8 @@ async fn request_plan(app: &TestApp, (from, to): Trip, car: &Car, options: &str)
 }
 
 fn list_trips(min_distance_km: f64) -> impl Iterator<Item = Trip> {
-    (read_reference_trips().into_iter())
+    read_reference_trips()
+        .into_iter()
         .filter(move |trip| trip.distance_km > min_distance_km)
         .map(|trip| (trip.from.get_seat(), trip.to.get_seat()))
 }
@@ -128,20 +63,20 @@ fn find_seat(province_name: &str) -> Coordinate {
 
 #[tokio::test]
 async fn standard_plans_keep_reserve_when_replayed() {
-    let (app, cars) = start_planning_app().await;
+    let (app, models) = start_planning_app().await;
     let (mut trip_count, mut unreachable_count, mut lowest_pct) = (0, 0, f64::INFINITY);
 
-    for (trip, car) in list_trips(0.0).zip(cars.iter().cycle()) {
-        let plan = request_plan(&app, trip, car, "").await;
+    for (trip, model) in list_trips(0.0).zip(models.iter().cycle()) {
+        let plan = request_plan(&app, trip, model, "").await;
         trip_count += 1;
         unreachable_count += usize::from(!plan.is_reachable());
-        lowest_pct = lowest_pct.min(plan.replay_lowest_arrival_pct(car));
+        lowest_pct = lowest_pct.min(plan.replay_lowest_arrival_pct(model));
     }
 
     println!(
-        "standard, {trip_count} trips, {} cars: lowest replayed arrival {lowest_pct:.2} %, \
+        "standard, {trip_count} trips, {} models: lowest replayed arrival {lowest_pct:.2} %, \
          {unreachable_count} with an unreachable leg",
-        cars.len()
+        models.len()
     );
     assert_eq!(trip_count, 500);
     assert!(lowest_pct >= RESERVE_PCT);
@@ -149,19 +84,19 @@ async fn standard_plans_keep_reserve_when_replayed() {
 
 #[tokio::test]
 async fn optimized_plans_improve_on_standard() {
-    let (app, cars) = start_planning_app().await;
+    let (app, models) = start_planning_app().await;
     let (mut savings_min, mut cost_ratios, mut duration_ratios) = (vec![], vec![], vec![]);
     let mut lowest_pct = f64::INFINITY;
 
-    for (trip, car) in list_long_trips().into_iter().zip(cars.iter().cycle()) {
-        let standard = request_plan(&app, trip, car, "mode=standard").await;
-        let fastest = request_plan(&app, trip, car, "mode=fastest").await;
-        let cheapest = request_plan(&app, trip, car, "mode=cheapest").await;
+    for (trip, model) in list_long_trips().into_iter().zip(models.iter().cycle()) {
+        let standard = request_plan(&app, trip, model, "mode=standard").await;
+        let fastest = request_plan(&app, trip, model, "mode=fastest").await;
+        let cheapest = request_plan(&app, trip, model, "mode=cheapest").await;
 
         assert!(standard.distance_km > 400.0, "{trip:?}");
         for plan in [&fastest, &cheapest] {
             assert!(plan.is_reachable() || !standard.is_reachable(), "{trip:?}");
-            lowest_pct = lowest_pct.min(plan.replay_lowest_arrival_pct(car));
+            lowest_pct = lowest_pct.min(plan.replay_lowest_arrival_pct(model));
         }
         if standard.is_reachable() && standard.destination_charger.is_reachable {
             savings_min.push(standard.total_duration_min - fastest.total_duration_min);
@@ -191,18 +126,18 @@ async fn optimized_plans_improve_on_standard() {
 /// offers it when that is below the reserve.
 #[tokio::test]
 async fn plan_for_expected_conditions_keeps_reserve_in_january_and_july() {
-    let (app, cars) = start_planning_app().await;
+    let (app, models) = start_planning_app().await;
     let modes = ["standard", "fastest", "cheapest"].into_iter().cycle();
 
     for month in [1, 7] {
         let (mut switch_count, mut unreachable_count, mut lowest_pct) = (0, 0, f64::INFINITY);
-        for ((trip, car), mode) in list_long_trips()
+        for ((trip, model), mode) in list_long_trips()
             .into_iter()
-            .zip(cars.iter().cycle())
+            .zip(models.iter().cycle())
             .zip(modes.clone())
         {
             let mut options = format!("mode={mode}&month={month}");
-            let mut plan = request_plan(&app, trip, car, &options).await;
+            let mut plan = request_plan(&app, trip, model, &options).await;
             switch_count += usize::from(plan.expected_lowest_pct < 0.0);
             if plan.expected_lowest_pct < RESERVE_PCT {
                 let Conditions {
@@ -210,7 +145,7 @@ async fn plan_for_expected_conditions_keeps_reserve_in_january_and_july() {
                     temperature_c,
                 } = plan.expected_conditions;
                 options += &format!("&speedKmh={speed_kmh}&temperatureC={temperature_c}");
-                plan = request_plan(&app, trip, car, &options).await;
+                plan = request_plan(&app, trip, model, &options).await;
             }
             if plan.is_reachable() {
                 lowest_pct = lowest_pct.min(plan.expected_lowest_pct);
@@ -229,20 +164,20 @@ async fn plan_for_expected_conditions_keeps_reserve_in_january_and_july() {
 }
 
 #[tokio::test]
-async fn median_car_range_matches_road_tests() {
-    let (app, cars) = start_planning_app().await;
-    let car = &cars[cars.len() / 2];
+async fn median_model_range_matches_road_tests() {
+    let (app, models) = start_planning_app().await;
+    let model = &models[models.len() / 2];
     let get_range_km = async |speed_kmh: u32, temperature_c: i32| {
         let path = format!(
             "/route/range?modelId={}&rangeFactor=1&speedKmh={speed_kmh}&temperatureC={temperature_c}",
-            car.id
+            model.id
         );
         app.get_json(&path).await["rangeKm"].as_f64().unwrap()
     };
 
     let mild_km = get_range_km(90, 20).await;
-    let share_at_130 = get_range_km(130, 20).await / car.wltp_combined_km;
-    let share_at_90 = mild_km / car.wltp_combined_km;
+    let share_at_130 = get_range_km(130, 20).await / model.wltp_combined_km;
+    let share_at_90 = mild_km / model.wltp_combined_km;
     let loss_at_0 = 1.0 - get_range_km(90, 0).await / mild_km;
     let loss_at_minus_10 = 1.0 - get_range_km(90, -10).await / mild_km;
 
@@ -258,15 +193,15 @@ async fn median_car_range_matches_road_tests() {
 
 #[tokio::test]
 async fn climb_to_konya_uses_more_energy_than_return_to_antalya() {
-    let (app, cars) = start_planning_app().await;
-    let car = &cars[cars.len() / 2];
+    let (app, models) = start_planning_app().await;
+    let model = &models[models.len() / 2];
     let (antalya, konya) = (find_seat("Antalya"), find_seat("Konya"));
     let conditions = "speedKmh=120&temperatureC=20";
 
-    let climb_kwh = request_plan(&app, (antalya, konya), car, conditions)
+    let climb_kwh = request_plan(&app, (antalya, konya), model, conditions)
         .await
         .energy_kwh;
-    let descent_kwh = request_plan(&app, (konya, antalya), car, conditions)
+    let descent_kwh = request_plan(&app, (konya, antalya), model, conditions)
         .await
         .energy_kwh;
 
@@ -276,14 +211,14 @@ async fn climb_to_konya_uses_more_energy_than_return_to_antalya() {
 
 #[tokio::test]
 async fn fastest_plan_can_leave_remote_town() {
-    let (app, cars) = start_planning_app().await;
-    let car = cars
+    let (app, models) = start_planning_app().await;
+    let model = models
         .iter()
-        .find(|car| car.wltp_combined_km >= 400.0)
+        .find(|model| model.wltp_combined_km >= 400.0)
         .unwrap();
     let trip_to_hinis = (find_seat("Erzincan"), Coordinate::new(39.36, 41.70));
 
-    let fastest = request_plan(&app, trip_to_hinis, car, "mode=fastest").await;
+    let fastest = request_plan(&app, trip_to_hinis, model, "mode=fastest").await;
 
     assert!(fastest.is_reachable());
     assert!(fastest.destination_charger.is_reachable);

@@ -15,7 +15,8 @@ fn find_path(graph: &RoadGraph, router: &mut Router, from: Coordinate, to: Coord
 /// The fastest path of each reference trip, with its official distance.
 fn find_reference_paths(graph: &RoadGraph) -> Vec<(Path, f64)> {
     let mut router = Router::new(graph);
-    (read_reference_trips().iter())
+    read_reference_trips()
+        .iter()
         .map(|trip| {
             let path = find_path(graph, &mut router, trip.from.get_seat(), trip.to.get_seat());
             (path, trip.distance_km)
@@ -27,8 +28,9 @@ fn find_reference_paths(graph: &RoadGraph) -> Vec<(Path, f64)> {
 fn distances_agree_with_official_table() {
     let data = get_national_routing_data();
 
-    let errors_pct: Vec<f64> = (find_reference_paths(&data.road_graph).iter())
-        .map(|(path, expected_km)| (path.length_km() / expected_km - 1.0).abs() * 100.0)
+    let errors_pct: Vec<f64> = find_reference_paths(&data.road_graph)
+        .iter()
+        .map(|(path, expected_km)| (path.measure_length_km() / expected_km - 1.0).abs() * 100.0)
         .collect();
 
     assert_eq!(errors_pct.len(), 500);
@@ -47,10 +49,15 @@ fn path_length_equals_length_of_geometry() {
     for (path, _) in find_reference_paths(&data.road_graph) {
         let mut points = Vec::new();
         path.append_geometry(&data.road_graph, &mut points);
-        let geometry_km: f64 = (points.windows(2))
-            .map(|pair| (pair[0].to_coordinate()).measure_distance_km(pair[1].to_coordinate()))
+        let geometry_km: f64 = points
+            .windows(2)
+            .map(|pair| {
+                pair[0]
+                    .to_coordinate()
+                    .measure_distance_km(pair[1].to_coordinate())
+            })
             .sum();
-        assert!((geometry_km - path.length_km()).abs() < 0.005);
+        assert!((geometry_km - path.measure_length_km()).abs() < 0.005);
     }
 }
 
@@ -101,8 +108,8 @@ fn assert_extract_routes(name: &str, first: Coordinate, second: Coordinate) {
     for (from, to) in [(first, second), (second, first)] {
         assert!(graph.snap_to_road(from, 0.2).is_some());
         let path = find_path(&graph, &mut router, from, to);
-        let detour_ratio = path.length_km() / from.measure_distance_km(to);
-        let speed_kmh = path.length_km() / path.duration_min() * 60.0;
+        let detour_ratio = path.measure_length_km() / from.measure_distance_km(to);
+        let speed_kmh = path.measure_length_km() / path.calculate_duration_min() * 60.0;
         assert!(
             (1.0..2.5).contains(&detour_ratio),
             "detour_ratio is {detour_ratio}"

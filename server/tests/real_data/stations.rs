@@ -12,8 +12,8 @@ use text_folding::fold_text;
 
 use crate::fixtures::{get_data_path, get_national_routing_data};
 use crate::support::TestApp;
-use crate::support::catalogue::pluck_property;
 use crate::support::cli::assert_contains;
+use crate::support::json::collect_property;
 
 const POINT_COUNT: usize = 500;
 
@@ -47,7 +47,11 @@ pub async fn start_national_app() -> TestApp {
 /// Splits the stored stations into those that the server offers and the misplaced ones.
 async fn partition_stations(app: &TestApp) -> (Vec<station::Model>, Vec<station::Model>) {
     let snapshot = app.state.snapshots.get_current().await.unwrap();
-    let offered_ids: HashSet<&String> = snapshot.stations.iter().map(|s| &s.id).collect();
+    let offered_ids: HashSet<&String> = snapshot
+        .stations
+        .iter()
+        .map(|station| &station.id)
+        .collect();
     let rows = station::Entity::find()
         .all(&app.state.database)
         .await
@@ -63,13 +67,19 @@ fn price_stations(
 ) -> Vec<PricedStation> {
     let tariffs: HashMap<_, _> = tariffs
         .iter()
-        .map(|t| (fold_text(&t.operator), t))
+        .map(|tariff| (fold_text(&tariff.operator), tariff))
         .collect();
     let stations = rows.iter().filter_map(|row| {
         let operator_key = fold_text(&row.operator);
         let tariff = tariffs.get(&operator_key)?;
-        let connectors = row.connectors.0.iter().filter(|c| c.is_dc == is_dc);
-        let power_kw = connectors.map(|c| c.power_kw).reduce(f64::max)?;
+        let connectors = row
+            .connectors
+            .0
+            .iter()
+            .filter(|connector| connector.is_dc == is_dc);
+        let power_kw = connectors
+            .map(|connector| connector.power_kw)
+            .reduce(f64::max)?;
         let is_high_power = tariff
             .high_power_threshold_kw
             .is_some_and(|kw| power_kw >= kw.into());
@@ -89,22 +99,19 @@ fn price_stations(
 }
 
 fn rank_by_brute_force(stations: &[PricedStation], origin: Coordinate) -> Vec<&str> {
-    let candidates: Vec<(f64, &PricedStation)> = (stations.iter())
+    let candidates: Vec<(f64, &PricedStation)> = stations
+        .iter()
         .map(|station| (origin.measure_distance_km(station.coordinate), station))
         .filter(|(distance_km, _)| *distance_km <= 25.0)
         .collect();
     let max_distance_km = candidates.iter().map(|(km, _)| *km).fold(0.0, f64::max);
-    let max_price = candidates.iter().map(|(_, s)| s.price).fold(0.0, f64::max);
-    let mut scored: Vec<_> = (candidates.into_iter())
-        .map(|(km, s)| {
-            (
-                (
-                    0.5 * km / max_distance_km + 0.5 * s.price / max_price,
-                    km,
-                    &s.id,
-                ),
-                s,
-            )
+    let prices = candidates.iter().map(|(_, station)| station.price);
+    let max_price = prices.fold(0.0, f64::max);
+    let mut scored: Vec<_> = candidates
+        .into_iter()
+        .map(|(distance_km, station)| {
+            let score = 0.5 * distance_km / max_distance_km + 0.5 * station.price / max_price;
+            ((score, distance_km, &station.id), station)
         })
         .collect();
     scored.sort_by(|first, second| first.0.partial_cmp(&second.0).unwrap());
@@ -140,7 +147,7 @@ async fn top_three_equal_brute_force_at_500_points() {
             let lng = centre.lng + random.random_range(-0.1..0.1);
             let path = format!("/stations/best?lat={lat}&lng={lng}&kind={kind}");
 
-            let ranked_ids = pluck_property(&app.get_json(&path).await["rankedStations"], "id");
+            let ranked_ids = collect_property(&app.get_json(&path).await["rankedStations"], "id");
 
             assert_eq!(
                 ranked_ids,
@@ -157,7 +164,7 @@ async fn excludes_42_misplaced_stations() {
 
     let (_, misplaced) = partition_stations(&app).await;
 
-    let has_dc = |row: &&station::Model| row.connectors.0.iter().any(|c| c.is_dc);
+    let has_dc = |row: &&station::Model| row.connectors.0.iter().any(|connector| connector.is_dc);
     assert_eq!(
         (misplaced.len(), misplaced.iter().filter(has_dc).count()),
         (42, 28)
@@ -174,7 +181,10 @@ async fn title_case_changes_only_capitals() {
 
     let rows = station::Entity::find().all(&app.state.database).await;
 
-    let items_by_id: HashMap<_, _> = (register["data"].as_array().unwrap().iter())
+    let items_by_id: HashMap<_, _> = register["data"]
+        .as_array()
+        .unwrap()
+        .iter()
         .map(|item| (item["sarjIstasyonuNo"].as_str().unwrap(), item))
         .collect();
     for row in rows.unwrap() {
@@ -188,38 +198,48 @@ async fn title_case_changes_only_capitals() {
 }
 
 #[tokio::test]
-async fn imports_or_skips_every_format_sample() {
+async fn imports_epdk_api_sample() {
     let app = TestApp::start().await;
-    let ocpi_samples = [
-        ("location_example", "1 added"),
-        ("location_example_parking_garage_opening_hours", "1 added"),
-        ("location_example_uc2_destination_charger", "1 added"),
-        (
-            "location_example_uc3_destination_charger_not_published",
-            "Skipped, private site",
-        ),
-        (
-            "location_example_uc4_limited_visibility",
-            "Skipped, private site",
-        ),
-        (
-            "location_example_uc5_home_charge_point",
-            "Skipped, private site",
-        ),
-    ];
-
     let arguments = ["import-stations", "--format=epdk"];
+
     let summary = import_data_file(&app, &arguments, "formats/epdk-api-sample.json").await;
+
     assert_contains(
         &summary,
         "40 added, 0 changed, 0 unchanged, 0 deactivated, 2 skipped",
     );
-    for (name, expected_summary) in ocpi_samples {
-        let arguments = ["import-stations", "--format=ocpi", "--source", name];
-        let path = format!("formats/ocpi-2.2.1/{name}.json");
+}
+
+async fn import_ocpi_sample(app: &TestApp, name: &str) -> String {
+    let arguments = ["import-stations", "--format=ocpi", "--source", name];
+    import_data_file(app, &arguments, &format!("formats/ocpi-2.2.1/{name}.json")).await
+}
+
+#[tokio::test]
+async fn imports_published_ocpi_samples() {
+    let app = TestApp::start().await;
+
+    for name in [
+        "location_example",
+        "location_example_parking_garage_opening_hours",
+        "location_example_uc2_destination_charger",
+    ] {
+        assert_contains(&import_ocpi_sample(&app, name).await, "1 added");
+    }
+}
+
+#[tokio::test]
+async fn skips_unpublished_ocpi_samples() {
+    let app = TestApp::start().await;
+
+    for name in [
+        "location_example_uc3_destination_charger_not_published",
+        "location_example_uc4_limited_visibility",
+        "location_example_uc5_home_charge_point",
+    ] {
         assert_contains(
-            &import_data_file(&app, &arguments, &path).await,
-            expected_summary,
+            &import_ocpi_sample(&app, name).await,
+            "Skipped, private site",
         );
     }
 }

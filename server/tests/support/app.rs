@@ -126,7 +126,10 @@ impl TestApp {
             ..Default::default()
         };
         let user = user.insert(&self.state.database).await.unwrap();
-        let token = (self.state.token_keys).issue_token(&user, SignInMethod::Password, now);
+        let token = self
+            .state
+            .token_keys
+            .issue_token(&user, SignInMethod::Password, now);
         TestUser {
             id,
             email: user.email,

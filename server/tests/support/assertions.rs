@@ -20,7 +20,10 @@ impl ProblemAssertions for TestResponse {
     fn assert_field_error(&self, expected_field: &str, expected_code: &str) {
         self.assert_problem(422, "validation_failed");
         let problem = self.json::<Value>();
-        let errors: Vec<_> = (problem["errors"].as_array().unwrap().iter())
+        let errors: Vec<_> = problem["errors"]
+            .as_array()
+            .unwrap()
+            .iter()
             .map(|error| (error["field"].as_str(), error["code"].as_str()))
             .collect();
         assert_eq!(errors, [(Some(expected_field), Some(expected_code))]);

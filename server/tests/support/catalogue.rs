@@ -3,20 +3,7 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use super::TestApp;
-
-/// Returns the object `defaults` with the properties of `overrides`.
-pub fn merge_json(mut defaults: Value, overrides: Value) -> Value {
-    for (name, value) in overrides.as_object().unwrap() {
-        defaults[name] = value.clone();
-    }
-    defaults
-}
-
-/// Returns the property `name` of each item of `array`.
-pub fn pluck_property(array: &Value, name: &str) -> Vec<Value> {
-    let items = array.as_array().unwrap().iter();
-    items.map(|item| item[name].clone()).collect()
-}
+use super::json::merge_json;
 
 /// A `VehicleModelInput` of a 400 km car.
 pub fn build_vehicle_model(overrides: Value) -> Value {

@@ -13,7 +13,7 @@ impl Default for TestClock {
 }
 
 impl TestClock {
-    pub fn advance(&self, duration: TimeDelta) {
+    pub fn advance_time(&self, duration: TimeDelta) {
         *self.0.lock().unwrap() += duration;
     }
 

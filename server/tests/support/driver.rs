@@ -3,7 +3,7 @@ use axum_test::{TestRequest, TestResponse};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::catalogue::merge_json;
+use super::json::merge_json;
 use super::{TestApp, TestUser};
 
 pub const PHOTO: &[u8] = include_bytes!("../fixtures/photo-32x24.jpg");
@@ -74,9 +74,26 @@ impl<'a> Driver<'a> {
         let part = Part::bytes(content.to_vec())
             .file_name("car.jpg")
             .mime_type("image/jpeg");
-        (self.app.server.post(path))
+        self.app
+            .server
+            .post(path)
             .authorization_bearer(&self.user.token)
             .multipart(MultipartForm::new().add_part("photo", part))
+    }
+
+    /// Saves `PHOTO` as the vehicle's photo, and returns its URL.
+    pub async fn add_photo(&self) -> Value {
+        let response = self.upload_photo(&self.get_photo_path(), PHOTO).await;
+        response.assert_status_ok();
+        response.json::<Value>()["photoUrl"].clone()
+    }
+
+    /// Saves a photo, and one record in each of `RECORD_PATHS`.
+    pub async fn add_photo_and_records(&self) {
+        self.add_photo().await;
+        for path in RECORD_PATHS {
+            self.create_record(path, json!({})).await;
+        }
     }
 
     pub async fn list_records(&self, collection_path: &str) -> Vec<Value> {

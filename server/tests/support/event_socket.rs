@@ -40,6 +40,8 @@ impl EventSocket {
                 }
             }
         };
-        (timeout(WAIT_TIMEOUT, receive).await).expect("no event arrived within WAIT_TIMEOUT")
+        timeout(WAIT_TIMEOUT, receive)
+            .await
+            .expect("no event arrived within WAIT_TIMEOUT")
     }
 }

@@ -12,5 +12,7 @@ pub async fn wait_until(mut is_satisfied: impl AsyncFnMut() -> bool) {
             sleep(POLL_INTERVAL).await;
         }
     };
-    (timeout(WAIT_TIMEOUT, poll).await).expect("the condition was not met within WAIT_TIMEOUT");
+    timeout(WAIT_TIMEOUT, poll)
+        .await
+        .expect("the condition was not met within WAIT_TIMEOUT");
 }

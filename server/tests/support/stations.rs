@@ -50,11 +50,10 @@ impl TestApp {
         station_id: &str,
         status: &str,
     ) -> TestResponse {
-        (self
-            .server
-            .post(&format!("{}/reports", get_station_path(station_id))))
-        .authorization_bearer(&user.token)
-        .json(&json!({ "status": status }))
-        .await
+        self.server
+            .post(&format!("{}/reports", get_station_path(station_id)))
+            .authorization_bearer(&user.token)
+            .json(&json!({ "status": status }))
+            .await
     }
 }

@@ -73,12 +73,13 @@ pub(crate) fn infer_missing_areas(places: &mut [PlaceInput]) {
 /// Gives each street and point of interest the nearest neighbourhood or village, if that is in the
 /// same district, so that namesakes within a district can be told apart.
 pub(crate) fn assign_localities(places: &mut [PlaceInput]) {
-    let localities = SettlementTree::new(
-        (places.iter().filter(|place| place.kind.is_locality())).map(|locality| {
-            let name = Arc::<str>::from(&*locality.name);
-            (locality.coordinate, (name, locality.area.district.clone()))
-        }),
-    );
+    let localities =
+        SettlementTree::new(places.iter().filter(|place| place.kind.is_locality()).map(
+            |locality| {
+                let name = Arc::<str>::from(&*locality.name);
+                (locality.coordinate, (name, locality.area.district.clone()))
+            },
+        ));
     places.par_iter_mut().for_each(|place| {
         if place.kind >= PlaceKind::Street
             && let Some((name, district)) =

@@ -44,7 +44,9 @@ impl Boundary {
                 }
             }
         }
-        let segments: Vec<_> = (ways.iter().flat_map(|way| way.windows(2)))
+        let segments: Vec<_> = ways
+            .iter()
+            .flat_map(|way| way.windows(2))
             .map(|pair| Line::new(to_point(pair[0]), to_point(pair[1])))
             .collect();
         if segments.is_empty() || !open_ends.is_empty() {
@@ -63,11 +65,14 @@ impl Boundary {
     /// The even-odd rule, with a ray cast due east.
     fn contains_point(&self, [lng, lat]: Point) -> bool {
         let ray = AABB::from_corners([lng, lat], [180.0, lat]);
-        let crossings = (self.segments.locate_in_envelope_intersecting(ray)).filter(|segment| {
-            let ([from_lng, from_lat], [to_lng, to_lat]) = (segment.from, segment.to);
-            (from_lat > lat) != (to_lat > lat)
-                && lng < from_lng + (lat - from_lat) / (to_lat - from_lat) * (to_lng - from_lng)
-        });
+        let crossings = self
+            .segments
+            .locate_in_envelope_intersecting(ray)
+            .filter(|segment| {
+                let ([from_lng, from_lat], [to_lng, to_lat]) = (segment.from, segment.to);
+                (from_lat > lat) != (to_lat > lat)
+                    && lng < from_lng + (lat - from_lat) / (to_lat - from_lat) * (to_lng - from_lng)
+            });
         crossings.count() % 2 == 1
     }
 }
@@ -100,7 +105,9 @@ pub(crate) fn apply_boundaries(places: &mut Vec<PlaceInput>, boundaries: &[Bound
 }
 
 fn create_boundary_places(places: &[PlaceInput], boundaries: &[Boundary]) -> Vec<PlaceInput> {
-    let towns: Vec<_> = (places.iter().filter(|place| place.kind.is_city_or_town()))
+    let towns: Vec<_> = places
+        .iter()
+        .filter(|place| place.kind.is_city_or_town())
         .map(|town| (fold_text(&town.name), to_point(town.coordinate)))
         .collect();
     boundaries

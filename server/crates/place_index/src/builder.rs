@@ -83,16 +83,19 @@ fn store_places(places: Vec<PlaceInput>) -> PlaceIndex {
     let mut area_ids = HashMap::new();
     for place in places {
         let area_id = *area_ids.entry(place.area).or_insert_with_key(|area| {
-            index.descriptions.push(&area.format_description());
+            index.descriptions.push_row(&area.format_description());
             index.descriptions.count_rows() - 1
         });
-        index.names.push(&place.name);
+        index.names.push_row(&place.name);
         index.records.push(PlaceRecord {
             coordinate: place.coordinate.into(),
             signature: PrefixSignature::default(),
             area_id,
             kind: place.kind,
-            population_class: (place.population.checked_ilog10()).map_or(0, |log| log as u8 + 1),
+            population_class: place
+                .population
+                .checked_ilog10()
+                .map_or(0, |log| log as u8 + 1),
         });
     }
     index
@@ -103,10 +106,10 @@ fn index_terms(index: &mut PlaceIndex) {
     let area_ids: Vec<_> = index.records.iter().map(|record| record.area_id).collect();
     let term_index = TermIndex::build(&index.names, &index.descriptions, &area_ids);
     for (place_id, record) in (0..).zip(&mut index.records) {
-        let name_terms = term_index.name_terms.get(place_id).iter();
-        let term_ids = name_terms.chain(term_index.area_terms.get(record.area_id));
+        let name_terms = term_index.name_terms.get_row(place_id).iter();
+        let term_ids = name_terms.chain(term_index.area_terms.get_row(record.area_id));
         record.signature =
-            PrefixSignature::from_words(term_ids.map(|id| term_index.terms.get(*id)));
+            PrefixSignature::from_words(term_ids.map(|id| term_index.terms.get_row(*id)));
     }
     index.term_index = term_index;
 }

@@ -42,7 +42,9 @@ fn select_representatives(namesakes: &[PlaceInput]) -> Vec<bool> {
     if namesakes.len() == 1 {
         return vec![true];
     }
-    let points = (namesakes.iter().enumerate())
+    let points = namesakes
+        .iter()
+        .enumerate()
         .map(|(index, place)| GeomWithData::new(place.coordinate.to_cartesian_km(), index));
     let mut unvisited = RTree::bulk_load(points.collect());
     let squared_distance = get_merge_distance_km(namesakes[0].kind).powi(2);
@@ -60,10 +62,15 @@ fn select_representatives(namesakes: &[PlaceInput]) -> Vec<bool> {
         if !cluster.is_empty() {
             // The member with the highest population, or else the median member by longitude.
             cluster.sort_by(|left, right| {
-                (namesakes[*left].coordinate.lng).total_cmp(&namesakes[*right].coordinate.lng)
+                namesakes[*left]
+                    .coordinate
+                    .lng
+                    .total_cmp(&namesakes[*right].coordinate.lng)
             });
             let median_index = cluster[cluster.len() / 2];
-            let representative = (cluster.into_iter().chain([median_index]))
+            let representative = cluster
+                .into_iter()
+                .chain([median_index])
                 .max_by_key(|index| namesakes[*index].population);
             is_representative[representative.unwrap_or(median_index)] = true;
         }

@@ -95,8 +95,8 @@ impl PlaceIndex {
     pub(crate) fn get_place(&self, place_id: u32) -> Place<'_> {
         let record = &self.records[place_id as usize];
         Place {
-            name: self.names.get(place_id),
-            description: self.descriptions.get(record.area_id),
+            name: self.names.get_row(place_id),
+            description: self.descriptions.get_row(record.area_id),
             coordinate: record.coordinate.into(),
             kind: record.kind,
         }

@@ -134,7 +134,8 @@ impl PlaceIndex {
                 scope,
                 is_partial_name: false,
                 population_class: Reverse(record.population_class),
-                squared_distance: (query.bias)
+                squared_distance: query
+                    .bias
                     .map_or(0, |bias| bias.measure_squared_distance(record.coordinate)),
                 place_id,
             };
@@ -157,8 +158,8 @@ impl PlaceIndex {
                     continue;
                 }
             }
-            let name_terms = self.term_index.name_terms.get(place_id);
-            let area_terms = self.term_index.area_terms.get(record.area_id);
+            let name_terms = self.term_index.name_terms.get_row(place_id);
+            let area_terms = self.term_index.area_terms.get_row(record.area_id);
             if find_match_scope(&query.words, name_terms, area_terms) == Some(scope) {
                 rank.is_partial_name = !covers_name(&query.words, name_terms);
                 best_ranks.push(rank);
@@ -172,7 +173,10 @@ impl PlaceIndex {
     fn resolve_word<'query>(&self, text: &'query str) -> QueryWord<'query> {
         let terms = &self.term_index.terms;
         let term_ids = terms.find_prefix_range(text);
-        let exact_term_id = term_ids.clone().next().filter(|id| terms.get(*id) == text);
+        let exact_term_id = term_ids
+            .clone()
+            .next()
+            .filter(|id| terms.get_row(*id) == text);
         QueryWord {
             text,
             term_ids,
@@ -195,9 +199,13 @@ impl PlaceIndex {
         };
         let mut postings: Vec<&[u32]> = match index.short_prefix_postings.get(word.text) {
             Some(place_ids) => vec![place_ids],
-            None => (word.term_ids.clone().map(|id| index.name_postings.get(id))).collect(),
+            None => word
+                .term_ids
+                .clone()
+                .map(|id| index.name_postings.get_row(id))
+                .collect(),
         };
-        postings.extend(get_area_term_ids(word).map(|id| index.area_postings.get(id)));
+        postings.extend(get_area_term_ids(word).map(|id| index.area_postings.get_row(id)));
         postings
     }
 }

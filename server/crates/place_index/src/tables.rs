@@ -9,7 +9,7 @@ use serde::{Deserialize, Serialize};
 struct RowOffsets(Vec<u32>);
 
 impl RowOffsets {
-    fn push(&mut self, end_offset: usize) {
+    fn push_offset(&mut self, end_offset: usize) {
         self.0
             .push(u32::try_from(end_offset).expect("end_offset exceeds u32::MAX"));
     }
@@ -32,12 +32,12 @@ pub(crate) struct IdTable {
 }
 
 impl IdTable {
-    pub fn push(&mut self, row: impl IntoIterator<Item = u32>) {
+    pub fn push_row(&mut self, row: impl IntoIterator<Item = u32>) {
         self.ids.extend(row);
-        self.offsets.push(self.ids.len());
+        self.offsets.push_offset(self.ids.len());
     }
 
-    pub fn get(&self, row: u32) -> &[u32] {
+    pub fn get_row(&self, row: u32) -> &[u32] {
         &self.ids[self.offsets.get_span(row..row + 1)]
     }
 
@@ -58,7 +58,7 @@ impl FromIterator<Vec<u32>> for IdTable {
     fn from_iter<Rows: IntoIterator<Item = Vec<u32>>>(rows: Rows) -> Self {
         let mut table = Self::default();
         for row in rows {
-            table.push(row);
+            table.push_row(row);
         }
         table
     }
@@ -72,12 +72,12 @@ pub(crate) struct StringTable {
 }
 
 impl StringTable {
-    pub fn push(&mut self, row: &str) {
+    pub fn push_row(&mut self, row: &str) {
         self.text.push_str(row);
-        self.offsets.push(self.text.len());
+        self.offsets.push_offset(self.text.len());
     }
 
-    pub fn get(&self, row: u32) -> &str {
+    pub fn get_row(&self, row: u32) -> &str {
         &self.text[self.offsets.get_span(row..row + 1)]
     }
 
@@ -96,7 +96,7 @@ impl StringTable {
         let (mut low, mut high) = (0, self.count_rows());
         while low < high {
             let middle = low.midpoint(high);
-            if is_before(self.get(middle)) {
+            if is_before(self.get_row(middle)) {
                 low = middle + 1;
             } else {
                 high = middle;

@@ -51,8 +51,8 @@ impl TermIndex {
         area_terms.remap_ids(&sorted_ids);
 
         let place_ids = 0..names.count_rows();
-        let name_rows = place_ids.map(|place_id| name_terms.get(place_id));
-        let area_rows = area_ids.iter().map(|area_id| area_terms.get(*area_id));
+        let name_rows = place_ids.map(|place_id| name_terms.get_row(place_id));
+        let area_rows = area_ids.iter().map(|area_id| area_terms.get_row(*area_id));
         let name_postings = invert_rows(name_rows, terms.count_rows());
         let area_postings = invert_rows(area_rows, terms.count_rows());
         Self {
@@ -69,7 +69,7 @@ impl TermIndex {
 fn tokenize_rows(rows: &StringTable, term_ids: &mut HashMap<String, u32>) -> IdTable {
     let mut table = IdTable::default();
     for row in 0..rows.count_rows() {
-        table.push(tokenize_text(rows.get(row)).into_iter().map(|term| {
+        table.push_row(tokenize_text(rows.get_row(row)).into_iter().map(|term| {
             let next_id = term_ids.len() as u32;
             *term_ids.entry(term).or_insert(next_id)
         }));
@@ -85,7 +85,7 @@ fn sort_terms(provisional_ids: HashMap<String, u32>) -> (StringTable, Vec<u32>) 
     let mut sorted_ids = vec![0; entries.len()];
     for (term, provisional_id) in entries {
         sorted_ids[provisional_id as usize] = terms.count_rows();
-        terms.push(&term);
+        terms.push_row(&term);
     }
     (terms, sorted_ids)
 }
@@ -104,10 +104,10 @@ fn merge_short_prefixes(terms: &StringTable, postings: &IdTable) -> BTreeMap<Str
     let mut postings_by_prefix: BTreeMap<String, Vec<u32>> = BTreeMap::new();
     for term_id in 0..terms.count_rows() {
         let mut prefix = String::new();
-        for character in terms.get(term_id).chars().take(SHORT_PREFIX_LENGTH) {
+        for character in terms.get_row(term_id).chars().take(SHORT_PREFIX_LENGTH) {
             prefix.push(character);
             let place_ids = postings_by_prefix.entry(prefix.clone()).or_default();
-            place_ids.extend(postings.get(term_id));
+            place_ids.extend(postings.get_row(term_id));
         }
     }
     for place_ids in postings_by_prefix.values_mut() {
@@ -120,7 +120,9 @@ fn merge_short_prefixes(terms: &StringTable, postings: &IdTable) -> BTreeMap<Str
 
 /// The union of ascending `postings`, in ascending order.
 pub(crate) fn merge_postings(mut postings: Vec<&[u32]>) -> impl Iterator<Item = u32> {
-    let mut heads: BinaryHeap<_> = (postings.iter_mut().enumerate())
+    let mut heads: BinaryHeap<_> = postings
+        .iter_mut()
+        .enumerate()
         .filter_map(|(list_index, list)| Some(Reverse((*list.split_off_first()?, list_index))))
         .collect();
     let mut previous_id = None;

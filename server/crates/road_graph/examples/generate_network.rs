@@ -89,7 +89,9 @@ fn main() -> Result<(), Box<dyn Error>> {
 fn read_main_road_nodes(path: &Path) -> Result<Vec<Node>, Box<dyn Error>> {
     let file = PbfFile::open(path, &|_, _| {})?;
     let node_ids = file.map_blocks(|block| {
-        (block.groups().flat_map(|group| group.ways()))
+        block
+            .groups()
+            .flat_map(|group| group.ways())
             .filter(|way| {
                 RoadAttributes::from_osm_tags(way.tags()).is_some_and(|road| {
                     !matches!(road.class, RoadClass::Motorway | RoadClass::Link)
@@ -100,7 +102,8 @@ fn read_main_road_nodes(path: &Path) -> Result<Vec<Node>, Box<dyn Error>> {
     })?;
     let node_ids: HashSet<i64> = node_ids.into_iter().flatten().collect();
     let nodes = file.map_blocks(|block| {
-        (block.elements())
+        block
+            .elements()
             .filter_map(|element| match element {
                 Element::Node(node) => Some(Node::new([node.lon(), node.lat()], node.id())),
                 Element::DenseNode(node) => Some(Node::new([node.lon(), node.lat()], node.id())),
@@ -141,7 +144,9 @@ impl Generator {
             }
             let has_exit = [column, row].map(|step| step % (2 * ARTERIAL_INTERVAL)) == [0, 0];
             if has_exit || index + 1 == grid.len() {
-                let main_road_node = *(self.main_road_nodes.nearest_neighbor(*junction.geom()))
+                let main_road_node = *self
+                    .main_road_nodes
+                    .nearest_neighbor(*junction.geom())
                     .expect("the anchor is in the tree");
                 self.write_street(junction, &main_road_node, "highway=unclassified")?;
             }

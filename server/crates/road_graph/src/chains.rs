@@ -1,4 +1,4 @@
-//! Joins edges into chains, so that path searches visit only the junctions that offer a choice.
+//! Joins edges into chains, so that path searches visit only the junctions at which roads branch.
 //!
 //! About half of all junctions merely continue a road: its tags change there, or an edge has
 //! reached its maximum length.
@@ -9,7 +9,7 @@ use serde::{Deserialize, Serialize};
 
 use crate::topology::{Edge, Topology};
 
-/// A run of edges without a turning, between two vertices of the search graph.
+/// A run of edges without a branch, between two vertices of the search graph.
 #[derive(Serialize, Deserialize)]
 pub(crate) struct Chain {
     pub start_vertex: u32,
@@ -21,7 +21,7 @@ pub(crate) struct Chain {
 }
 
 #[derive(Clone, Copy)]
-enum Role {
+enum JunctionRole {
     Vertex(u32),
     /// The junction lies inside a chain, between these two edges.
     Interior([u32; 2]),
@@ -42,9 +42,9 @@ pub(crate) fn build_chains(topology: &mut Topology) -> Vec<Chain> {
             is_used[edge_index as usize] = true;
             junction = copy_edge(topology, edge_index, junction, &mut ordered);
             edge_index = match roles[junction as usize] {
-                Role::Vertex(vertex) => break vertex,
-                Role::Interior([first, second]) if first == edge_index => second,
-                Role::Interior([first, _]) => first,
+                JunctionRole::Vertex(vertex) => break vertex,
+                JunctionRole::Interior([first, second]) if first == edge_index => second,
+                JunctionRole::Interior([first, _]) => first,
             };
         };
         let edges = &ordered.edges[first_edge..];
@@ -61,7 +61,7 @@ pub(crate) fn build_chains(topology: &mut Topology) -> Vec<Chain> {
     chains
 }
 
-fn assign_roles(topology: &Topology) -> Vec<Role> {
+fn assign_roles(topology: &Topology) -> Vec<JunctionRole> {
     let mut degrees = vec![0_u32; topology.junctions.len()];
     let mut last_two_edges = vec![[0; 2]; topology.junctions.len()];
     for (edge_index, edge) in (0..).zip(&topology.edges) {
@@ -76,10 +76,10 @@ fn assign_roles(topology: &Topology) -> Vec<Role> {
         let [first, second] = edges.map(|index| topology.edges[index as usize].is_oneway);
         // The hierarchy needs two vertices, even if the whole network is one ring.
         if degree == 2 && first == second && vertex_count >= 2 {
-            return Role::Interior(edges);
+            return JunctionRole::Interior(edges);
         }
         vertex_count += 1;
-        Role::Vertex(vertex_count - 1)
+        JunctionRole::Vertex(vertex_count - 1)
     };
     degrees
         .into_iter()
@@ -89,12 +89,12 @@ fn assign_roles(topology: &Topology) -> Vec<Role> {
 }
 
 /// Every `(vertex, its junction, an edge that leaves it)`, in order of vertex.
-fn list_chain_starts(topology: &Topology, roles: &[Role]) -> Vec<(u32, u32, u32)> {
+fn list_chain_starts(topology: &Topology, roles: &[JunctionRole]) -> Vec<(u32, u32, u32)> {
     let mut starts = Vec::new();
     for (edge_index, edge) in (0..).zip(&topology.edges) {
         let entrances = [Some(edge.start), (!edge.is_oneway).then_some(edge.end)];
         for junction in entrances.into_iter().flatten() {
-            if let Role::Vertex(vertex) = roles[junction as usize] {
+            if let JunctionRole::Vertex(vertex) = roles[junction as usize] {
                 starts.push((vertex, junction, edge_index));
             }
         }

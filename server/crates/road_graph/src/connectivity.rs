@@ -24,7 +24,9 @@ pub(crate) fn extract_largest_component(source: Topology) -> Topology {
     }
 
     component.shape_points = source.shape_points;
-    component.edges = (source.edges.into_iter())
+    component.edges = source
+        .edges
+        .into_iter()
         .filter_map(|mut edge| {
             edge.start = new_indexes[edge.start as usize]?;
             edge.end = new_indexes[edge.end as usize]?;

@@ -20,9 +20,13 @@ pub(crate) struct EdgeIndex {
 
 impl EdgeIndex {
     pub fn build(topology: &Topology) -> Self {
-        let entries = (topology.edges.chunks(EDGES_PER_ENTRY).enumerate())
+        let entries = topology
+            .edges
+            .chunks(EDGES_PER_ENTRY)
+            .enumerate()
             .map(|(entry_index, edges)| {
-                let points: Vec<[f64; 2]> = (edges.iter())
+                let points: Vec<[f64; 2]> = edges
+                    .iter()
                     .flat_map(|edge| topology.iter_segments(edge))
                     .flat_map(|(start, end)| [start, end].map(to_tree_point))
                     .collect();

@@ -51,7 +51,8 @@ impl Header {
     }
 
     fn parse_field<T: FromStr>(&self, key: &'static str) -> Result<T, ElevationError> {
-        (self.0.get(key))
+        self.0
+            .get(key)
             .and_then(|value| value.parse().ok())
             .ok_or(ElevationError::InvalidField(key))
     }
@@ -76,7 +77,9 @@ impl ElevationGrid {
         }
         let row_count: usize = header.parse_field("NROWS")?;
         let column_count: usize = header.parse_field("NCOLS")?;
-        let expected = (row_count.saturating_mul(column_count)).saturating_mul(size_of::<i16>());
+        let expected = row_count
+            .saturating_mul(column_count)
+            .saturating_mul(size_of::<i16>());
         if cells.len() != expected {
             let actual = cells.len();
             return Err(ElevationError::SizeMismatch { actual, expected });

@@ -27,7 +27,7 @@ impl FixedCoordinate {
     }
 
     /// The point at `fraction` (0 to 1) of the straight line to `other`.
-    pub(crate) fn interpolate(self, other: Self, fraction: f64) -> Self {
+    pub(crate) fn interpolate_point(self, other: Self, fraction: f64) -> Self {
         let interpolate_axis =
             |from: i32, to: i32| from + (f64::from(to - from) * fraction).round() as i32;
         Self {

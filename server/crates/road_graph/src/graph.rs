@@ -36,7 +36,7 @@ impl RoadGraph {
             return Err(BuildError::TerrainOutsideRoads);
         }
         let hierarchy = Hierarchy::build(&topology, &chains);
-        Ok(Self::assemble(
+        Ok(Self::from_parts(
             topology,
             chains,
             hierarchy,
@@ -49,15 +49,15 @@ impl RoadGraph {
         self.has_elevation
     }
 
-    pub fn junction_count(&self) -> usize {
+    pub fn count_junctions(&self) -> usize {
         self.topology.junctions.len()
     }
 
-    pub fn edge_count(&self) -> usize {
+    pub fn count_edges(&self) -> usize {
         self.topology.edges.len()
     }
 
-    pub(crate) fn assemble(
+    pub(crate) fn from_parts(
         topology: Topology,
         chains: Vec<Chain>,
         hierarchy: Hierarchy,

@@ -12,7 +12,7 @@
 //! let origin = graph.snap_to_road(south, 15.0).unwrap();
 //! let destination = graph.snap_to_road(north, 15.0).unwrap();
 //! let path = Router::new(&graph).find_path(&graph, origin, destination);
-//! assert_eq!(path.length_km().round(), 111.0);
+//! assert_eq!(path.measure_length_km().round(), 111.0);
 //! # Ok::<(), road_graph::BuildError>(())
 //! ```
 

@@ -65,13 +65,16 @@ impl RoadNetwork {
 
     /// Adds a junction for each node that ends a way or is used twice; returns them by node.
     fn add_junctions(&self, topology: &mut Topology) -> Vec<Option<u32>> {
-        let way_ends = (self.ways.iter())
-            .flat_map(|way| [way.nodes.start, way.nodes.end - 1].map(|i| &self.way_nodes[i]));
+        let way_ends = self.ways.iter().flat_map(|way| {
+            [way.nodes.start, way.nodes.end - 1].map(|index| &self.way_nodes[index])
+        });
         let mut use_counts = vec![0_u8; self.nodes.len()];
         for &node in self.way_nodes.iter().chain(way_ends) {
             use_counts[node as usize] = use_counts[node as usize].saturating_add(1);
         }
-        (self.nodes.iter().zip(use_counts))
+        self.nodes
+            .iter()
+            .zip(use_counts)
             .map(|(&point, use_count)| (use_count > 1).then(|| topology.add_junction(point)))
             .collect()
     }
@@ -81,7 +84,8 @@ impl RoadNetwork {
             return way.attributes.speed_kmh;
         };
         let get_point = |node: u32| self.nodes[node as usize];
-        let length_km: f64 = (self.way_nodes[way.nodes.clone()].windows(2))
+        let length_km: f64 = self.way_nodes[way.nodes.clone()]
+            .windows(2)
             .map(|pair| get_point(pair[0]).measure_distance_km(get_point(pair[1])))
             .sum();
         (length_km as f32 / duration_min * 60.0).max(MIN_SPEED_KMH)
@@ -118,7 +122,7 @@ impl<'a> EdgeWriter<'a> {
             let piece_count = (segment_km / MAX_EDGE_LENGTH_KM) as u32 + 1;
             for piece in 1..=piece_count {
                 let fraction = f64::from(piece) / f64::from(piece_count);
-                self.extend_to(segment_start.interpolate(point, fraction));
+                self.extend_to(segment_start.interpolate_point(point, fraction));
             }
             return;
         }

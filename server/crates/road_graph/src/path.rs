@@ -36,7 +36,7 @@ impl Span {
     }
 
     #[inline]
-    pub fn duration_min(&self) -> f64 {
+    pub fn calculate_duration_min(&self) -> f64 {
         self.length_km() / self.speed_kmh() * 60.0
     }
 
@@ -47,7 +47,7 @@ impl Span {
     }
 
     #[inline]
-    pub fn class(&self) -> RoadClass {
+    pub fn road_class(&self) -> RoadClass {
         self.class
     }
 
@@ -96,12 +96,12 @@ impl Path {
     }
 
     /// Includes ferries.
-    pub fn length_km(&self) -> f64 {
+    pub fn measure_length_km(&self) -> f64 {
         self.spans.iter().map(Span::length_km).sum()
     }
 
-    pub fn duration_min(&self) -> f64 {
-        self.spans.iter().map(Span::duration_min).sum()
+    pub fn calculate_duration_min(&self) -> f64 {
+        self.spans.iter().map(Span::calculate_duration_min).sum()
     }
 
     /// Appends every point of the path to `points`, omitting an end that repeats its predecessor.

@@ -58,16 +58,21 @@ impl Router {
         let exits = list_connectors(graph, from, |end| Traversal::new(from.chain_point, end));
         let entries = list_connectors(graph, to, |end| Traversal::new(end, to.chain_point));
         let [sources, targets] = [&exits, &entries].map(|connectors| {
-            (connectors.iter().flatten().map(|&(terminal, _)| terminal)).collect()
+            connectors
+                .iter()
+                .flatten()
+                .map(|&(terminal, _)| terminal)
+                .collect()
         });
-        let arc_path = (self
+        let arc_path = self
             .search
-            .find_arc_path(&graph.hierarchy, sources, targets))
-        .expect("the graph is strongly connected");
+            .find_arc_path(&graph.hierarchy, sources, targets)
+            .expect("the graph is strongly connected");
 
         let direct = Traversal::new(from.chain_point, to.chain_point);
         let is_direct_fastest = from.chain_index == to.chain_index
-            && (direct.calculate_cost_ms(&graph.chains[from.chain_index as usize]))
+            && direct
+                .calculate_cost_ms(&graph.chains[from.chain_index as usize])
                 .is_some_and(|cost_ms| cost_ms <= arc_path.cost_ms);
         let (mut spans, mut last_spans) = (Vec::new(), Vec::new());
         let content_indexes = if is_direct_fastest {
@@ -79,10 +84,16 @@ impl Router {
             arc_path.content_indexes
         };
 
-        let road_km: f64 = (spans.iter().chain(&last_spans))
+        let road_km: f64 = spans
+            .iter()
+            .chain(&last_spans)
             .filter(|span| !span.is_ferry())
             .map(Span::length_km)
-            .chain((content_indexes.iter()).map(|&index| graph.hierarchy.get_road_km(index).into()))
+            .chain(
+                content_indexes
+                    .iter()
+                    .map(|&index| graph.hierarchy.get_road_km(index).into()),
+            )
             .sum();
         if road_km > max_road_km + LENGTH_TOLERANCE_KM {
             return None;
@@ -90,12 +101,14 @@ impl Router {
 
         spans.reserve((road_km * EXPECTED_SPANS_PER_KM) as usize);
         for content_index in content_indexes {
-            (graph.hierarchy).visit_chains(content_index, &mut |edges, is_reversed| {
-                append_chain_spans(&graph.topology, edges, is_reversed, &mut spans);
-            });
+            graph
+                .hierarchy
+                .visit_chains(content_index, &mut |edges, is_reversed| {
+                    append_chain_spans(&graph.topology, edges, is_reversed, &mut spans);
+                });
         }
         spans.extend(last_spans);
-        Some(Path::new(from.point(), spans))
+        Some(Path::new(from.snapped_point(), spans))
     }
 }
 
@@ -121,24 +134,18 @@ impl Traversal {
             };
             let edge = &graph.topology.edges[index as usize];
             let [start, end] = EdgePoint::get_edge_ends(&graph.topology, edge);
-            let (entry, exit) = if is_forward {
+            let (mut entry, mut exit) = if is_forward {
                 (start, end)
             } else {
                 (end, start)
             };
-            Span::new(
-                edge,
-                if index == first_index {
-                    self.from.edge_point
-                } else {
-                    entry
-                },
-                if index == last_index {
-                    self.to.edge_point
-                } else {
-                    exit
-                },
-            )
+            if index == first_index {
+                entry = self.from.edge_point;
+            }
+            if index == last_index {
+                exit = self.to.edge_point;
+            }
+            Span::new(edge, entry, exit)
         }));
     }
 }
@@ -160,7 +167,9 @@ fn list_connectors(
 
 /// On a loop both connectors lead to one vertex, and the search has used the cheaper.
 fn select_connector(connectors: &[Option<Connector>], vertex: u32) -> Traversal {
-    let &(_, traversal) = (connectors.iter().flatten())
+    let &(_, traversal) = connectors
+        .iter()
+        .flatten()
         .filter(|(terminal, _)| terminal.vertex == vertex)
         .min_by_key(|(terminal, _)| terminal.cost_ms)
         .expect("a vertex path starts and ends at its terminals");
@@ -173,10 +182,15 @@ fn append_chain_spans(
     is_reversed: bool,
     spans: &mut Vec<Span>,
 ) {
-    let ends = (topology.get_edges(edges).iter())
+    let ends = topology
+        .get_edges(edges)
+        .iter()
         .map(|edge| (edge, EdgePoint::get_edge_ends(topology, edge)));
     if is_reversed {
-        spans.extend((ends.rev()).map(|(edge, [start, end])| Span::new(edge, end, start)));
+        spans.extend(
+            ends.rev()
+                .map(|(edge, [start, end])| Span::new(edge, end, start)),
+        );
     } else {
         spans.extend(ends.map(|(edge, [start, end])| Span::new(edge, start, end)));
     }

@@ -28,7 +28,7 @@ impl RoadGraph {
     pub fn from_bytes(mut bytes: Vec<u8>) -> io::Result<Self> {
         let (topology, chains) = take_value(&mut bytes)?;
         let (hierarchy, has_elevation) = take_value(&mut bytes)?;
-        Ok(Self::assemble(topology, chains, hierarchy, has_elevation))
+        Ok(Self::from_parts(topology, chains, hierarchy, has_elevation))
     }
 }
 

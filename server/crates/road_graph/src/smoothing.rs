@@ -35,7 +35,9 @@ impl<F: Fn(Coordinate) -> Option<f32>> Terrain for F {
 
 /// Sets the elevation of every junction. Returns false if `terrain` covers none of them.
 pub(crate) fn assign_elevations(topology: &mut Topology, terrain: &dyn Terrain) -> bool {
-    let samples: Vec<Option<f32>> = (topology.junctions.iter())
+    let samples: Vec<Option<f32>> = topology
+        .junctions
+        .iter()
         .map(|junction| terrain.sample_elevation_m(junction.point.to_coordinate()))
         .collect();
     let ground_lengths_km = measure_ground_lengths_km(topology);
@@ -44,7 +46,7 @@ pub(crate) fn assign_elevations(topology: &mut Topology, terrain: &dyn Terrain) 
         (edge.start, edge.end, coupling)
     }));
 
-    let mut elevations_m: Vec<f32> = samples.iter().map(|s| s.unwrap_or(0.0)).collect();
+    let mut elevations_m: Vec<f32> = samples.iter().map(|sample| sample.unwrap_or(0.0)).collect();
     for _ in 0..ITERATION_COUNT {
         for junction in couplings.node_indices() {
             let index = junction.index();

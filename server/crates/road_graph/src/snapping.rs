@@ -20,7 +20,7 @@ pub struct RoadPosition {
 
 impl RoadPosition {
     #[inline]
-    pub fn point(&self) -> FixedCoordinate {
+    pub fn snapped_point(&self) -> FixedCoordinate {
         self.chain_point.edge_point.point
     }
 
@@ -29,7 +29,7 @@ impl RoadPosition {
         self.chain_point.edge_point.elevation_m.into()
     }
 
-    /// The great-circle distance from the snapped coordinate to [`Self::point`].
+    /// The great-circle distance from the snapped coordinate to [`Self::snapped_point`].
     #[inline]
     pub fn gap_km(&self) -> f64 {
         self.gap_km
@@ -138,11 +138,13 @@ impl RoadGraph {
     fn locate_on_edge(&self, projection: &Projection) -> EdgePoint {
         let edge = &self.topology.edges[projection.edge_index];
         let mut segments = self.topology.iter_segments(edge);
-        let preceding_km: f64 = (segments.by_ref().take(projection.segment_index))
+        let preceding_km: f64 = segments
+            .by_ref()
+            .take(projection.segment_index)
             .map(|(start, end)| start.measure_distance_km(end))
             .sum();
         let (start, end) = segments.next().expect("segment_index is within the edge");
-        let point = start.interpolate(end, projection.fraction);
+        let point = start.interpolate_point(end, projection.fraction);
         let offset_km =
             ((preceding_km + start.measure_distance_km(point)) as f32).min(edge.length_km);
 

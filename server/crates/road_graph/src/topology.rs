@@ -75,6 +75,9 @@ impl Topology {
         let shape_points = self.get_shape_points(&edge.shape).iter().copied();
         let start = [self.get_junction(edge.start).point];
         let end = [self.get_junction(edge.end).point];
-        (start.into_iter().chain(shape_points.clone())).zip(shape_points.chain(end))
+        start
+            .into_iter()
+            .chain(shape_points.clone())
+            .zip(shape_points.chain(end))
     }
 }

@@ -72,8 +72,9 @@ pub struct RankingIndex {
 impl RankingIndex {
     pub fn new(candidates: Vec<Candidate>) -> Self {
         let get_price = |candidate: &Candidate| candidate.price_try_per_kwh.unwrap_or_default();
-        let (mut priced, unpriced): (Vec<_>, Vec<_>) =
-            (candidates.into_iter()).partition(|candidate| candidate.price_try_per_kwh.is_some());
+        let (mut priced, unpriced): (Vec<_>, Vec<_>) = candidates
+            .into_iter()
+            .partition(|candidate| candidate.price_try_per_kwh.is_some());
         priced.sort_by(|first, second| get_price(first).total_cmp(&get_price(second)));
         let trees_by_price = priced
             .chunk_by(|first, second| get_price(first) == get_price(second))
@@ -89,7 +90,9 @@ impl RankingIndex {
     pub fn rank_priced_stations(&self, origin: Coordinate) -> Vec<RankedStation> {
         let origin = Origin::from(origin);
         let max_distance_km = self.priced.measure_max_distance_km(origin);
-        let max_price = (self.trees_by_price.iter())
+        let max_price = self
+            .trees_by_price
+            .iter()
             .rfind(|(_, tree)| tree.list_nearest(origin).next().is_some())
             .map_or(0.0, |(price, _)| *price);
         let searches = self.trees_by_price.iter().map(|(price, tree)| {
@@ -113,8 +116,10 @@ impl RankingIndex {
 
     /// Returns the ten nearest sites without a price within [`SEARCH_RADIUS_KM`] of `origin`.
     pub fn list_unpriced_stations(&self, origin: Coordinate) -> Vec<RankedStation> {
-        let stations =
-            (self.unpriced.list_nearest(origin.into())).map(|(candidate, distance_km)| {
+        let stations = self
+            .unpriced
+            .list_nearest(origin.into())
+            .map(|(candidate, distance_km)| {
                 (candidate, RankedStation::new(candidate, distance_km, None))
             });
         select_sites(stations, UNPRICED_COUNT)

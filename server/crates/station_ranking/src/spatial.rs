@@ -23,14 +23,17 @@ pub struct CandidateTree(RTree<Entry>);
 
 impl CandidateTree {
     pub fn new(candidates: &[Candidate]) -> Self {
-        let entries = (candidates.iter())
+        let entries = candidates
+            .iter()
             .map(|candidate| Entry::new(candidate.coordinate.to_cartesian_km(), *candidate));
         Self(RTree::bulk_load(entries.collect()))
     }
 
     /// Lazily lists candidates and their distances in km, by distance and then `station_index`.
     pub fn list_nearest(&self, origin: Origin) -> impl Iterator<Item = (&Candidate, f64)> {
-        let mut entries = (self.0.nearest_neighbor_iter_with_distance_2(origin.0))
+        let mut entries = self
+            .0
+            .nearest_neighbor_iter_with_distance_2(origin.0)
             .map(|(entry, chord_squared)| (&entry.data, convert_to_arc_km(chord_squared)))
             .take_while(|(_, distance_km)| *distance_km <= SEARCH_RADIUS_KM)
             .peekable();

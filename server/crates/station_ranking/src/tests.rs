@@ -20,7 +20,10 @@ fn rank_candidates(candidates: Vec<Candidate>) -> Vec<RankedStation> {
 }
 
 fn get_indexes(stations: &[RankedStation]) -> Vec<usize> {
-    stations.iter().map(|s| s.station_index).collect()
+    stations
+        .iter()
+        .map(|station| station.station_index)
+        .collect()
 }
 
 #[test]
@@ -108,13 +111,13 @@ fn lists_one_unpriced_station_per_site() {
 proptest! {
     #[test]
     fn max_distance_equals_linear_scan(offsets in prop::collection::vec((-0.4..0.4, -0.4..0.4), 0..300)) {
-        let candidates: Vec<_> = (offsets.into_iter())
+        let candidates: Vec<_> = offsets.into_iter()
             .map(|(lat_offset, lng_offset)| Candidate {
                 coordinate: Coordinate::new(ORIGIN.lat + lat_offset, ORIGIN.lng + lng_offset),
                 ..build_candidate(0, 0.0, None)
             })
             .collect();
-        let expected_km = (candidates.iter())
+        let expected_km = candidates.iter()
             .map(|candidate| ORIGIN.measure_distance_km(candidate.coordinate))
             .filter(|distance_km| *distance_km <= SEARCH_RADIUS_KM)
             .fold(0.0, f64::max);

@@ -50,7 +50,7 @@ pub(crate) struct CandidateSelector<'a> {
     trip: &'a Trip<'a>,
     line: &'a LineUsage<'a>,
     corridor: Vec<CorridorCharger>,
-    /// Keyed by position in `corridor`, and so ordered along the line.
+    /// Keyed by index in `corridor`, and so ordered along the line.
     measured: BTreeMap<usize, Candidate>,
 }
 
@@ -65,9 +65,9 @@ impl<'a> CandidateSelector<'a> {
             corridor,
             measured: BTreeMap::new(),
         };
-        for position in 0..selector.corridor.len() {
-            if selector.corridor.len() <= SECTION_COUNT || selector.is_beside_gap(position) {
-                selector.measure_candidate(position);
+        for corridor_index in 0..selector.corridor.len() {
+            if selector.corridor.len() <= SECTION_COUNT || selector.is_beside_gap(corridor_index) {
+                selector.measure_candidate(corridor_index);
             }
         }
         selector
@@ -75,12 +75,12 @@ impl<'a> CandidateSelector<'a> {
 
     /// Keeps a charger as a candidate, if it lies beside the line.
     pub fn include_charger(&mut self, charger_index: usize) {
-        if let Some(position) = self
+        if let Some(corridor_index) = self
             .corridor
             .iter()
             .position(|charger| charger.index == charger_index)
         {
-            self.measure_candidate(position);
+            self.measure_candidate(corridor_index);
         }
     }
 
@@ -100,9 +100,9 @@ impl<'a> CandidateSelector<'a> {
         self.measured.values().copied().collect()
     }
 
-    fn is_beside_gap(&self, position: usize) -> bool {
-        let at_km = self.corridor[position].at_km;
-        [position.checked_sub(1), Some(position + 1)]
+    fn is_beside_gap(&self, corridor_index: usize) -> bool {
+        let at_km = self.corridor[corridor_index].at_km;
+        [corridor_index.checked_sub(1), Some(corridor_index + 1)]
             .into_iter()
             .any(|neighbour| {
                 neighbour
@@ -111,26 +111,29 @@ impl<'a> CandidateSelector<'a> {
             })
     }
 
-    /// Measures chargers in order of estimated score, until none is likely to beat the best.
-    fn measure_section(&mut self, positions: std::ops::Range<usize>, minutes_per_try: f64) {
-        let mut estimates: Vec<(f64, usize)> = positions
-            .map(|position| {
-                let charger = self.corridor[position];
+    /// Measures chargers in order of estimated score, until none is likely to have the lowest.
+    fn measure_section(&mut self, corridor_indexes: std::ops::Range<usize>, minutes_per_try: f64) {
+        let mut estimates: Vec<(f64, usize)> = corridor_indexes
+            .map(|corridor_index| {
+                let charger = self.corridor[corridor_index];
                 let detour_min = charger.offset_km * DETOUR_MIN_PER_OFFSET_KM;
                 let is_residential = self.trip.get_charger(charger.index).is_residential;
                 let score = self.score_stop(charger.index, is_residential, minutes_per_try);
-                (score + detour_min, position)
+                (score + detour_min, corridor_index)
             })
             .collect();
-        estimates.sort_unstable_by(|a, b| a.0.total_cmp(&b.0).then(a.1.cmp(&b.1)));
+        estimates.sort_unstable_by(|first, second| {
+            first.0.total_cmp(&second.0).then(first.1.cmp(&second.1))
+        });
 
         let mut best_score = f64::INFINITY;
-        for (estimated_score, position) in estimates.into_iter().take(MAX_MEASUREMENTS_PER_SECTION)
+        for (estimated_score, corridor_index) in
+            estimates.into_iter().take(MAX_MEASUREMENTS_PER_SECTION)
         {
             if best_score <= estimated_score + SCORE_TOLERANCE_MIN {
                 break;
             }
-            let candidate = self.measure_candidate(position);
+            let candidate = self.measure_candidate(corridor_index);
             let detour_min = candidate.arrival.duration_min - candidate.departure.duration_min;
             let score = self.score_stop(
                 candidate.charger_index,
@@ -157,15 +160,16 @@ impl<'a> CandidateSelector<'a> {
         score
     }
 
-    fn measure_candidate(&mut self, position: usize) -> Candidate {
+    fn measure_candidate(&mut self, corridor_index: usize) -> Candidate {
         let (trip, line) = (self.trip, self.line);
-        let CorridorCharger { index, at_km, .. } = self.corridor[position];
-        *self.measured.entry(position).or_insert_with(|| {
+        let CorridorCharger { index, at_km, .. } = self.corridor[corridor_index];
+        *self.measured.entry(corridor_index).or_insert_with(|| {
             let waypoint = trip.get_waypoint(index);
             let [(before_km, before), (after_km, after)] = line
                 .find_enclosing_points(at_km - DETOUR_REACH_KM, at_km + DETOUR_REACH_KM)
                 .map(|(point_km, coordinate)| {
-                    let anchor = Waypoint::snap(trip.graph, coordinate, MAX_ENDPOINT_GAP_KM);
+                    let anchor =
+                        Waypoint::snap_to_road(trip.graph, coordinate, MAX_ENDPOINT_GAP_KM);
                     (point_km, anchor.unwrap_or(*waypoint))
                 });
             let arrival = line.get_usage(before_km) + trip.measure_usage(&before, waypoint);

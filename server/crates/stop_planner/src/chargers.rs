@@ -39,7 +39,8 @@ impl ChargerIndex {
         let chargers: Vec<SnappedCharger> = chargers
             .into_iter()
             .filter_map(|charger| {
-                let waypoint = Waypoint::snap(graph, charger.coordinate, MAX_CHARGER_GAP_KM)?;
+                let waypoint =
+                    Waypoint::snap_to_road(graph, charger.coordinate, MAX_CHARGER_GAP_KM)?;
                 Some(SnappedCharger { charger, waypoint })
             })
             .collect();
@@ -61,7 +62,7 @@ impl ChargerIndex {
         }
     }
 
-    pub(crate) fn get(&self, index: usize) -> &SnappedCharger {
+    pub(crate) fn get_snapped_charger(&self, index: usize) -> &SnappedCharger {
         &self.chargers[index]
     }
 
@@ -79,7 +80,7 @@ impl ChargerIndex {
     }
 
     /// Index of each charger and a lower bound on its distance from `coordinate`, nearest first.
-    pub(crate) fn iterate_nearest(
+    pub(crate) fn list_nearest(
         &self,
         coordinate: Coordinate,
     ) -> impl Iterator<Item = (usize, f64)> {

@@ -36,7 +36,7 @@ pub struct ChargingCurve {
 
 impl ChargingCurve {
     /// Finds, by bisection, the peak power at which the published window takes the published time.
-    pub fn calibrate(vehicle: &Vehicle) -> Self {
+    pub fn from_vehicle(vehicle: &Vehicle) -> Self {
         let kwh_per_pct = vehicle.convert_to_kwh(1.0);
         let window_start =
             usize::from(vehicle.dc_charge_from_pct).min(PUBLISHED_WINDOW_END_PCT - 1);
@@ -132,7 +132,7 @@ mod tests {
     };
 
     fn estimate_minutes(vehicle: Vehicle, charger_kw: f64, from_pct: f64, to_pct: f64) -> f64 {
-        ChargingCurve::calibrate(&vehicle)
+        ChargingCurve::from_vehicle(&vehicle)
             .tabulate_times(charger_kw)
             .estimate_charge_minutes(from_pct, to_pct)
     }

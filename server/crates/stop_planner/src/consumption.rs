@@ -60,11 +60,11 @@ impl Usage {
         }
     }
 
-    pub fn interpolate(self, next: Self, fraction: f64) -> Self {
-        self.combine(next, |from, to| from + (to - from) * fraction)
+    pub fn interpolate_usage(self, next: Self, fraction: f64) -> Self {
+        self.combine_fields(next, |from, to| from + (to - from) * fraction)
     }
 
-    fn combine(self, other: Self, operation: impl Fn(f64, f64) -> f64) -> Self {
+    fn combine_fields(self, other: Self, operation: impl Fn(f64, f64) -> f64) -> Self {
         Self {
             distance_km: operation(self.distance_km, other.distance_km),
             duration_min: operation(self.duration_min, other.duration_min),
@@ -78,7 +78,7 @@ impl Add for Usage {
     type Output = Self;
 
     fn add(self, other: Self) -> Self {
-        self.combine(other, f64::add)
+        self.combine_fields(other, f64::add)
     }
 }
 
@@ -86,7 +86,7 @@ impl Sub for Usage {
     type Output = Self;
 
     fn sub(self, other: Self) -> Self {
-        self.combine(other, f64::sub)
+        self.combine_fields(other, f64::sub)
     }
 }
 
@@ -111,9 +111,11 @@ impl ConsumptionModel {
         Self {
             flat_pct_per_km: 100.0 / (vehicle.wltp_range_km * range_factor),
             pct_per_reference_wh: 100.0 / (vehicle.wltp_range_km * REFERENCE_WLTP_WH_PER_KM),
-            main_road_speed_factor: conditions
-                .map_or(1.0, |given| given.speed_kmh / USUAL_MOTORWAY_SPEED_KMH),
-            temperature: conditions.map(|given| Temperature::Constant(given.temperature_c)),
+            main_road_speed_factor: conditions.map_or(1.0, |conditions| {
+                conditions.speed_kmh / USUAL_MOTORWAY_SPEED_KMH
+            }),
+            temperature: conditions
+                .map(|conditions| Temperature::Constant(conditions.temperature_c)),
         }
     }
 

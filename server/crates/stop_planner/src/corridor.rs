@@ -19,7 +19,7 @@ const WINDOW_PADDING_KM: f64 = 2.0 * CORRIDOR_KM;
 /// A charger within [`CORRIDOR_KM`] of a line.
 #[derive(Clone, Copy, Debug)]
 pub(crate) struct CorridorCharger {
-    /// Position in the [`ChargerIndex`].
+    /// Index in the [`ChargerIndex`].
     pub index: usize,
     /// Distance along the line to its point nearest the charger.
     pub at_km: f64,
@@ -36,36 +36,39 @@ pub(crate) fn find_corridor_chargers(
     let last_index = find_point_index(window_km.end + WINDOW_PADDING_KM).min(line.len() - 1);
     let mut start_index = find_point_index(window_km.start - WINDOW_PADDING_KM).saturating_sub(1);
 
-    let mut found = Vec::new();
+    let mut matches = Vec::new();
     while start_index < last_index {
         let end_index = find_point_index(line[start_index].at_km + CHUNK_KM).min(last_index);
-        collect_chunk_chargers(chargers, &line[start_index..=end_index], &mut found);
+        collect_chunk_chargers(chargers, &line[start_index..=end_index], &mut matches);
         start_index = end_index;
     }
 
-    found.sort_unstable_by(|a, b| {
-        a.index
-            .cmp(&b.index)
-            .then(a.offset_km.total_cmp(&b.offset_km))
+    matches.sort_unstable_by(|first, second| {
+        first
+            .index
+            .cmp(&second.index)
+            .then(first.offset_km.total_cmp(&second.offset_km))
     });
-    found.dedup_by_key(|charger| charger.index);
-    found.retain(|charger| window_km.contains(&charger.at_km));
-    let get_power_kw = |charger: &CorridorCharger| chargers.get(charger.index).charger.power_kw;
-    found.sort_by(|a, b| {
-        a.at_km
-            .total_cmp(&b.at_km)
-            .then_with(|| get_power_kw(a).total_cmp(&get_power_kw(b)))
+    matches.dedup_by_key(|charger| charger.index);
+    matches.retain(|charger| window_km.contains(&charger.at_km));
+    let get_power_kw =
+        |charger: &CorridorCharger| chargers.get_snapped_charger(charger.index).charger.power_kw;
+    matches.sort_by(|first, second| {
+        first
+            .at_km
+            .total_cmp(&second.at_km)
+            .then_with(|| get_power_kw(first).total_cmp(&get_power_kw(second)))
     });
-    found
+    matches
 }
 
 fn collect_chunk_chargers(
     chargers: &ChargerIndex,
     chunk: &[LegPoint],
-    found: &mut Vec<CorridorCharger>,
+    matches: &mut Vec<CorridorCharger>,
 ) {
     let km_per_lng_degree = KM_PER_DEGREE * chunk[0].coordinate.lat.to_radians().cos();
-    let project = |position: Coordinate| {
+    let project_position = |position: Coordinate| {
         (
             position.lng * km_per_lng_degree,
             position.lat * KM_PER_DEGREE,
@@ -84,11 +87,11 @@ fn collect_chunk_chargers(
     );
 
     for (index, position) in chargers.find_in_envelope(envelope) {
-        let (x, y) = project(position);
+        let (x, y) = project_position(position);
         let (mut nearest_km_squared, mut at_km) = (f64::INFINITY, 0.0);
         for pair in chunk.windows(2) {
-            let (from_x, from_y) = project(pair[0].coordinate);
-            let (to_x, to_y) = project(pair[1].coordinate);
+            let (from_x, from_y) = project_position(pair[0].coordinate);
+            let (to_x, to_y) = project_position(pair[1].coordinate);
             let (dx, dy) = (to_x - from_x, to_y - from_y);
             let length_squared = (dx * dx + dy * dy).max(f64::MIN_POSITIVE);
             let fraction =
@@ -101,7 +104,7 @@ fn collect_chunk_chargers(
             }
         }
         if nearest_km_squared <= CORRIDOR_KM * CORRIDOR_KM {
-            found.push(CorridorCharger {
+            matches.push(CorridorCharger {
                 index,
                 at_km,
                 offset_km: nearest_km_squared.sqrt(),

@@ -12,7 +12,10 @@ const TEMPERATURE_MARGIN_C: f64 = 1.0;
 /// taken to leave each stop with the planned charge.
 pub(crate) fn estimate_lowest_pct(trip: &Trip, itinerary: &Itinerary) -> f64 {
     let expected = trip.consumption.to_expected(trip.request.climate);
-    (itinerary.legs.iter().enumerate())
+    itinerary
+        .legs
+        .iter()
+        .enumerate()
         .map(|(leg_index, leg)| {
             itinerary.get_departure_pct(trip, leg_index)
                 - expected.measure_cost(&leg.points).peak_used_pct
@@ -23,7 +26,9 @@ pub(crate) fn estimate_lowest_pct(trip: &Trip, itinerary: &Itinerary) -> f64 {
 /// Conditions at least as demanding as both the request's and those of [`estimate_lowest_pct`]:
 /// the usual speed, and the normal temperature at the route's highest point.
 pub(crate) fn derive_expected_conditions(trip: &Trip, itinerary: &Itinerary) -> Conditions {
-    let highest_m = (itinerary.legs.iter())
+    let highest_m = itinerary
+        .legs
+        .iter()
         .flat_map(|leg| &leg.points)
         .fold(0.0, |highest_m, point| point.elevation_m.max(highest_m));
     let coldest_c = trip.request.climate.estimate_temperature_c(highest_m) - TEMPERATURE_MARGIN_C;

@@ -17,18 +17,18 @@ const MAX_STOP_COUNT: usize = 50;
 /// Always returns an itinerary; legs that no charger makes reachable stay in it. Outside the
 /// standard mode, the stop before such a gap charges above the target, to close or narrow it.
 pub(crate) fn plan_greedily(trip: &Trip, direct_leg: Rc<Leg>) -> Itinerary {
-    let mut walk = Walk {
+    let mut planner = GreedyPlanner {
         trip,
         completed: Itinerary::default(),
         line: direct_leg,
     };
-    walk.add_stops_for_reserve();
-    walk.raise_arrival_charge();
-    walk.completed.legs.push(walk.line);
-    walk.completed
+    planner.add_stops_for_reserve();
+    planner.raise_arrival_charge();
+    planner.completed.legs.push(planner.line);
+    planner.completed
 }
 
-struct Walk<'a> {
+struct GreedyPlanner<'a> {
     trip: &'a Trip<'a>,
     /// The stops so far and the legs that end at them.
     completed: Itinerary,
@@ -36,7 +36,7 @@ struct Walk<'a> {
     line: Rc<Leg>,
 }
 
-impl Walk<'_> {
+impl GreedyPlanner<'_> {
     fn add_stops_for_reserve(&mut self) {
         let limits = self.trip.limits;
         let target_pct = f64::from(limits.target_pct);

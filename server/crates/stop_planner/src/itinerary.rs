@@ -8,7 +8,7 @@ use crate::trip::Trip;
 
 #[derive(Clone, Copy, Debug)]
 pub(crate) struct Stop {
-    /// Position in the `ChargerIndex`.
+    /// Index in the `ChargerIndex`.
     pub charger_index: usize,
     pub charge_to_pct: u8,
 }
@@ -55,9 +55,9 @@ impl Itinerary {
             .map(|stop_index| Some(self.stops.get(stop_index?)?.charger_index))
     }
 
-    pub fn summarize(&self, trip: &Trip) -> Totals {
+    pub fn calculate_totals(&self, trip: &Trip) -> Totals {
         let costs = self.legs.iter().map(|leg| leg.cost);
-        Totals::sum(trip, costs, &self.stops)
+        Totals::from_legs(trip, costs, &self.stops)
     }
 }
 
@@ -82,7 +82,11 @@ impl Totals {
         )
     }
 
-    pub fn sum(trip: &Trip, leg_costs: impl Iterator<Item = LegCost>, stops: &[Stop]) -> Self {
+    pub fn from_legs(
+        trip: &Trip,
+        leg_costs: impl Iterator<Item = LegCost>,
+        stops: &[Stop],
+    ) -> Self {
         let mut totals = Self::default();
         let mut charge_pct = trip.limits.start_pct;
         for (leg_index, cost) in leg_costs.enumerate() {

@@ -17,14 +17,19 @@ pub(crate) struct Waypoint {
 }
 
 impl Waypoint {
-    pub fn snap(graph: &RoadGraph, coordinate: Coordinate, max_gap_km: f64) -> Option<Self> {
+    pub fn snap_to_road(
+        graph: &RoadGraph,
+        coordinate: Coordinate,
+        max_gap_km: f64,
+    ) -> Option<Self> {
         let road = graph.snap_to_road(coordinate, max_gap_km)?;
         Some(Self { coordinate, road })
     }
 
     /// A lower bound on the distance driven to `other`.
     pub fn estimate_min_distance_km(&self, other: &Self) -> f64 {
-        let [from, to] = [self, other].map(|waypoint| waypoint.road.point().to_coordinate());
+        let [from, to] =
+            [self, other].map(|waypoint| waypoint.road.snapped_point().to_coordinate());
         self.road.gap_km() + from.measure_distance_km(to) + other.road.gap_km()
     }
 }
@@ -91,7 +96,7 @@ impl Leg {
                 at_km,
                 elevation_m: span.end_elevation_m(),
                 speed_kmh: span.speed_kmh(),
-                surface: span.class().into(),
+                surface: span.road_class().into(),
             }
         }));
         points.push(create_gap_point(

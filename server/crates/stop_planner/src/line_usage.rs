@@ -23,19 +23,20 @@ impl<'a> LineUsage<'a> {
     }
 
     pub fn get_usage(&self, at_km: f64) -> Usage {
-        let (index, fraction) = self.locate(at_km);
-        self.usages[index].interpolate(self.usages[index + 1], fraction)
+        let (index, fraction) = self.locate_segment(at_km);
+        self.usages[index].interpolate_usage(self.usages[index + 1], fraction)
     }
 
     pub fn get_elevation_m(&self, at_km: f64) -> f64 {
-        let (index, fraction) = self.locate(at_km);
+        let (index, fraction) = self.locate_segment(at_km);
         let (from, to) = (&self.points[index], &self.points[index + 1]);
         from.elevation_m + (to.elevation_m - from.elevation_m) * fraction
     }
 
     /// The highest `physical_pct` at the points between two distances.
     pub fn find_peak_physical_pct(&self, from_km: f64, to_km: f64) -> f64 {
-        let (first_index, last_index) = (self.locate(from_km).0, self.locate(to_km).0);
+        let (first_index, last_index) =
+            (self.locate_segment(from_km).0, self.locate_segment(to_km).0);
         self.usages[first_index + 1..last_index + 1]
             .iter()
             .fold(0.0, |peak_pct, usage| usage.physical_pct.max(peak_pct))
@@ -43,12 +44,15 @@ impl<'a> LineUsage<'a> {
 
     /// The distance and coordinate of the points at or just outside each end of a stretch.
     pub fn find_enclosing_points(&self, from_km: f64, to_km: f64) -> [(f64, Coordinate); 2] {
-        [self.locate(from_km).0, self.locate(to_km).0 + 1]
-            .map(|index| (self.points[index].at_km, self.points[index].coordinate))
+        [
+            self.locate_segment(from_km).0,
+            self.locate_segment(to_km).0 + 1,
+        ]
+        .map(|index| (self.points[index].at_km, self.points[index].coordinate))
     }
 
     /// The index of the point that starts the segment containing `at_km`, and the fraction of it.
-    fn locate(&self, at_km: f64) -> (usize, f64) {
+    fn locate_segment(&self, at_km: f64) -> (usize, f64) {
         let end_index = self
             .points
             .partition_point(|point| point.at_km < at_km)

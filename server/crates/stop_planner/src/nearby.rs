@@ -26,14 +26,14 @@ pub(crate) fn find_nearest_charger(trip: &Trip, from: &Waypoint) -> Option<Nearb
 /// A nearby other site that `arrival_pct` reaches from a stop; residential only if no other is.
 pub(crate) fn find_backup(
     trip: &Trip,
-    stop_index: usize,
+    stop_charger_index: usize,
     arrival_pct: f64,
 ) -> Option<NearbyCharger> {
-    let stop = trip.get_charger(stop_index);
+    let stop = trip.get_charger(stop_charger_index);
     [false, true].into_iter().find_map(|is_residential| {
         search_by_road(
             trip,
-            trip.get_waypoint(stop_index),
+            trip.get_waypoint(stop_charger_index),
             arrival_pct,
             BACKUP_DISTANCE_TOLERANCE,
             |index| {
@@ -56,9 +56,11 @@ fn search_by_road(
     is_eligible: impl Fn(usize) -> bool,
 ) -> Option<NearbyCharger> {
     let mut nearest: Option<NearbyCharger> = None;
-    let range_km = (trip.consumption).get_flat_range_km(charge_pct - EMERGENCY_RESERVE_PCT);
+    let range_km = trip
+        .consumption
+        .get_flat_range_km(charge_pct - EMERGENCY_RESERVE_PCT);
     let mut limit_km = range_km;
-    for (charger_index, straight_km) in trip.chargers.iterate_nearest(from.coordinate) {
+    for (charger_index, straight_km) in trip.chargers.list_nearest(from.coordinate) {
         if straight_km >= limit_km {
             break;
         }

@@ -38,15 +38,16 @@ pub(crate) fn optimize_itinerary(trip: &Trip, direct_leg: &Leg, baseline: Itiner
     };
 
     let alternatives = [
-        create_network(0.0).optimize(0.0),
-        StopNetwork::from_itinerary(trip, &baseline).optimize(0.0),
+        create_network(0.0).find_best_itinerary(0.0),
+        StopNetwork::from_itinerary(trip, &baseline).find_best_itinerary(0.0),
     ];
     let fastest = select_fastest(trip, alternatives).unwrap_or_else(|| baseline.clone());
     if trip.request.mode != Mode::Cheapest {
         return fastest;
     }
 
-    let max_duration_min = fastest.summarize(trip).duration_min * MAX_CHEAPEST_DURATION_RATIO;
+    let max_duration_min =
+        fastest.calculate_totals(trip).duration_min * MAX_CHEAPEST_DURATION_RATIO;
     let cheaper = find_cheap_itinerary(
         trip,
         create_network(SELECTION_MINUTES_PER_TRY),
@@ -60,10 +61,12 @@ pub(crate) fn optimize_itinerary(trip: &Trip, direct_leg: &Leg, baseline: Itiner
 
 /// The itinerary with the fewest violations, and then the shortest duration.
 fn select_fastest(trip: &Trip, itineraries: [Option<Itinerary>; 2]) -> Option<Itinerary> {
-    itineraries.into_iter().flatten().min_by(|a, b| {
-        let (a, b) = (a.summarize(trip), b.summarize(trip));
-        (a.count_violations().cmp(&b.count_violations()))
-            .then(a.duration_min.total_cmp(&b.duration_min))
+    itineraries.into_iter().flatten().min_by(|first, second| {
+        let (first, second) = (first.calculate_totals(trip), second.calculate_totals(trip));
+        first
+            .count_violations()
+            .cmp(&second.count_violations())
+            .then(first.duration_min.total_cmp(&second.duration_min))
     })
 }
 
@@ -80,13 +83,18 @@ fn find_cheap_itinerary(
                 return None;
             }
             network
-                .optimize(minutes_per_try)
-                .filter(|itinerary| itinerary.summarize(trip).duration_min <= max_duration_min)
+                .find_best_itinerary(minutes_per_try)
+                .filter(|itinerary| {
+                    itinerary.calculate_totals(trip).duration_min <= max_duration_min
+                })
         })
 }
 
 fn is_cheaper(trip: &Trip, itinerary: &Itinerary, other: &Itinerary) -> bool {
-    let (totals, other_totals) = (itinerary.summarize(trip), other.summarize(trip));
+    let (totals, other_totals) = (
+        itinerary.calculate_totals(trip),
+        other.calculate_totals(trip),
+    );
     totals.assumed_cost_try < other_totals.assumed_cost_try
         && totals.count_violations() <= other_totals.count_violations()
 }

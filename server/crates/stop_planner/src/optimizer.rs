@@ -8,7 +8,7 @@ use crate::rules::{ChargeLimits, LegCost, MIN_ADDED_PCT, STOP_OVERHEAD_MIN};
 const ABOVE_TARGET_PENALTY: f64 = 1e8;
 const LAST_RESORT_PENALTY: f64 = 1e6;
 
-/// What a stop must save when price counts, so that no stop is made for a few lira.
+/// What a stop must save when price counts, so that a negligible saving adds no stop.
 const STOP_OVERHEAD_TRY: f64 = 20.0;
 
 /// A charger at which the optimiser may stop.
@@ -54,7 +54,7 @@ type Labels = [Label; 101];
 impl ChargingProblem<'_> {
     /// Dynamic programme over `(node, departure charge)`. `get_leg(from, to)` is `None` for a leg
     /// that may not be driven. Returns `None` when no schedule keeps the limits.
-    pub fn solve(
+    pub fn find_best_schedule(
         &self,
         get_leg: impl Fn(usize, usize) -> Option<LegCost>,
     ) -> Option<Vec<ScheduledStop>> {

@@ -87,7 +87,7 @@ impl Plan {
         self.legs.iter().all(|leg| leg.is_reachable)
     }
 
-    pub(crate) fn describe(
+    pub(crate) fn from_itinerary(
         trip: &Trip,
         itinerary: &Itinerary,
         destination_charger: Option<NearbyCharger>,
@@ -110,7 +110,9 @@ impl Plan {
             distance_km: legs[legs.len() - 1].to_km,
             legs,
             driving_min: costs.clone().map(|cost| cost.duration_min).sum(),
-            energy_kwh: (trip.request.vehicle)
+            energy_kwh: trip
+                .request
+                .vehicle
                 .convert_to_kwh(costs.map(|cost| cost.used_pct).sum()),
             arrive_pct,
             polyline: encode_polyline(&geometry),
@@ -121,8 +123,9 @@ impl Plan {
             expected_lowest_pct: estimate_lowest_pct(trip, itinerary),
             expected_conditions: derive_expected_conditions(trip, itinerary),
             destination_charger: destination_charger
-                .map(|found| describe_nearby(trip, found, arrive_pct)),
-            nearest_charger: nearest_charger.map(|found| describe_nearby(trip, found, start_pct)),
+                .map(|charger| describe_nearby(trip, charger, arrive_pct)),
+            nearest_charger: nearest_charger
+                .map(|charger| describe_nearby(trip, charger, start_pct)),
         }
     }
 }
@@ -172,7 +175,7 @@ fn describe_stop(trip: &Trip, itinerary: &Itinerary, stop_index: usize, at_km: f
         cost_try: price_try_per_kwh
             .map(|price| trip.calculate_cost_try(charge_to_pct - arrive_pct, price)),
         backup: find_backup(trip, stop.charger_index, arrive_pct)
-            .map(|found| describe_nearby(trip, found, arrive_pct)),
+            .map(|charger| describe_nearby(trip, charger, arrive_pct)),
     }
 }
 

@@ -44,7 +44,8 @@ impl Planner {
         directory: &dyn ChargerDirectory,
         request: &PlanRequest,
     ) -> Result<Plan, PlanError> {
-        let snap_endpoint = |coordinate| Waypoint::snap(graph, coordinate, MAX_ENDPOINT_GAP_KM);
+        let snap_endpoint =
+            |coordinate| Waypoint::snap_to_road(graph, coordinate, MAX_ENDPOINT_GAP_KM);
         let mut trip = Trip {
             graph,
             router: &self.router,
@@ -67,7 +68,7 @@ impl Planner {
                 request.range_factor,
                 request.conditions,
             ),
-            curve: ChargingCurve::calibrate(&request.vehicle),
+            curve: ChargingCurve::from_vehicle(&request.vehicle),
         };
 
         let destination_charger = find_nearest_charger(&trip, &trip.destination);
@@ -83,6 +84,6 @@ impl Planner {
         if request.mode != Mode::Standard {
             itinerary = optimize_itinerary(&trip, &direct_leg, itinerary);
         }
-        Ok(Plan::describe(&trip, &itinerary, destination_charger))
+        Ok(Plan::from_itinerary(&trip, &itinerary, destination_charger))
     }
 }

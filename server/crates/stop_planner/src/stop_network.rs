@@ -82,12 +82,12 @@ impl<'a> StopNetwork<'a> {
     /// Where no schedule keeps the limits, accepts what `itinerary` achieves: first its arrival
     /// charge, then its unreachable legs.
     pub fn relax_limits(&mut self, itinerary: &Itinerary) {
-        let totals = itinerary.summarize(self.trip);
-        if totals.misses_destination_pct && self.solve(0.0).is_none() {
+        let totals = itinerary.calculate_totals(self.trip);
+        if totals.misses_destination_pct && self.find_best_schedule(0.0).is_none() {
             let attained_pct = itinerary.get_final_arrival_pct(self.trip) - ATTAINED_MARGIN_PCT;
             self.limits.destination_pct = attained_pct.max(self.limits.reserve_pct);
         }
-        if totals.unreachable_count > 0 && self.solve(0.0).is_none() {
+        if totals.unreachable_count > 0 && self.find_best_schedule(0.0).is_none() {
             self.admit_gaps(itinerary);
         }
     }
@@ -112,18 +112,22 @@ impl<'a> StopNetwork<'a> {
 
     /// The totals of the best schedule on the current estimates, without any path query.
     pub fn estimate_totals(&self, minutes_per_try: f64) -> Option<Totals> {
-        let schedule = self.solve(minutes_per_try)?;
+        let schedule = self.find_best_schedule(minutes_per_try)?;
         let costs = self
             .list_legs(&schedule)
             .into_iter()
             .filter_map(|(from, to)| self.costs[to][from]);
-        Some(Totals::sum(self.trip, costs, &self.list_stops(&schedule)))
+        Some(Totals::from_legs(
+            self.trip,
+            costs,
+            &self.list_stops(&schedule),
+        ))
     }
 
     /// The best itinerary whose legs are all verified by road.
-    pub fn optimize(&mut self, minutes_per_try: f64) -> Option<Itinerary> {
+    pub fn find_best_itinerary(&mut self, minutes_per_try: f64) -> Option<Itinerary> {
         for _ in 0..MAX_VERIFICATION_ROUNDS {
-            let schedule = self.solve(minutes_per_try)?;
+            let schedule = self.find_best_schedule(minutes_per_try)?;
             let mut legs = self.list_legs(&schedule);
             legs.retain(|leg| !self.verified_legs.contains_key(leg));
             if legs.is_empty() {
@@ -136,9 +140,11 @@ impl<'a> StopNetwork<'a> {
                 self.record_leg(from, to, leg);
             }
         }
-        let schedule = self.create_problem(minutes_per_try).solve(|from, to| {
-            self.costs[to][from].filter(|_| self.verified_legs.contains_key(&(from, to)))
-        })?;
+        let schedule = self
+            .create_problem(minutes_per_try)
+            .find_best_schedule(|from, to| {
+                self.costs[to][from].filter(|_| self.verified_legs.contains_key(&(from, to)))
+            })?;
         Some(self.create_itinerary(&schedule))
     }
 
@@ -165,17 +171,17 @@ impl<'a> StopNetwork<'a> {
         }
     }
 
-    fn solve(&self, minutes_per_try: f64) -> Option<Vec<ScheduledStop>> {
+    fn find_best_schedule(&self, minutes_per_try: f64) -> Option<Vec<ScheduledStop>> {
         self.create_problem(minutes_per_try)
-            .solve(|from, to| self.costs[to][from])
+            .find_best_schedule(|from, to| self.costs[to][from])
     }
 
     fn find_node(&self, charger_index: usize) -> Option<usize> {
-        let position = self
+        let option_index = self
             .charger_indexes
             .iter()
             .position(|&index| index == charger_index)?;
-        Some(position + 1)
+        Some(option_index + 1)
     }
 
     fn create_problem(&self, minutes_per_try: f64) -> ChargingProblem<'_> {

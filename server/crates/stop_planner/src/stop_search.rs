@@ -71,7 +71,9 @@ impl StopSearch<'_> {
         let estimate_distance_km =
             |candidate: &CorridorCharger| candidate.at_km + candidate.offset_km;
         let mut candidates = self.list_candidates((range_km - WINDOW_KM).max(0.0), f64::INFINITY);
-        candidates.sort_by(|a, b| estimate_distance_km(a).total_cmp(&estimate_distance_km(b)));
+        candidates.sort_by(|first, second| {
+            estimate_distance_km(first).total_cmp(&estimate_distance_km(second))
+        });
         for candidate in candidates {
             let best = nearest
                 .as_ref()
@@ -110,7 +112,7 @@ impl StopSearch<'_> {
             if usage.get_used_pct() > available_pct {
                 let fraction = (available_pct - previous.get_used_pct())
                     / (usage.get_used_pct() - previous.get_used_pct());
-                return previous.interpolate(usage, fraction).distance_km;
+                return previous.interpolate_usage(usage, fraction).distance_km;
             }
             previous = usage;
         }
@@ -128,8 +130,9 @@ impl StopSearch<'_> {
 
     fn find_reachable_approach(&self, candidate: &CorridorCharger) -> Option<Rc<Leg>> {
         let trip = self.trip;
-        let max_km =
-            (trip.consumption).get_flat_range_km(self.departure_pct - trip.limits.reserve_pct);
+        let max_km = trip
+            .consumption
+            .get_flat_range_km(self.departure_pct - trip.limits.reserve_pct);
         trip.find_leg_within(self.position, trip.get_waypoint(candidate.index), max_km)
             .filter(|approach| self.is_reachable(approach))
     }

@@ -28,7 +28,10 @@ pub(crate) struct Trip<'a> {
 impl Trip<'_> {
     /// The fastest drive between two waypoints. Each call is one path query.
     pub fn find_leg(&self, from: &Waypoint, to: &Waypoint) -> Rc<Leg> {
-        let path = (self.router.borrow_mut()).find_path(self.graph, from.road, to.road);
+        let path = self
+            .router
+            .borrow_mut()
+            .find_path(self.graph, from.road, to.road);
         Rc::new(Leg::new(path, &self.consumption, from, to))
     }
 
@@ -49,11 +52,11 @@ impl Trip<'_> {
     }
 
     pub fn get_charger(&self, charger_index: usize) -> &Charger {
-        &self.chargers.get(charger_index).charger
+        &self.chargers.get_snapped_charger(charger_index).charger
     }
 
     pub fn get_waypoint(&self, charger_index: usize) -> &Waypoint {
-        &self.chargers.get(charger_index).waypoint
+        &self.chargers.get_snapped_charger(charger_index).waypoint
     }
 
     pub fn get_availability(&self, charger_index: usize) -> Availability {

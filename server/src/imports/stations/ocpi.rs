@@ -94,7 +94,10 @@ fn unwrap_envelope(mut document: Value) -> Result<Value> {
 }
 
 fn convert_location(id: String, location: Location, default_operator: &str) -> UncheckedStation {
-    let connectors = (location.evses.iter().flatten())
+    let connectors = location
+        .evses
+        .iter()
+        .flatten()
         .filter(|evse| !matches!(evse.status.as_str(), "PLANNED" | "REMOVED"))
         .flat_map(|evse| evse.connectors.iter().map(convert_connector))
         .collect();

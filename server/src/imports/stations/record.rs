@@ -73,7 +73,9 @@ impl StationFile {
             return self.skip_station(id, SkipReason::InvalidId);
         }
         // Registers use 0 for a missing coordinate.
-        let coordinate = (station.lat.zip(station.lng))
+        let coordinate = station
+            .lat
+            .zip(station.lng)
             .map(|(lat, lng)| Coordinate::new(lat, lng))
             .filter(|point| point.is_valid() && point.lat != 0.0 && point.lng != 0.0);
         let Some(coordinate) = coordinate else {

@@ -46,11 +46,12 @@ pub async fn replace_stations(
         .map(|record| build_row(record, &replacement))
         .collect();
     for row in &rows {
-        let cached_at = row.cached_at;
-        match unlisted_rows.remove(&row.id).map(|stored| station::Model {
-            cached_at,
+        // A new `cached_at` alone is not a change.
+        let stored = unlisted_rows.remove(&row.id).map(|stored| station::Model {
+            cached_at: row.cached_at,
             ..stored
-        }) {
+        });
+        match stored {
             None => changes.added_count += 1,
             Some(stored) if stored == *row => changes.unchanged_count += 1,
             Some(_) => changes.changed_count += 1,

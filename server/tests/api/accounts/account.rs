@@ -6,12 +6,14 @@ use sea_orm::{EntityTrait, PaginatorTrait};
 
 use super::*;
 use crate::support::stations::build_station;
-use crate::support::{Driver, PHOTO, ProblemAssertions, RECORD_PATHS};
+use crate::support::{Driver, ProblemAssertions};
 
 const NEW_PASSWORD: &str = "a new password";
 
 fn change_password(app: &TestApp, token: &str, current_password: Option<&str>) -> TestRequest {
-    (app.server.put("/me/password").authorization_bearer(token))
+    app.server
+        .put("/me/password")
+        .authorization_bearer(token)
         .json(&json!({ "password": NEW_PASSWORD, "currentPassword": current_password }))
 }
 
@@ -64,7 +66,7 @@ async fn code_sign_in_permits_password_reset_for_15_minutes() {
         .await
         .assert_status_ok();
     let earlier_token = sign_in_with_code(&app).await;
-    app.clock.advance(TimeDelta::minutes(15));
+    app.clock.advance_time(TimeDelta::minutes(15));
     let recent_token = sign_in_with_code(&app).await;
 
     let late_response = change_password(&app, &earlier_token, None).await;
@@ -78,13 +80,7 @@ async fn code_sign_in_permits_password_reset_for_15_minutes() {
 async fn deletion_removes_account_and_all_of_its_data() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
-    for path in RECORD_PATHS {
-        driver.create_record(path, json!({})).await;
-    }
-    driver
-        .upload_photo(&driver.get_photo_path(), PHOTO)
-        .await
-        .assert_status_ok();
+    driver.add_photo_and_records().await;
     driver
         .put("/settings", &driver.build_input("/settings", json!({})))
         .await
@@ -126,7 +122,7 @@ async fn reports_no_deletion_to_expired_token() {
     let driver = Driver::create(&app).await;
     driver.delete("/me").await.assert_status_success();
 
-    app.clock.advance(TimeDelta::days(181));
+    app.clock.advance_time(TimeDelta::days(181));
 
     driver.get("/me").await.assert_problem(401, "unauthorized");
 }

@@ -92,7 +92,7 @@ async fn accepts_code_until_its_last_second() {
     let app = TestApp::start().await;
     let code = receive_code(&app).await;
 
-    app.clock.advance(TimeDelta::seconds(599));
+    app.clock.advance_time(TimeDelta::seconds(599));
 
     submit_code(&app, &code).await.assert_status_ok();
 }
@@ -102,7 +102,7 @@ async fn rejects_code_after_10_minutes() {
     let app = TestApp::start().await;
     let code = receive_code(&app).await;
 
-    app.clock.advance(TimeDelta::minutes(10));
+    app.clock.advance_time(TimeDelta::minutes(10));
 
     submit_code(&app, &code)
         .await
@@ -193,7 +193,7 @@ async fn throttles_address_after_5_code_requests_in_an_hour() {
 
     assert_eq!(count_status(&responses, 429), 3);
     assert_eq!(app.smtp.get_mails().len(), 5);
-    app.clock.advance(TimeDelta::hours(1));
+    app.clock.advance_time(TimeDelta::hours(1));
     request_code(&app, EMAIL).await.assert_status_success();
 }
 
@@ -254,7 +254,7 @@ async fn later_sign_in_keeps_earlier_tokens() {
 async fn expiry_job_deletes_only_expired_codes() {
     let app = TestApp::start().await;
     request_code(&app, "expired@example.com").await;
-    app.clock.advance(TimeDelta::minutes(10));
+    app.clock.advance_time(TimeDelta::minutes(10));
     request_code(&app, EMAIL).await;
 
     delete_expired_entries(app.state.clone()).await.unwrap();

@@ -13,7 +13,9 @@ pub const EMAIL: &str = "ayse@example.com";
 pub const PASSWORD: &str = "correct horse battery";
 
 pub fn submit_password(app: &TestApp, email: &str, password: &str) -> TestRequest {
-    (app.server.post("/auth/password")).json(&json!({ "email": email, "password": password }))
+    app.server
+        .post("/auth/password")
+        .json(&json!({ "email": email, "password": password }))
 }
 
 pub fn request_code(app: &TestApp, email: &str) -> TestRequest {
@@ -23,7 +25,9 @@ pub fn request_code(app: &TestApp, email: &str) -> TestRequest {
 }
 
 pub fn submit_code(app: &TestApp, code: &str) -> TestRequest {
-    (app.server.post("/auth/code/verify")).json(&json!({ "email": EMAIL, "code": code }))
+    app.server
+        .post("/auth/code/verify")
+        .json(&json!({ "email": EMAIL, "code": code }))
 }
 
 /// Requests a code for `EMAIL`, and reads it from the mail.

@@ -111,7 +111,7 @@ async fn throttles_address_for_15_minutes_after_10_failures() {
 
     response.assert_problem(429, "too_many_attempts");
     response.assert_header("retry-after", "900");
-    app.clock.advance(TimeDelta::minutes(15));
+    app.clock.advance_time(TimeDelta::minutes(15));
     submit_password(&app, EMAIL, PASSWORD)
         .await
         .assert_status_ok();

@@ -16,7 +16,7 @@ async fn rejects_expired_token() {
     let app = TestApp::start().await;
     let driver = app.create_driver().await;
 
-    app.clock.advance(TimeDelta::days(180));
+    app.clock.advance_time(TimeDelta::days(180));
 
     get_account(&app, &driver.token)
         .await

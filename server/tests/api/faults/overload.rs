@@ -62,20 +62,30 @@ async fn exempts_health_check_from_rate_limit() {
     app.server.get("/health").await.assert_status_ok();
 }
 
-#[tokio::test]
-async fn throttles_sign_in_per_client_across_addresses() {
+async fn start_app_at_sign_in_rate_limit() -> TestApp {
     let app =
         TestApp::start_with(|config| config.auth_rate_limit_per_minute = NonZeroU32::MIN).await;
     request_code(&app, "first@example.com")
         .await
         .assert_status_success();
+    app
+}
 
-    request_code(&app, "second@example.com")
-        .await
-        .assert_problem(429, "rate_limited");
-    submit_password(&app, EMAIL, PASSWORD)
-        .await
-        .assert_problem(429, "rate_limited");
+#[tokio::test]
+async fn throttles_sign_in_per_client_across_addresses() {
+    let app = start_app_at_sign_in_rate_limit().await;
+
+    let code_response = request_code(&app, "second@example.com").await;
+    let password_response = submit_password(&app, EMAIL, PASSWORD).await;
+
+    code_response.assert_problem(429, "rate_limited");
+    password_response.assert_problem(429, "rate_limited");
+}
+
+#[tokio::test]
+async fn sign_in_rate_limit_leaves_other_routes_available() {
+    let app = start_app_at_sign_in_rate_limit().await;
+
     app.server.get("/vehicle-models").await.assert_status_ok();
 }
 

@@ -125,7 +125,9 @@ async fn editor_commands_apply_to_existing_token() {
     let app = TestApp::start().await;
     let driver = app.create_driver().await;
     let delete_tariff = || {
-        (app.server.delete(&format!("/tariffs/{}", driver.id))).authorization_bearer(&driver.token)
+        app.server
+            .delete(&format!("/tariffs/{}", driver.id))
+            .authorization_bearer(&driver.token)
     };
 
     app.run_command(&["grant-editor", &driver.email.to_uppercase()])

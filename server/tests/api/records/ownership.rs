@@ -71,20 +71,36 @@ async fn another_driver_cannot_attach_record_to_vehicle() {
 }
 
 #[tokio::test]
-async fn another_driver_cannot_read_replace_or_delete_photo() {
+async fn another_driver_cannot_read_photo() {
     let app = TestApp::start().await;
     let (owner, other_driver) = (Driver::create(&app).await, Driver::create(&app).await);
     let path = owner.get_photo_path();
-    owner.upload_photo(&path, PHOTO).await.assert_status_ok();
+    owner.add_photo().await;
 
-    other_driver
-        .get(&path)
-        .await
-        .assert_problem(404, "not_found");
-    other_driver
-        .upload_photo(&path, PHOTO)
-        .await
-        .assert_problem(404, "not_found");
+    let response = other_driver.get(&path).await;
+
+    response.assert_problem(404, "not_found");
+}
+
+#[tokio::test]
+async fn another_driver_cannot_replace_photo() {
+    let app = TestApp::start().await;
+    let (owner, other_driver) = (Driver::create(&app).await, Driver::create(&app).await);
+    let path = owner.get_photo_path();
+    owner.add_photo().await;
+
+    let response = other_driver.upload_photo(&path, PHOTO).await;
+
+    response.assert_problem(404, "not_found");
+}
+
+#[tokio::test]
+async fn another_driver_cannot_delete_photo() {
+    let app = TestApp::start().await;
+    let (owner, other_driver) = (Driver::create(&app).await, Driver::create(&app).await);
+    let path = owner.get_photo_path();
+    owner.add_photo().await;
+
     other_driver.delete(&path).await;
 
     assert_eq!(owner.get(&path).await.as_bytes(), PHOTO);
@@ -95,7 +111,7 @@ async fn forbids_caching_of_personal_data() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
     let photo_path = driver.get_photo_path();
-    driver.upload_photo(&photo_path, PHOTO).await;
+    driver.add_photo().await;
 
     for path in ["/me", "/charge-sessions", &photo_path] {
         let response = driver.get(path).await;

@@ -39,7 +39,7 @@ async fn serves_uploaded_photo_at_returned_url() {
 async fn declares_photo_length() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
-    driver.upload_photo(&driver.get_photo_path(), PHOTO).await;
+    driver.add_photo().await;
 
     let request = driver.get(&driver.get_photo_path());
     let response = request.add_header("accept-encoding", "gzip").await;
@@ -51,10 +51,10 @@ async fn declares_photo_length() {
 async fn changes_url_with_each_upload() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
-    driver.upload_photo(&driver.get_photo_path(), PHOTO).await;
+    driver.add_photo().await;
     let first_url = get_photo_url(&driver).await;
 
-    driver.upload_photo(&driver.get_photo_path(), PHOTO).await;
+    driver.add_photo().await;
 
     assert_ne!(get_photo_url(&driver).await, first_url);
 }
@@ -63,10 +63,7 @@ async fn changes_url_with_each_upload() {
 async fn keeps_photo_when_vehicle_is_renamed() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
-    let upload: Value = driver
-        .upload_photo(&driver.get_photo_path(), PHOTO)
-        .await
-        .json();
+    let expected_url = driver.add_photo().await;
 
     let renamed_vehicle = driver.build_input("/vehicles", json!({ "nickname": "Boncuk" }));
     driver
@@ -74,7 +71,7 @@ async fn keeps_photo_when_vehicle_is_renamed() {
         .await
         .assert_status_ok();
 
-    assert_eq!(get_photo_url(&driver).await, upload["photoUrl"]);
+    assert_eq!(get_photo_url(&driver).await, expected_url);
 }
 
 #[tokio::test]
@@ -113,11 +110,9 @@ async fn discards_comment_that_starts_with_colour_segment_signature() {
 }
 
 #[tokio::test]
-async fn rejects_invalid_image_and_keeps_previous_photo() {
+async fn rejects_invalid_image() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
-    let path = driver.get_photo_path();
-    driver.upload_photo(&path, PHOTO).await;
 
     for upload in [
         b"",
@@ -127,11 +122,20 @@ async fn rejects_invalid_image_and_keeps_previous_photo() {
         &PHOTO[..PHOTO.len() - 10],
         TOO_TALL_PHOTO,
     ] {
-        driver
-            .upload_photo(&path, upload)
-            .await
-            .assert_problem(422, "invalid_photo");
+        let response = driver.upload_photo(&driver.get_photo_path(), upload).await;
+
+        response.assert_problem(422, "invalid_photo");
     }
+}
+
+#[tokio::test]
+async fn keeps_previous_photo_after_rejected_upload() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+    let path = driver.get_photo_path();
+    driver.add_photo().await;
+
+    driver.upload_photo(&path, TOO_TALL_PHOTO).await;
 
     assert_eq!(driver.get(&path).await.as_bytes(), PHOTO);
 }
@@ -153,10 +157,7 @@ async fn accepts_at_most_2_mb() {
 async fn deletes_photo() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
-    driver
-        .upload_photo(&driver.get_photo_path(), PHOTO)
-        .await
-        .assert_status_ok();
+    driver.add_photo().await;
 
     driver
         .delete(&driver.get_photo_path())

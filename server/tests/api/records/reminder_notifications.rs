@@ -1,4 +1,4 @@
-use elektrota_server::events::LiveEvent;
+use elektrota_server::events::{LiveEvent, publish_event};
 use elektrota_server::jobs::notify_due_reminders;
 use sea_orm::ConnectionTrait;
 use serde_json::{Value, json};
@@ -21,9 +21,7 @@ async fn create_driver_with_due_reminder(app: &TestApp) -> Driver<'_> {
 
 /// Returns the events published so far. Events keep their order, so a marker ends the list.
 async fn collect_events(app: &TestApp, socket: &mut EventSocket) -> Vec<Value> {
-    app.state
-        .events
-        .publish(&app.state.database, &LiveEvent::Resync)
+    publish_event(&app.state.database, LiveEvent::Resync)
         .await
         .unwrap();
     let mut events = Vec::new();
@@ -132,12 +130,22 @@ async fn waits_for_due_date_in_turkey() {
 }
 
 #[tokio::test]
-async fn skips_done_and_long_overdue_reminders() {
+async fn skips_done_reminder() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
     driver
         .create_record("/reminders", json!({ "dueDate": TODAY, "state": "done" }))
         .await;
+
+    run_job(&app).await;
+
+    assert!(app.smtp.get_mails().is_empty());
+}
+
+#[tokio::test]
+async fn skips_long_overdue_reminder() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
     driver
         .create_record("/reminders", json!({ "dueDate": "2026-12-01" }))
         .await;

@@ -1,86 +1,66 @@
-use serde_json::json;
+use serde_json::{Value, json};
+use uuid::Uuid;
 
 use crate::support::{Driver, ProblemAssertions, TestApp};
 
-#[tokio::test]
-async fn names_invalid_field_and_cause() {
+/// Each case is a field, an invalid value for it and the expected error code.
+async fn assert_field_errors(collection_path: &str, cases: &[(&str, Value, &str)]) {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
-
-    for (path, field, value, expected_code) in [
-        ("/charge-sessions", "kwh", json!(0), "too_small"),
-        ("/charge-sessions", "kwh", json!(200.001), "too_large"),
-        (
-            "/charge-sessions",
-            "kwh",
-            json!(1e-300),
-            "too_many_decimals",
-        ),
-        ("/charge-sessions", "kwh", json!("42,5"), "invalid_format"),
-        ("/charge-sessions", "kwh", json!(null), "required"),
-        ("/charge-sessions", "amountTry", json!(-0.01), "too_small"),
-        (
-            "/charge-sessions",
-            "amountTry",
-            json!(10.005),
-            "too_many_decimals",
-        ),
-        (
-            "/charge-sessions",
-            "date",
-            json!("2027-01-16"),
-            "future_date",
-        ),
-        (
-            "/charge-sessions",
-            "date",
-            json!("2026-02-30"),
-            "invalid_format",
-        ),
-        ("/charge-sessions", "kind", json!("ac"), "invalid_format"),
-        (
-            "/charge-sessions",
-            "odometerKm",
-            json!(1.5),
-            "invalid_format",
-        ),
-        (
-            "/charge-sessions",
-            "stationName",
-            json!("a\0b"),
-            "invalid_format",
-        ),
-        (
-            "/battery-health-entries",
-            "sohPct",
-            json!(49.9),
-            "too_small",
-        ),
-        (
-            "/battery-health-entries",
-            "sohPct",
-            json!(100.1),
-            "too_large",
-        ),
-        (
-            "/battery-health-entries",
-            "date",
-            json!("2027-01-16"),
-            "future_date",
-        ),
-        ("/reminders", "title", json!("   "), "required"),
-        ("/reminders", "note", json!("x".repeat(1001)), "too_long"),
-        (
-            "/vehicles",
-            "modelId",
-            json!(uuid::Uuid::nil()),
-            "not_found",
-        ),
-    ] {
-        let response = driver.put_record(path, json!({ field: value })).await;
-
+    for (field, value, expected_code) in cases {
+        let response = driver
+            .put_record(collection_path, json!({ *field: value }))
+            .await;
         response.assert_field_error(field, expected_code);
     }
+}
+
+#[tokio::test]
+async fn names_invalid_charge_session_field() {
+    let cases = [
+        ("kwh", json!(0), "too_small"),
+        ("kwh", json!(200.001), "too_large"),
+        ("kwh", json!(1e-300), "too_many_decimals"),
+        ("kwh", json!("42,5"), "invalid_format"),
+        ("kwh", json!(null), "required"),
+        ("amountTry", json!(-0.01), "too_small"),
+        ("amountTry", json!(10.005), "too_many_decimals"),
+        ("date", json!("2027-01-16"), "future_date"),
+        ("date", json!("2026-02-30"), "invalid_format"),
+        ("kind", json!("ac"), "invalid_format"),
+        ("odometerKm", json!(1.5), "invalid_format"),
+        ("stationName", json!("a\0b"), "invalid_format"),
+    ];
+
+    assert_field_errors("/charge-sessions", &cases).await;
+}
+
+#[tokio::test]
+async fn names_invalid_battery_health_field() {
+    let cases = [
+        ("sohPct", json!(49.9), "too_small"),
+        ("sohPct", json!(100.1), "too_large"),
+        ("date", json!("2027-01-16"), "future_date"),
+    ];
+
+    assert_field_errors("/battery-health-entries", &cases).await;
+}
+
+#[tokio::test]
+async fn names_invalid_reminder_field() {
+    let cases = [
+        ("title", json!("   "), "required"),
+        ("note", json!("x".repeat(1001)), "too_long"),
+    ];
+
+    assert_field_errors("/reminders", &cases).await;
+}
+
+#[tokio::test]
+async fn names_invalid_vehicle_field() {
+    let cases = [("modelId", json!(Uuid::nil()), "not_found")];
+
+    assert_field_errors("/vehicles", &cases).await;
 }
 
 #[tokio::test]

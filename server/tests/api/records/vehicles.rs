@@ -4,7 +4,7 @@ use sea_orm::{EntityTrait, PaginatorTrait};
 use serde_json::json;
 
 use crate::accounts::count_status;
-use crate::support::{Driver, PHOTO, ProblemAssertions, RECORD_PATHS, TestApp};
+use crate::support::{Driver, ProblemAssertions, RECORD_PATHS, TestApp};
 
 async fn list_primary_flags(driver: &Driver<'_>) -> Vec<bool> {
     let vehicles = driver.list_records("/vehicles").await;
@@ -85,13 +85,7 @@ async fn promotes_oldest_vehicle_when_primary_is_deleted() {
 async fn deletes_records_and_photo_with_vehicle() {
     let app = TestApp::start().await;
     let driver = Driver::create(&app).await;
-    driver
-        .upload_photo(&driver.get_photo_path(), PHOTO)
-        .await
-        .assert_status_ok();
-    for path in RECORD_PATHS {
-        driver.create_record(path, json!({})).await;
-    }
+    driver.add_photo_and_records().await;
 
     driver
         .delete(&driver.get_vehicle_path())

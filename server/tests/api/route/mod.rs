@@ -11,7 +11,7 @@ use serde_json::{Value, json};
 use uuid::Uuid;
 
 use crate::support::TestApp;
-use crate::support::catalogue::{merge_json, pluck_property};
+use crate::support::json::{collect_property, merge_json};
 use crate::support::stations::build_station;
 
 const LNG: f64 = 30.0;
@@ -73,7 +73,7 @@ impl RouteApp {
     }
 
     async fn list_stop_ids(&self, overrides: Value) -> Vec<Value> {
-        pluck_property(&self.get_plan(overrides).await["stops"], "stationId")
+        collect_property(&self.get_plan(overrides).await["stops"], "stationId")
     }
 
     async fn report_faulty(&self, station_id: &str) {

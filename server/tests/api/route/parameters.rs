@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::{RouteApp, build_station_at, format_position};
 use crate::support::ProblemAssertions;
-use crate::support::catalogue::pluck_property;
+use crate::support::json::collect_property;
 
 #[tokio::test]
 async fn plans_600_km_with_stops_that_keep_the_reserve() {
@@ -16,8 +16,8 @@ async fn plans_600_km_with_stops_that_keep_the_reserve() {
         .await;
 
     assert_eq!(plan["distanceKm"], 600.0);
-    assert_eq!(pluck_property(&plan["stops"], "atKm"), [250.0, 450.0]);
-    assert_eq!(pluck_property(&plan["stops"], "arrivePct"), [16.4, 21.1]);
+    assert_eq!(collect_property(&plan["stops"], "atKm"), [250.0, 450.0]);
+    assert_eq!(collect_property(&plan["stops"], "arrivePct"), [16.4, 21.1]);
 }
 
 #[tokio::test]
@@ -38,7 +38,7 @@ async fn applies_driver_settings() {
 
     let plan = route.get_plan(settings).await;
 
-    assert_eq!(pluck_property(&plan["stops"], "stationId"), ["A"]);
+    assert_eq!(collect_property(&plan["stops"], "stationId"), ["A"]);
     assert_eq!(plan["stops"][0]["chargeToPct"], 95);
 }
 
@@ -85,16 +85,24 @@ async fn rejects_invalid_parameters() {
     }
 }
 
-#[tokio::test]
-async fn estimates_range_with_and_without_conditions() {
+async fn estimate_range_km(conditions: &str) -> f64 {
     let route = RouteApp::start([]).await;
-    let path = format!("/route/range?modelId={}", route.model_id);
-    let get_range_km = async |conditions: &str| {
-        let body = route.app.get_json(&format!("{path}{conditions}")).await;
-        body["rangeKm"].as_f64().unwrap().round()
-    };
+    let path = format!("/route/range?modelId={}&{conditions}", route.model_id);
+    let body = route.app.get_json(&path).await;
+    body["rangeKm"].as_f64().unwrap().round()
+}
 
-    assert_eq!(get_range_km("").await, 340.0);
-    assert_eq!(get_range_km("&speedKmh=130").await, 246.0);
-    assert_eq!(get_range_km("&speedKmh=70").await, 340.0);
+#[tokio::test]
+async fn range_without_conditions_follows_flat_factor() {
+    assert_eq!(estimate_range_km("").await, 340.0);
+}
+
+#[tokio::test]
+async fn high_speed_lowers_range() {
+    assert_eq!(estimate_range_km("speedKmh=130").await, 246.0);
+}
+
+#[tokio::test]
+async fn low_speed_does_not_raise_range_above_flat_factor() {
+    assert_eq!(estimate_range_km("speedKmh=70").await, 340.0);
 }

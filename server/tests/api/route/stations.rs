@@ -85,7 +85,7 @@ async fn stops_at_station_whose_faulty_report_has_expired() {
     route.report_faulty("A").await;
     assert!(route.list_stop_ids(json!({})).await.is_empty());
 
-    route.app.clock.advance(TimeDelta::minutes(61));
+    route.app.clock.advance_time(TimeDelta::minutes(61));
 
     assert_eq!(route.list_stop_ids(json!({})).await, ["A"]);
 }
@@ -125,20 +125,43 @@ async fn shows_new_station_in_next_plan() {
     assert_eq!(route.list_stop_ids(json!({})).await, ["A"]);
 }
 
-#[tokio::test]
-async fn applies_exclusions_and_minimum_power() {
-    let mut other = build_station_at("A", 200.0);
-    other.operator = "Trugo".to_owned();
-    other.connectors = build_connectors(&[(ConnectorType::Ccs, 180.0)]);
-    let mut excluded = build_station_at("ŞRJ/1", 250.0);
-    excluded.operator = "Eşarj".to_owned();
-    let route = RouteApp::start([other, excluded]).await;
+/// Trugo's 180 kW station `A`, and further on Eşarj's 120 kW station `ŞRJ/1`.
+async fn start_with_two_operators() -> RouteApp {
+    let mut nearer = build_station_at("A", 200.0);
+    nearer.operator = "Trugo".to_owned();
+    nearer.connectors = build_connectors(&[(ConnectorType::Ccs, 180.0)]);
+    let mut further = build_station_at("ŞRJ/1", 250.0);
+    further.operator = "Eşarj".to_owned();
+    RouteApp::start([nearer, further]).await
+}
 
-    for filter in [
-        json!({ "excludeStationId": "ŞRJ/1" }),
-        json!({ "excludeOperator": "ESARJ" }),
-        json!({ "minPowerKw": 150 }),
-    ] {
-        assert_eq!(route.list_stop_ids(filter).await, ["A"]);
-    }
+#[tokio::test]
+async fn skips_excluded_station() {
+    let route = start_with_two_operators().await;
+
+    let stop_ids = route
+        .list_stop_ids(json!({ "excludeStationId": "ŞRJ/1" }))
+        .await;
+
+    assert_eq!(stop_ids, ["A"]);
+}
+
+#[tokio::test]
+async fn skips_excluded_operator() {
+    let route = start_with_two_operators().await;
+
+    let stop_ids = route
+        .list_stop_ids(json!({ "excludeOperator": "ESARJ" }))
+        .await;
+
+    assert_eq!(stop_ids, ["A"]);
+}
+
+#[tokio::test]
+async fn skips_station_below_minimum_power() {
+    let route = start_with_two_operators().await;
+
+    let stop_ids = route.list_stop_ids(json!({ "minPowerKw": 150 })).await;
+
+    assert_eq!(stop_ids, ["A"]);
 }

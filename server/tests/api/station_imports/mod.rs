@@ -3,8 +3,8 @@ mod ocpi;
 use sea_orm::{ConnectionTrait, DbBackend, Statement, TransactionTrait};
 use serde_json::{Value, json};
 
-use crate::support::catalogue::{merge_json, pluck_property};
 use crate::support::cli::{CommandResult, assert_contains, write_temporary_file};
+use crate::support::json::{collect_property, merge_json};
 use crate::support::stations::get_station_path;
 use crate::support::{Driver, TestApp, wait_until};
 
@@ -40,7 +40,7 @@ async fn start_with_three_stations() -> TestApp {
 }
 
 async fn list_station_ids(app: &TestApp) -> Vec<Value> {
-    pluck_property(&app.get_json("/stations/nearby?lat=41&lng=29").await, "id")
+    collect_property(&app.get_json("/stations/nearby?lat=41&lng=29").await, "id")
 }
 
 async fn wait_until_session_is_blocked(app: &TestApp) {

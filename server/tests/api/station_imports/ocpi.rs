@@ -2,8 +2,8 @@ use serde_json::{Value, json};
 
 use super::{list_station_ids, start_with_three_stations};
 use crate::support::TestApp;
-use crate::support::catalogue::merge_json;
 use crate::support::cli::assert_contains;
+use crate::support::json::merge_json;
 use crate::support::stations::get_station_path;
 
 const OCPI_COMMAND: [&str; 3] = ["import-stations", "--format=ocpi", "--source=Voltaj"];

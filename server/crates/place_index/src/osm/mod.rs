@@ -29,7 +29,9 @@ fn read_places(file: &PbfFile) -> Result<Vec<PlaceInput>, PbfError> {
     extract
         .boundaries
         .sort_by(|left, right| left.name.cmp(&right.name));
-    let boundaries: Vec<_> = (extract.boundaries.par_iter())
+    let boundaries: Vec<_> = extract
+        .boundaries
+        .par_iter()
         .filter_map(|relation| assemble_boundary(relation, &extract, &coordinates))
         .collect();
     let mut places = extract.places;
@@ -57,7 +59,9 @@ fn assemble_boundary(
     coordinates: &HashMap<i64, Coordinate>,
 ) -> Option<Boundary> {
     let get_coordinate = |node_id: &i64| coordinates.get(node_id).copied();
-    let ways: Vec<Vec<Coordinate>> = (relation.way_ids.iter())
+    let ways: Vec<Vec<Coordinate>> = relation
+        .way_ids
+        .iter()
         .map(|way_id| {
             extract
                 .member_ways

@@ -41,15 +41,17 @@ pub(super) fn read_nodes_and_relations(file: &PbfFile) -> Result<Extract, PbfErr
         let (tags, coordinate) = match &element {
             Element::Node(node) => (PlaceTags::parse(node.tags()), (node.lat(), node.lon())),
             Element::DenseNode(node) => (PlaceTags::parse(node.tags()), (node.lat(), node.lon())),
-            Element::Relation(relation) => return add_relation(&mut lock(&extract), relation),
+            Element::Relation(relation) => {
+                return add_relation(&mut lock_mutex(&extract), relation);
+            }
             Element::Way(_) => return,
         };
         let coordinate = Coordinate::new(coordinate.0, coordinate.1);
         if let Some(place) = tags.create_place(coordinate) {
-            lock(&extract).places.push(place);
+            lock_mutex(&extract).places.push(place);
         }
     })?;
-    Ok(std::mem::take(&mut lock(&extract)))
+    Ok(std::mem::take(&mut lock_mutex(&extract)))
 }
 
 fn add_relation(extract: &mut Extract, relation: &Relation) {
@@ -86,12 +88,16 @@ pub(super) fn read_ways(file: &PbfFile, extract: &mut Extract) -> Result<(), Pbf
         let Element::Way(way) = element else { return };
         if member_way_ids.contains(&way.id()) {
             let node_ids = way.refs().collect();
-            lock(&shared_extract).member_ways.insert(way.id(), node_ids);
+            lock_mutex(&shared_extract)
+                .member_ways
+                .insert(way.id(), node_ids);
         }
         if let Some(place) = PlaceTags::parse(way.tags()).create_place(UNRESOLVED_COORDINATE)
             && let Some(node_id) = way.refs().nth(way.raw_refs().len() / 2)
         {
-            lock(&shared_extract).way_places.push((node_id, place));
+            lock_mutex(&shared_extract)
+                .way_places
+                .push((node_id, place));
         }
     })?;
 
@@ -108,9 +114,17 @@ pub(super) fn read_coordinates(
     file: &PbfFile,
     extract: &Extract,
 ) -> Result<HashMap<i64, Coordinate>, PbfError> {
-    let node_ids: HashSet<i64> = (extract.way_places.iter().map(|(node_id, _)| *node_id))
+    let node_ids: HashSet<i64> = extract
+        .way_places
+        .iter()
+        .map(|(node_id, _)| *node_id)
         .chain(extract.member_ways.values().flatten().copied())
-        .chain((extract.boundaries.iter()).filter_map(|boundary| boundary.centre_node_id))
+        .chain(
+            extract
+                .boundaries
+                .iter()
+                .filter_map(|boundary| boundary.centre_node_id),
+        )
         .collect();
     if node_ids.is_empty() {
         return Ok(HashMap::new());
@@ -123,10 +137,10 @@ pub(super) fn read_coordinates(
             Element::Way(_) | Element::Relation(_) => return,
         };
         if node_ids.contains(&node_id) {
-            lock(&coordinates).insert(node_id, coordinate);
+            lock_mutex(&coordinates).insert(node_id, coordinate);
         }
     })?;
-    Ok(std::mem::take(&mut lock(&coordinates)))
+    Ok(std::mem::take(&mut lock_mutex(&coordinates)))
 }
 
 fn visit_elements(file: &PbfFile, visit: impl Fn(Element) + Sync) -> Result<(), PbfError> {
@@ -134,6 +148,6 @@ fn visit_elements(file: &PbfFile, visit: impl Fn(Element) + Sync) -> Result<(), 
     Ok(())
 }
 
-fn lock<Value>(mutex: &Mutex<Value>) -> std::sync::MutexGuard<'_, Value> {
+fn lock_mutex<Value>(mutex: &Mutex<Value>) -> std::sync::MutexGuard<'_, Value> {
     mutex.lock().expect("a PBF reader thread panicked")
 }

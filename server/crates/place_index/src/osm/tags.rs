@@ -95,6 +95,8 @@ fn classify_tag(key: &str, value: &str) -> Option<PlaceKind> {
         | ("railway", "station")
         | ("aeroway", "terminal")
         | ("natural", "beach" | "peak" | "cave_entrance") => Some(PlaceKind::PointOfInterest),
-        _ => (POINT_OF_INTEREST_KEYS.contains(&key)).then_some(PlaceKind::PointOfInterest),
+        _ => POINT_OF_INTEREST_KEYS
+            .contains(&key)
+            .then_some(PlaceKind::PointOfInterest),
     }
 }

@@ -78,7 +78,7 @@ struct ContentBuilder<'a> {
     chains: &'a [Chain],
     graph: &'a FastGraph32,
     contents: Vec<ArcContent>,
-    /// The position in `contents` of each edge of `graph`.
+    /// The index in `contents` of each edge of `graph`.
     indexes_by_side: [Vec<Option<u32>>; 2],
 }
 
@@ -101,10 +101,10 @@ impl ContentBuilder<'_> {
                 self.intern_content(Side::Forward, edge.replaced_out_edge),
             ];
             ArcContent {
-                road_km: (parts
+                road_km: parts
                     .iter()
-                    .map(|&part| self.contents[part as usize].road_km))
-                .sum(),
+                    .map(|&part| self.contents[part as usize].road_km)
+                    .sum(),
                 parts: ArcParts::Shortcut(parts),
             }
         };
@@ -117,7 +117,10 @@ impl ContentBuilder<'_> {
 
 fn contract_graph(chains: &[Chain]) -> FastGraph32 {
     let mut input = InputGraph::new();
-    for chain in (chains.iter()).filter(|chain| chain.start_vertex != chain.end_vertex) {
+    for chain in chains
+        .iter()
+        .filter(|chain| chain.start_vertex != chain.end_vertex)
+    {
         let (start, end) = (chain.start_vertex as usize, chain.end_vertex as usize);
         // `fast_paths` discards edges of weight 0.
         let weight = chain.cost_ms.max(1) as usize;
@@ -142,7 +145,8 @@ fn contract_graph(chains: &[Chain]) -> FastGraph32 {
 fn describe_fastest_chain(topology: &Topology, chains: &[Chain], from: u32, to: u32) -> ArcContent {
     let list_chains = |start: u32, end: u32| {
         let first_index = chains.partition_point(|chain| chain.start_vertex < start);
-        (chains[first_index..].iter())
+        chains[first_index..]
+            .iter()
             .take_while(move |chain| chain.start_vertex == start)
             .filter(move |chain| chain.end_vertex == end)
     };
@@ -150,8 +154,10 @@ fn describe_fastest_chain(topology: &Topology, chains: &[Chain], from: u32, to: 
         .chain(list_chains(to, from).filter(|chain| !chain.is_oneway))
         .min_by_key(|chain| chain.cost_ms)
         .expect("an edge of the input joins the ends of a chain");
-    let road_edges =
-        (topology.get_edges(&chain.edges).iter()).filter(|edge| edge.class != RoadClass::Ferry);
+    let road_edges = topology
+        .get_edges(&chain.edges)
+        .iter()
+        .filter(|edge| edge.class != RoadClass::Ferry);
     ArcContent {
         road_km: road_edges.map(|edge| edge.length_km).sum(),
         parts: ArcParts::Chain {

@@ -5,7 +5,7 @@ use std::collections::BinaryHeap;
 
 use super::{Hierarchy, Side};
 
-/// A vertex at which a search starts or ends, and the cost of the way to or from it.
+/// A vertex at which a search starts or ends, and the cost of the drive to or from it.
 #[derive(Clone, Copy, PartialEq)]
 pub(crate) struct Terminal {
     pub vertex: u32,
@@ -43,9 +43,9 @@ impl HierarchySearch {
         targets: Vec<Terminal>,
     ) -> Option<ArcPath> {
         if self.forward.terminals != sources {
-            self.forward.restart(hierarchy, sources);
+            self.forward.restart_search(hierarchy, sources);
         }
-        self.backward.restart(hierarchy, targets);
+        self.backward.restart_search(hierarchy, targets);
 
         let (mut cost_ms, mut meeting_rank) = (UNREACHED.cost_ms, None);
         loop {
@@ -60,7 +60,9 @@ impl HierarchySearch {
             let Some(rank) = next.settle_next(hierarchy) else {
                 continue;
             };
-            let total_ms = (next.get_cost_ms(rank)).saturating_add(other.get_cost_ms(rank));
+            let total_ms = next
+                .get_cost_ms(rank)
+                .saturating_add(other.get_cost_ms(rank));
             if total_ms < cost_ms {
                 (cost_ms, meeting_rank) = (total_ms, Some(rank));
             }
@@ -68,10 +70,12 @@ impl HierarchySearch {
 
         let mut content_indexes = Vec::new();
         let first_vertex =
-            (self.forward).trace_arcs(hierarchy, meeting_rank?, &mut content_indexes)?;
+            self.forward
+                .trace_arcs(hierarchy, meeting_rank?, &mut content_indexes)?;
         content_indexes.reverse();
         let last_vertex =
-            (self.backward).trace_arcs(hierarchy, meeting_rank?, &mut content_indexes)?;
+            self.backward
+                .trace_arcs(hierarchy, meeting_rank?, &mut content_indexes)?;
         Some(ArcPath {
             cost_ms,
             first_vertex,
@@ -81,7 +85,7 @@ impl HierarchySearch {
     }
 }
 
-/// The cheapest known way to a vertex. A terminal is its own parent.
+/// The cheapest known path to a vertex. A terminal is its own parent.
 #[derive(Clone, Copy)]
 struct Label {
     cost_ms: u32,
@@ -117,7 +121,7 @@ impl UpwardSearch {
         }
     }
 
-    fn restart(&mut self, hierarchy: &Hierarchy, terminals: Vec<Terminal>) {
+    fn restart_search(&mut self, hierarchy: &Hierarchy, terminals: Vec<Terminal>) {
         for rank in self.reached_ranks.drain(..) {
             self.labels[rank as usize] = UNREACHED;
         }
@@ -139,7 +143,9 @@ impl UpwardSearch {
     }
 
     fn peek_cost_ms(&self) -> u32 {
-        (self.queue.peek()).map_or(UNREACHED.cost_ms, |Reverse((cost_ms, _))| *cost_ms)
+        self.queue
+            .peek()
+            .map_or(UNREACHED.cost_ms, |Reverse((cost_ms, _))| *cost_ms)
     }
 
     fn offer_label(&mut self, rank: u32, label: Label) {
@@ -150,7 +156,7 @@ impl UpwardSearch {
         }
     }
 
-    /// Relaxes the arcs of the cheapest queued vertex. `None` if a cheaper way to it is known.
+    /// Relaxes the arcs of the cheapest queued vertex. `None` if a cheaper path to it is known.
     fn settle_next(&mut self, hierarchy: &Hierarchy) -> Option<u32> {
         let Reverse((cost_ms, rank)) = self.queue.pop()?;
         if cost_ms > self.get_cost_ms(rank) || self.is_stalled(hierarchy, rank) {
@@ -167,14 +173,16 @@ impl UpwardSearch {
         Some(rank)
     }
 
-    /// Whether coming down from a higher vertex is cheaper, so that no fastest path climbs here.
+    /// Whether an arc from a higher rank gives `rank` a lower cost, so that it needs no expansion.
     fn is_stalled(&self, hierarchy: &Hierarchy, rank: u32) -> bool {
         let opposite_side = match self.side {
             Side::Forward => Side::Backward,
             Side::Backward => Side::Forward,
         };
         let cost_ms = self.get_cost_ms(rank);
-        (hierarchy.get_arcs(rank, opposite_side).iter())
+        hierarchy
+            .get_arcs(rank, opposite_side)
+            .iter()
             .any(|arc| self.get_cost_ms(arc.head_rank).saturating_add(arc.cost_ms) < cost_ms)
     }
 
@@ -190,7 +198,9 @@ impl UpwardSearch {
             content_indexes.push(label.content_index);
             rank = label.parent_rank;
         }
-        (self.terminals.iter().map(|terminal| terminal.vertex))
+        self.terminals
+            .iter()
+            .map(|terminal| terminal.vertex)
             .find(|&vertex| hierarchy.ranks[vertex as usize] == rank)
     }
 }

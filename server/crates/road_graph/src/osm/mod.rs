@@ -24,7 +24,8 @@ impl RoadNetwork {
     pub fn read_pbf(file: &PbfFile) -> Result<Self, PbfError> {
         let way_blocks = file.map_blocks(read_way_block)?;
 
-        let mut node_ids: Vec<i64> = (way_blocks.iter())
+        let mut node_ids: Vec<i64> = way_blocks
+            .iter()
             .flat_map(|block| block.node_ids.iter().copied())
             .collect();
         node_ids.par_sort_unstable();
@@ -40,7 +41,9 @@ impl RoadNetwork {
         }
 
         for block in way_blocks {
-            let node_indexes: Vec<u32> = (block.node_ids.iter())
+            let node_indexes: Vec<u32> = block
+                .node_ids
+                .iter()
                 .map(|id| node_ids.partition_point(|other| other < id) as u32)
                 .collect();
             let mut remaining_nodes = node_indexes.as_slice();

@@ -15,7 +15,8 @@ pub(super) fn calculate_usual_speed_kmh(
     direction: Direction,
     maxspeed: Option<&str>,
 ) -> f32 {
-    (maxspeed.into_iter())
+    maxspeed
+        .into_iter()
         .flat_map(|list| list.split([';', '|', ',']))
         .filter_map(parse_limit_kmh)
         .fold(class.get_default_speed_kmh(direction), f32::min)
@@ -46,7 +47,8 @@ fn parse_limit_kmh(value: &str) -> Option<f32> {
 
 /// Parses `mm`, `hh:mm` or `hh:mm:ss`. The result is positive.
 pub(super) fn parse_duration_min(value: &str) -> Option<f32> {
-    let fields: Vec<f32> = (value.split(':'))
+    let fields: Vec<f32> = value
+        .split(':')
         .map(|field| field.trim().parse::<u16>().ok().map(f32::from))
         .collect::<Option<_>>()?;
     let duration_min = match fields[..] {

@@ -47,15 +47,16 @@ impl RoadAttributes {
         let tags = Tags::from_iter(tags);
         let class = tags.find_road_class()?;
         let direction = tags.find_direction()?;
-        if tags.find_car_access() == Some(false) || tags.get("area") == Some("yes") {
+        if tags.find_car_access() == Some(false) || tags.get_value("area") == Some("yes") {
             return None;
         }
         Some(Self {
             class,
             direction,
             structure: tags.get_structure(),
-            speed_kmh: calculate_usual_speed_kmh(class, direction, tags.get("maxspeed")),
-            duration_min: (tags.get("duration"))
+            speed_kmh: calculate_usual_speed_kmh(class, direction, tags.get_value("maxspeed")),
+            duration_min: tags
+                .get_value("duration")
                 .filter(|_| class == RoadClass::Ferry)
                 .and_then(parse_duration_min),
         })
@@ -65,24 +66,26 @@ impl RoadAttributes {
 impl<'a> Tags<'a> {
     /// Whether a node with these tags stops a car.
     pub fn is_barrier(&self) -> bool {
-        self.get("barrier")
+        self.get_value("barrier")
             .is_some_and(|barrier| match self.find_car_access() {
                 Some(is_allowed) => !is_allowed,
                 None => BLOCKING_BARRIERS.contains(&barrier),
             })
     }
 
-    fn get(&self, key: &str) -> Option<&'a str> {
-        (self.0.iter()).find_map(|&(tag_key, value)| (tag_key == key).then_some(value))
+    fn get_value(&self, key: &str) -> Option<&'a str> {
+        self.0
+            .iter()
+            .find_map(|&(tag_key, value)| (tag_key == key).then_some(value))
     }
 
     fn find_road_class(&self) -> Option<RoadClass> {
-        if self.get("route") == Some("ferry") {
+        if self.get_value("route") == Some("ferry") {
             // Most ferries without an access tag carry only passengers.
             let is_car_ferry = self.find_car_access() == Some(true);
             return is_car_ferry.then_some(RoadClass::Ferry);
         }
-        match self.get("highway")? {
+        match self.get_value("highway")? {
             "motorway" => Some(RoadClass::Motorway),
             "trunk" => Some(RoadClass::Trunk),
             "primary" => Some(RoadClass::Primary),
@@ -92,7 +95,7 @@ impl<'a> Tags<'a> {
             | "tertiary_link" => Some(RoadClass::Link),
             "unclassified" | "road" => Some(RoadClass::Unclassified),
             "residential" => Some(RoadClass::Residential),
-            "service" if self.get("service") == Some("emergency_access") => None,
+            "service" if self.get_value("service") == Some("emergency_access") => None,
             "service" | "living_street" => Some(RoadClass::Service),
             _ => None,
         }
@@ -100,16 +103,16 @@ impl<'a> Tags<'a> {
 
     /// `None` when no tag decides.
     fn find_car_access(&self) -> Option<bool> {
-        let values = ACCESS_KEYS.iter().find_map(|key| self.get(key))?;
+        let values = ACCESS_KEYS.iter().find_map(|key| self.get_value(key))?;
         let is_denied = |value: &str| DENIED_ACCESS_VALUES.contains(&value.trim());
         Some(!values.split(';').all(is_denied))
     }
 
     /// `None` for a reversible road, whose direction depends on the time of day.
     fn find_direction(&self) -> Option<Direction> {
-        let is_implied_oneway = self.get("highway") == Some("motorway")
-            || matches!(self.get("junction"), Some("roundabout" | "circular"));
-        match self.get("oneway") {
+        let is_implied_oneway = self.get_value("highway") == Some("motorway")
+            || matches!(self.get_value("junction"), Some("roundabout" | "circular"));
+        match self.get_value("oneway") {
             Some("yes" | "true" | "1") => Some(Direction::Forward),
             Some("-1" | "reverse") => Some(Direction::Backward),
             Some("no" | "false" | "0") => Some(Direction::Both),
@@ -120,7 +123,7 @@ impl<'a> Tags<'a> {
     }
 
     fn get_structure(&self) -> Structure {
-        let is_set = |key| !matches!(self.get(key), None | Some("no" | "building_passage"));
+        let is_set = |key| !matches!(self.get_value(key), None | Some("no" | "building_passage"));
         if is_set("tunnel") {
             Structure::Tunnel
         } else if is_set("bridge") {

@@ -59,7 +59,9 @@ fn removes_most_climbing_over_rough_terrain() {
         500.0 + 50.0 * (km * std::f64::consts::FRAC_PI_2).cos()
     });
 
-    let ascent_m: f64 = (path.spans().iter())
+    let ascent_m: f64 = path
+        .spans()
+        .iter()
         .map(|span| (span.end_elevation_m() - span.start_elevation_m()).max(0.0))
         .sum();
     assert!(ascent_m < 500.0, "ascent_m is {ascent_m}");

@@ -24,7 +24,11 @@ fn ferry_takes_its_tagged_duration() {
 
     let ferry_spans = path.spans().iter().filter(|span| span.is_ferry());
     assert_close(ferry_spans.clone().map(Span::length_km).sum(), 20.0, 0.01);
-    assert_close(ferry_spans.map(Span::duration_min).sum(), 60.0, 0.01);
+    assert_close(
+        ferry_spans.map(Span::calculate_duration_min).sum(),
+        60.0,
+        0.01,
+    );
 }
 
 #[test]
@@ -35,7 +39,7 @@ fn length_limit_excludes_ferry() {
 
     let path = Router::new(&graph).find_path_within(&graph, from, to, 10.0);
 
-    assert!(path.is_some_and(|path| path.length_km() > 20.0));
+    assert!(path.is_some_and(|path| path.measure_length_km() > 20.0));
 }
 
 #[test]
@@ -44,7 +48,7 @@ fn detours_around_bollard_through_toll_booth() {
 
     let path = find_path_between(&graph, SOUTH_WEST_CORNER, Coordinate::new(40.0, 29.01));
 
-    assert_close(path.length_km(), 3.08, 0.01);
+    assert_close(path.measure_length_km(), 3.08, 0.01);
 }
 
 #[test]
@@ -54,7 +58,7 @@ fn keeps_the_part_of_a_way_that_is_inside_the_extract() {
     let position = graph.snap_to_road(Coordinate::new(40.0, 29.03), 2.0);
 
     assert_eq!(
-        position.unwrap().point(),
+        position.unwrap().snapped_point(),
         Coordinate::new(40.0, 29.02).into()
     );
 }

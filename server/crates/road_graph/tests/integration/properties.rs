@@ -115,7 +115,7 @@ proptest! {
         let path = find_path_between(&graph, network.nodes[from], network.nodes[to]);
 
         // The hierarchy's weights are whole milliseconds.
-        assert_close(path.duration_min(), network.run_dijkstra_min(from, to), 0.001);
+        assert_close(path.calculate_duration_min(), network.run_dijkstra_min(from, to), 0.001);
     }
 
     #[test]
@@ -131,8 +131,8 @@ proptest! {
         for to in destinations {
             let path = router.find_path(&graph, snap_point(from), snap_point(to));
 
-            let expected_min = find_path_between(&graph, from, to).duration_min();
-            assert_close(path.duration_min(), expected_min, 0.001);
+            let expected_min = find_path_between(&graph, from, to).calculate_duration_min();
+            assert_close(path.calculate_duration_min(), expected_min, 0.001);
         }
     }
 
@@ -143,7 +143,7 @@ proptest! {
         to in generate_point(),
     ) {
         let graph = network.build_graph();
-        let length_km = find_path_between(&graph, from, to).length_km();
+        let length_km = find_path_between(&graph, from, to).measure_length_km();
         let [from, to] = [from, to].map(|point| graph.snap_to_road(point, 15.0).unwrap());
         let mut router = Router::new(&graph);
 
@@ -167,7 +167,7 @@ proptest! {
             .windows(2)
             .map(|pair| pair[0].to_coordinate().measure_distance_km(pair[1].to_coordinate()))
             .sum();
-        assert_close(path.length_km(), geometry_km, 0.002);
+        assert_close(path.measure_length_km(), geometry_km, 0.002);
     }
 
     #[test]

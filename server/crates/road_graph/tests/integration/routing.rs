@@ -11,8 +11,8 @@ fn starts_and_ends_in_mid_edge() {
 
     let path = find_path(&graph, (10.3, 0.0), (80.9, 0.0));
 
-    assert_close(path.length_km(), 70.6, 0.002);
-    assert_close(path.duration_min(), 70.6 / 70.0 * 60.0, 0.01);
+    assert_close(path.measure_length_km(), 70.6, 0.002);
+    assert_close(path.calculate_duration_min(), 70.6 / 70.0 * 60.0, 0.01);
 }
 
 #[test]
@@ -20,7 +20,7 @@ fn drives_directly_between_two_points_of_one_edge() {
     let graph = build_graph(&[(&[(0.0, 0.0), (1.0, 0.0)], TWO_WAY)]);
 
     assert_close(
-        find_path(&graph, (0.7, 0.0), (0.2, 0.0)).length_km(),
+        find_path(&graph, (0.7, 0.0), (0.2, 0.0)).measure_length_km(),
         0.5,
         0.002,
     );
@@ -31,7 +31,7 @@ fn drives_around_to_an_earlier_point_of_a_oneway_edge() {
     let graph = build_graph(&[(SQUARE, ONE_WAY)]);
 
     assert_close(
-        find_path(&graph, (0.7, 0.0), (0.2, 0.0)).length_km(),
+        find_path(&graph, (0.7, 0.0), (0.2, 0.0)).measure_length_km(),
         3.5,
         0.005,
     );
@@ -43,7 +43,7 @@ fn drives_backward_road_against_the_order_of_its_points() {
     let graph = build_graph(&[(SQUARE, backward)]);
 
     assert_close(
-        find_path(&graph, (0.7, 0.0), (0.2, 0.0)).length_km(),
+        find_path(&graph, (0.7, 0.0), (0.2, 0.0)).measure_length_km(),
         0.5,
         0.002,
     );
@@ -53,7 +53,10 @@ fn drives_backward_road_against_the_order_of_its_points() {
 fn path_to_the_same_position_has_no_length() {
     let graph = build_graph(&[(SQUARE, ONE_WAY)]);
 
-    assert_eq!(find_path(&graph, (0.5, 0.0), (0.5, 0.0)).length_km(), 0.0);
+    assert_eq!(
+        find_path(&graph, (0.5, 0.0), (0.5, 0.0)).measure_length_km(),
+        0.0
+    );
 }
 
 #[test]
@@ -69,7 +72,7 @@ fn reaches_opposite_carriageway_through_the_next_junction() {
 
     let path = find_path(&graph, (0.0, -0.01), (265.0, 0.06));
 
-    assert_close(path.length_km(), 305.0, 0.1);
+    assert_close(path.measure_length_km(), 305.0, 0.1);
 }
 
 #[test]
@@ -89,7 +92,7 @@ fn prefers_the_faster_of_two_parallel_edges() {
     assert!(
         path.spans()
             .iter()
-            .all(|span| span.class() == RoadClass::Primary)
+            .all(|span| span.road_class() == RoadClass::Primary)
     );
 }
 
@@ -99,7 +102,7 @@ fn leaves_a_loop_by_its_nearer_end() {
     let graph = build_graph(&[(&[(0.0, 0.0), (1.0, 0.0)], TWO_WAY), (&cul_de_sac, TWO_WAY)]);
 
     assert_close(
-        find_path(&graph, (1.0, 0.3), (0.0, 0.0)).length_km(),
+        find_path(&graph, (1.0, 0.3), (0.0, 0.0)).measure_length_km(),
         1.3,
         0.005,
     );
@@ -113,7 +116,9 @@ fn geometry_follows_the_direction_of_travel() {
 
     find_path(&graph, zigzag[4], zigzag[0]).append_geometry(&graph, &mut points);
 
-    let expected: Vec<FixedCoordinate> = (zigzag.iter().rev())
+    let expected: Vec<FixedCoordinate> = zigzag
+        .iter()
+        .rev()
         .map(|&(x, y)| create_point(x, y).into())
         .collect();
     assert_eq!(points, expected);

@@ -69,5 +69,5 @@ fn compares_distances_in_kilometres_rather_than_degrees() {
         .unwrap()
         .snap_to_road(Coordinate::new(41.0, 29.0), 15.0);
 
-    assert_eq!(position.unwrap().point(), east.into());
+    assert_eq!(position.unwrap().snapped_point(), east.into());
 }

@@ -9,7 +9,7 @@ fn create_conditions(speed_kmh: f64, temperature_c: f64) -> Option<Conditions> {
 
 fn create_hilly_scenario(length_km: u32, get_elevation_m: fn(f64) -> f64) -> Scenario {
     let terrain = |coordinate: Coordinate| Some(get_elevation_m(get_north_km(coordinate)) as f32);
-    let graph = start_motorway(length_km)
+    let graph = create_motorway_builder(length_km)
         .build_with_terrain(&terrain)
         .unwrap();
     Scenario::on_graph(graph, length_km)
@@ -20,7 +20,7 @@ fn high_speed_shortens_driving_and_uses_more_charge() {
     let mut scenario = Scenario::on_motorway(130);
     scenario.request.conditions = create_conditions(130.0, 20.0);
 
-    let plan = scenario.plan(Mode::Standard);
+    let plan = scenario.plan_trip(Mode::Standard);
 
     assert_close(plan.driving_min, 60.0);
     assert!(plan.arrive_pct < 90.0 - 130.0 / KM_PER_PCT - 10.0);
@@ -31,21 +31,21 @@ fn conditions_never_use_less_than_flat_factor() {
     let mut scenario = create_hilly_scenario(170, |km| 2000.0 - 10.0 * km);
     scenario.request.conditions = create_conditions(80.0, 20.0);
 
-    assert_close(scenario.plan(Mode::Standard).arrive_pct, 40.0);
+    assert_close(scenario.plan_trip(Mode::Standard).arrive_pct, 40.0);
 }
 
 #[test]
 fn climb_uses_more_energy_than_descent() {
     let mut scenario = create_hilly_scenario(100, |km| 10.0 * km);
     scenario.request.conditions = create_conditions(120.0, 20.0);
-    let climb_kwh = scenario.plan(Mode::Standard).energy_kwh;
+    let climb_kwh = scenario.plan_trip(Mode::Standard).energy_kwh;
 
     std::mem::swap(
         &mut scenario.request.origin,
         &mut scenario.request.destination,
     );
 
-    assert!(scenario.plan(Mode::Standard).energy_kwh < climb_kwh - 10.0);
+    assert!(scenario.plan_trip(Mode::Standard).energy_kwh < climb_kwh - 10.0);
 }
 
 /// Level to km 100, a summit of 2,700 m at km 130, and sea level again at km 160.
@@ -59,7 +59,7 @@ fn create_summit_scenario() -> Scenario {
 
 #[test]
 fn leg_is_unreachable_when_summit_breaks_reserve() {
-    let plan = create_summit_scenario().plan(Mode::Standard);
+    let plan = create_summit_scenario().plan_trip(Mode::Standard);
 
     assert!(plan.arrive_pct > 10.0);
     assert!(!plan.is_reachable());
@@ -73,7 +73,7 @@ fn stops_before_summit_that_would_break_reserve() {
         assert_eq!(scenario.plan_stops_km(mode), [90]);
         assert!(
             scenario
-                .plan(mode)
+                .plan_trip(mode)
                 .profile
                 .iter()
                 .all(|point| point.charge_pct >= 10.0)
@@ -83,7 +83,7 @@ fn stops_before_summit_that_would_break_reserve() {
 
 #[test]
 fn expected_lowest_pct_is_negative_where_flat_factor_is_optimistic() {
-    let plan = Scenario::on_motorway(270).plan(Mode::Standard);
+    let plan = Scenario::on_motorway(270).plan_trip(Mode::Standard);
 
     assert!(plan.is_reachable());
     assert!(plan.expected_lowest_pct < 0.0);
@@ -92,11 +92,11 @@ fn expected_lowest_pct_is_negative_where_flat_factor_is_optimistic() {
 #[test]
 fn expected_lowest_pct_is_lower_in_january() {
     let mut scenario = create_hilly_scenario(150, |_| 1000.0);
-    let july_pct = scenario.plan(Mode::Standard).expected_lowest_pct;
+    let july_pct = scenario.plan_trip(Mode::Standard).expected_lowest_pct;
 
     scenario.request.climate = Climate::for_month(1).unwrap();
 
-    assert!(scenario.plan(Mode::Standard).expected_lowest_pct < july_pct - 5.0);
+    assert!(scenario.plan_trip(Mode::Standard).expected_lowest_pct < july_pct - 5.0);
 }
 
 #[test]
@@ -105,10 +105,10 @@ fn expected_conditions_keep_the_reserve() {
     let mut scenario = create_hilly_scenario(600, |km| 3.0 * km).with_stations(&stations_km);
     scenario.request.climate = Climate::for_month(1).unwrap();
 
-    scenario.request.conditions = Some(scenario.plan(Mode::Standard).expected_conditions);
+    scenario.request.conditions = Some(scenario.plan_trip(Mode::Standard).expected_conditions);
 
     for mode in ALL_MODES {
-        assert!(scenario.plan(mode).expected_lowest_pct >= 10.0);
+        assert!(scenario.plan_trip(mode).expected_lowest_pct >= 10.0);
     }
 }
 
@@ -117,7 +117,7 @@ fn expected_conditions_keep_more_demanding_request_values() {
     let mut scenario = Scenario::on_motorway(100);
     scenario.request.conditions = create_conditions(140.0, -10.0);
 
-    let expected_conditions = scenario.plan(Mode::Standard).expected_conditions;
+    let expected_conditions = scenario.plan_trip(Mode::Standard).expected_conditions;
 
     assert_eq!(Some(expected_conditions), scenario.request.conditions);
 }

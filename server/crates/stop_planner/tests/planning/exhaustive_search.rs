@@ -69,13 +69,13 @@ proptest! {
     ) {
         let mut scenario = Scenario::on_motorway(LENGTH_KM).with_stations(&[LENGTH_KM.into()]);
         scenario.request.start_pct = start_pct.into();
-        let curve = ChargingCurve::calibrate(&scenario.request.vehicle);
+        let curve = ChargingCurve::from_vehicle(&scenario.request.vehicle);
         let chargers = stations.map(|(at_km, power_kw)| {
             scenario.add_station(at_km.into()).charger.power_kw = power_kw;
             (f64::from(at_km), curve.tabulate_times(power_kw))
         });
 
-        let plan = scenario.plan(Mode::Fastest);
+        let plan = scenario.plan_trip(Mode::Fastest);
 
         let (expected_count, expected_min) = search_schedules(&chargers, 0.0, start_pct.into()).unwrap();
         prop_assert!(plan.is_reachable());

@@ -3,7 +3,7 @@ use stop_planner::{Availability, Mode};
 use crate::scenario::*;
 
 fn find_backup_km(scenario: &Scenario) -> Option<u32> {
-    let backup = scenario.plan(Mode::Standard).stops[0].backup?;
+    let backup = scenario.plan_trip(Mode::Standard).stops[0].backup?;
     Some(scenario.get_station_km(backup.charger_id))
 }
 
@@ -39,10 +39,10 @@ fn backup_is_not_faulty() {
 #[test]
 fn names_nearest_charger_when_starting_at_reserve() {
     let mut scenario = Scenario::on_motorway(200).with_stations(&[42.0, 70.0]);
-    scenario.request.origin = locate(50.0, 0.0);
+    scenario.request.origin = create_point(50.0, 0.0);
     scenario.request.start_pct = 10.0;
 
-    let plan = scenario.plan(Mode::Standard);
+    let plan = scenario.plan_trip(Mode::Standard);
 
     assert_close(plan.nearest_charger.unwrap().distance_km, 8.0);
     assert_eq!(list_reachability(&plan), [false, true]);
@@ -52,20 +52,26 @@ fn names_nearest_charger_when_starting_at_reserve() {
 fn first_stop_below_reserve_is_nearest_of_many_behind_origin() {
     let stations_km: Vec<f64> = (0..20).map(|index| 45.2 + 0.2 * f64::from(index)).collect();
     let mut scenario = Scenario::on_motorway(200).with_stations(&stations_km);
-    scenario.request.origin = locate(50.0, 0.0);
+    scenario.request.origin = create_point(50.0, 0.0);
     scenario.request.start_pct = 5.0;
 
-    assert_close(scenario.plan(Mode::Standard).stops[0].at_km, 1.0);
+    assert_close(scenario.plan_trip(Mode::Standard).stops[0].at_km, 1.0);
 }
 
 #[test]
 fn destination_charger_is_nearest_by_road() {
-    let mut roads = start_motorway(150);
-    roads.add_road(&[locate(50.0, 0.0), locate(100.0, 3.0)], MOTORWAY);
+    let mut roads = create_motorway_builder(150);
+    roads.add_road(
+        &[create_point(50.0, 0.0), create_point(100.0, 3.0)],
+        MOTORWAY,
+    );
     let mut scenario = Scenario::on_graph(roads.build().unwrap(), 100).with_stations(&[120.0]);
-    scenario.add_station_at(locate(100.0, 3.0));
+    scenario.add_station_at(create_point(100.0, 3.0));
 
-    let charger = scenario.plan(Mode::Standard).destination_charger.unwrap();
+    let charger = scenario
+        .plan_trip(Mode::Standard)
+        .destination_charger
+        .unwrap();
 
     assert_close(charger.distance_km, 20.0);
 }
@@ -77,7 +83,7 @@ fn create_remote_destination_scenario() -> Scenario {
 
 #[test]
 fn standard_reports_unreachable_destination_charger() {
-    let plan = create_remote_destination_scenario().plan(Mode::Standard);
+    let plan = create_remote_destination_scenario().plan_trip(Mode::Standard);
 
     assert!(plan.is_reachable());
     assert!(!plan.destination_charger.unwrap().is_reachable);
@@ -86,7 +92,7 @@ fn standard_reports_unreachable_destination_charger() {
 #[test]
 fn optimized_modes_arrive_with_enough_for_destination_charger() {
     for mode in [Mode::Fastest, Mode::Cheapest] {
-        let plan = create_remote_destination_scenario().plan(mode);
+        let plan = create_remote_destination_scenario().plan_trip(mode);
         assert!(plan.destination_charger.unwrap().is_reachable);
     }
 }
@@ -98,8 +104,8 @@ fn fastest_meets_destination_pct_where_standard_runs_out_of_stops() {
     scenario.request.target_pct = 12;
     scenario.request.destination_pct = Some(40.0);
 
-    assert!(!scenario.plan(Mode::Standard).is_reachable());
-    assert!(scenario.plan(Mode::Fastest).arrive_pct >= 40.0);
+    assert!(!scenario.plan_trip(Mode::Standard).is_reachable());
+    assert!(scenario.plan_trip(Mode::Fastest).arrive_pct >= 40.0);
 }
 
 #[test]
@@ -108,7 +114,7 @@ fn meets_destination_pct_in_every_mode() {
     scenario.request.destination_pct = Some(60.0);
 
     for mode in ALL_MODES {
-        let plan = scenario.plan(mode);
+        let plan = scenario.plan_trip(mode);
         assert!(plan.arrive_pct >= 60.0);
         assert!(list_charge_targets(&plan).iter().all(|&pct| pct <= 80));
     }
@@ -128,7 +134,7 @@ fn charges_above_target_for_destination_pct() {
     scenario.request.destination_pct = Some(80.0);
 
     for mode in ALL_MODES {
-        assert_eq!(list_charge_targets(&scenario.plan(mode)), [95]);
+        assert_eq!(list_charge_targets(&scenario.plan_trip(mode)), [95]);
     }
 }
 
@@ -138,7 +144,7 @@ fn approaches_unattainable_destination_pct() {
     scenario.request.destination_pct = Some(90.0);
 
     for mode in ALL_MODES {
-        let plan = scenario.plan(mode);
+        let plan = scenario.plan_trip(mode);
         assert!(plan.is_reachable());
         assert!(plan.arrive_pct >= 49.0);
     }

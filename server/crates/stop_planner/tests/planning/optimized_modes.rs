@@ -15,7 +15,7 @@ fn fastest_prefers_powerful_charger_to_furthest() {
 fn fastest_charges_only_what_the_trip_needs() {
     let plan = Scenario::on_motorway(350)
         .with_stations(&[250.0, 350.0])
-        .plan(Mode::Fastest);
+        .plan_trip(Mode::Fastest);
 
     assert_eq!(list_charge_targets(&plan), [40]);
 }
@@ -24,9 +24,9 @@ fn fastest_charges_only_what_the_trip_needs() {
 fn charges_above_target_to_close_a_gap() {
     let scenario = Scenario::on_motorway(530).with_stations(&[250.0, 530.0]);
 
-    assert!(!scenario.plan(Mode::Standard).is_reachable());
+    assert!(!scenario.plan_trip(Mode::Standard).is_reachable());
     for mode in [Mode::Fastest, Mode::Cheapest] {
-        let plan = scenario.plan(mode);
+        let plan = scenario.plan_trip(mode);
         assert!(plan.is_reachable());
         assert_eq!(list_charge_targets(&plan), [93]);
     }
@@ -44,7 +44,7 @@ fn adds_a_stop_before_charging_above_target() {
 fn marks_gap_that_a_full_battery_cannot_close() {
     let plan = Scenario::on_motorway(700)
         .with_stations(&[200.0, 600.0])
-        .plan(Mode::Fastest);
+        .plan_trip(Mode::Fastest);
 
     assert_eq!(list_reachability(&plan), [true, false, true]);
 }
@@ -53,7 +53,7 @@ fn marks_gap_that_a_full_battery_cannot_close() {
 fn charges_to_full_before_unreachable_leg() {
     let plan = Scenario::on_motorway(570)
         .with_stations(&[250.0])
-        .plan(Mode::Fastest);
+        .plan_trip(Mode::Fastest);
 
     assert_eq!(list_charge_targets(&plan), [100]);
     assert_eq!(list_reachability(&plan), [true, false]);
@@ -70,7 +70,7 @@ fn optimizes_rest_of_trip_that_starts_below_reserve() {
 }
 
 #[test]
-fn cheapest_makes_no_extra_stop_for_a_few_lira() {
+fn cheapest_makes_no_extra_stop_for_a_negligible_saving() {
     let mut scenario = Scenario::on_motorway(400).with_stations(&[250.0, 400.0]);
     scenario.add_station(350.0).price_try_per_kwh = Some(9.0);
 
@@ -93,7 +93,7 @@ fn cheapest_stays_within_15_pct_of_fastest_time() {
     let cheap = scenario.add_station(250.0);
     (cheap.price_try_per_kwh, cheap.charger.power_kw) = (Some(1.0), 20.0);
 
-    let [fastest, cheapest] = [Mode::Fastest, Mode::Cheapest].map(|mode| scenario.plan(mode));
+    let [fastest, cheapest] = [Mode::Fastest, Mode::Cheapest].map(|mode| scenario.plan_trip(mode));
 
     assert!(cheapest.sum_duration_min() <= fastest.sum_duration_min() * 1.15);
 }

@@ -90,9 +90,9 @@ fn build_scenario(instance: &Instance) -> Scenario {
     );
     for branch in &instance.branches {
         let to_km = branch.from_km + branch.length_km;
-        let mut points = vec![locate(branch.from_km.into(), 0.0)];
+        let mut points = vec![create_point(branch.from_km.into(), 0.0)];
         points.extend(trace_line(branch.from_km, to_km, branch.east_km));
-        points.extend(branch.has_exit.then(|| locate(to_km.into(), 0.0)));
+        points.extend(branch.has_exit.then(|| create_point(to_km.into(), 0.0)));
         roads.add_road(
             &points,
             RoadAttributes::with_direction(branch.class, branch.direction),
@@ -102,7 +102,7 @@ fn build_scenario(instance: &Instance) -> Scenario {
         |coordinate| Some((900.0 + 800.0 * (get_north_km(coordinate) / 25.0).sin()) as f32);
     let mut scenario = Scenario::on_graph(roads.build_with_terrain(&terrain).unwrap(), LENGTH_KM);
     for input in &instance.stations {
-        let station = scenario.add_station_at(locate(input.north_km, input.east_km));
+        let station = scenario.add_station_at(create_point(input.north_km, input.east_km));
         station.charger.power_kw = input.power_kw;
         station.charger.is_residential = input.is_residential;
         station.price_try_per_kwh = input.price_try_per_kwh;
@@ -119,7 +119,9 @@ fn build_scenario(instance: &Instance) -> Scenario {
 
 /// The arrival charge at the end of each leg, by the flat factor and the polyline's length.
 fn replay_arrivals_pct(scenario: &Scenario, plan: &Plan) -> Vec<f64> {
-    let stops: Vec<_> = (plan.stops.iter())
+    let stops: Vec<_> = plan
+        .stops
+        .iter()
         .map(|stop| scenario.stations[stop.charger_id].charger.coordinate)
         .collect();
     let targets_pct = plan.stops.iter().map(|stop| f64::from(stop.charge_to_pct));
@@ -142,7 +144,7 @@ proptest! {
     fn replayed_polyline_keeps_reserve_on_reachable_legs(instance in generate_instance()) {
         let scenario = build_scenario(&instance);
         for mode in ALL_MODES {
-            let plan = scenario.plan(mode);
+            let plan = scenario.plan_trip(mode);
             for (leg, arrival_pct) in plan.legs.iter().zip(replay_arrivals_pct(&scenario, &plan)) {
                 prop_assert!(!leg.is_reachable || arrival_pct >= scenario.request.reserve_pct);
             }
@@ -152,7 +154,7 @@ proptest! {
     #[test]
     fn profile_keeps_reserve_on_reachable_plans(instance in generate_instance()) {
         let scenario = build_scenario(&instance);
-        for plan in ALL_MODES.map(|mode| scenario.plan(mode)) {
+        for plan in ALL_MODES.map(|mode| scenario.plan_trip(mode)) {
             let lowest_pct = plan.profile.iter().map(|point| point.charge_pct).fold(100.0, f64::min);
             prop_assert!(!plan.is_reachable() || lowest_pct >= scenario.request.reserve_pct);
         }
@@ -161,7 +163,7 @@ proptest! {
     #[test]
     fn every_stop_is_usable_and_adds_charge(instance in generate_instance()) {
         let scenario = build_scenario(&instance);
-        for stop in ALL_MODES.into_iter().flat_map(|mode| scenario.plan(mode).stops) {
+        for stop in ALL_MODES.into_iter().flat_map(|mode| scenario.plan_trip(mode).stops) {
             prop_assert_eq!(scenario.stations[stop.charger_id].availability, Availability::Usable);
             prop_assert!(f64::from(stop.charge_to_pct) > stop.arrive_pct && stop.charge_to_pct <= 100);
         }
@@ -171,14 +173,14 @@ proptest! {
     fn optimized_modes_have_no_more_gaps_than_standard(instance in generate_instance()) {
         let scenario = build_scenario(&instance);
         let [standard, fastest, cheapest] = ALL_MODES
-            .map(|mode| scenario.plan(mode).legs.iter().filter(|leg| !leg.is_reachable).count());
+            .map(|mode| scenario.plan_trip(mode).legs.iter().filter(|leg| !leg.is_reachable).count());
         prop_assert!(fastest <= standard && cheapest <= standard);
     }
 
     #[test]
     fn fastest_is_never_slower_than_standard(instance in generate_instance()) {
         let scenario = build_scenario(&instance);
-        let [standard, fastest] = [Mode::Standard, Mode::Fastest].map(|mode| scenario.plan(mode));
+        let [standard, fastest] = [Mode::Standard, Mode::Fastest].map(|mode| scenario.plan_trip(mode));
         if standard.is_reachable() && standard.destination_charger.is_some_and(|charger| charger.is_reachable) {
             prop_assert!(fastest.sum_duration_min() <= standard.sum_duration_min() + 1e-6);
         }
@@ -187,7 +189,7 @@ proptest! {
     #[test]
     fn cheapest_costs_no_more_than_fastest_within_time_limit(instance in generate_instance()) {
         let scenario = build_scenario(&instance);
-        let [fastest, cheapest] = [Mode::Fastest, Mode::Cheapest].map(|mode| scenario.plan(mode));
+        let [fastest, cheapest] = [Mode::Fastest, Mode::Cheapest].map(|mode| scenario.plan_trip(mode));
         prop_assert!(cheapest.sum_duration_min() <= fastest.sum_duration_min() * 1.15 + 1e-6);
         if let (Some(cheapest_try), Some(fastest_try)) = (cheapest.sum_cost_try(), fastest.sum_cost_try()) {
             prop_assert!(cheapest_try <= fastest_try);

@@ -8,7 +8,10 @@ pub fn measure_leg_distances_km(polyline: &str, stops: &[Coordinate]) -> Vec<f64
     for pair in decode_polyline(polyline).windows(2) {
         let leg_index = distances_km.len() - 1;
         distances_km[leg_index] += pair[0].measure_distance_km(pair[1]);
-        if (stops.get(leg_index)).is_some_and(|stop| stop.measure_distance_km(pair[1]) < 0.001) {
+        if stops
+            .get(leg_index)
+            .is_some_and(|stop| stop.measure_distance_km(pair[1]) < 0.001)
+        {
             distances_km.push(0.0);
         }
     }

@@ -13,7 +13,7 @@ pub const ALL_MODES: [Mode; 3] = [Mode::Standard, Mode::Fastest, Mode::Cheapest]
 
 const START_LAT: f64 = 36.0;
 
-pub fn locate(north_km: f64, east_km: f64) -> Coordinate {
+pub fn create_point(north_km: f64, east_km: f64) -> Coordinate {
     let lat = START_LAT + north_km / KM_PER_DEGREE;
     Coordinate::new(
         lat,
@@ -29,11 +29,11 @@ pub fn get_north_km(coordinate: Coordinate) -> f64 {
 pub fn trace_line(from_km: u32, to_km: u32, east_km: f64) -> Vec<Coordinate> {
     (from_km..=to_km)
         .step_by(5)
-        .map(|km| locate(km.into(), east_km))
+        .map(|km| create_point(km.into(), east_km))
         .collect()
 }
 
-pub fn start_motorway(length_km: u32) -> RoadGraphBuilder {
+pub fn create_motorway_builder(length_km: u32) -> RoadGraphBuilder {
     let mut builder = RoadGraphBuilder::default();
     builder.add_road(&trace_line(0, length_km, 0.0), MOTORWAY);
     builder
@@ -54,13 +54,16 @@ pub struct Scenario {
 
 impl Scenario {
     pub fn on_motorway(length_km: u32) -> Self {
-        Self::on_graph(start_motorway(length_km).build().unwrap(), length_km)
+        Self::on_graph(
+            create_motorway_builder(length_km).build().unwrap(),
+            length_km,
+        )
     }
 
     pub fn on_graph(graph: RoadGraph, destination_km: u32) -> Self {
         let request = PlanRequest {
-            origin: locate(0.0, 0.0),
-            destination: locate(destination_km.into(), 0.0),
+            origin: create_point(0.0, 0.0),
+            destination: create_point(destination_km.into(), 0.0),
             vehicle: Vehicle {
                 wltp_range_km: 400.0,
                 battery_kwh: 60.0,
@@ -87,7 +90,7 @@ impl Scenario {
 
     /// Adds a usable 180 kW station at 10 TRY/kWh. Ids count up from 0.
     pub fn add_station(&mut self, north_km: f64) -> &mut Station {
-        self.add_station_at(locate(north_km, 0.0))
+        self.add_station_at(create_point(north_km, 0.0))
     }
 
     pub fn add_station_at(&mut self, coordinate: Coordinate) -> &mut Station {
@@ -113,7 +116,7 @@ impl Scenario {
         self
     }
 
-    pub fn try_plan(&self, mode: Mode) -> Result<Plan, PlanError> {
+    pub fn try_plan_trip(&self, mode: Mode) -> Result<Plan, PlanError> {
         let chargers = self.stations.iter().map(|station| station.charger.clone());
         let index = ChargerIndex::build(&self.graph, chargers);
         let request = PlanRequest {
@@ -123,13 +126,13 @@ impl Scenario {
         Planner::new(&self.graph).plan_trip(&self.graph, &index, self, &request)
     }
 
-    pub fn plan(&self, mode: Mode) -> Plan {
-        self.try_plan(mode).unwrap()
+    pub fn plan_trip(&self, mode: Mode) -> Plan {
+        self.try_plan_trip(mode).unwrap()
     }
 
     /// The position of each stop, in whole kilometres north.
     pub fn plan_stops_km(&self, mode: Mode) -> Vec<u32> {
-        let stops = self.plan(mode).stops.into_iter();
+        let stops = self.plan_trip(mode).stops.into_iter();
         stops
             .map(|stop| self.get_station_km(stop.charger_id))
             .collect()

@@ -7,7 +7,7 @@ use crate::scenario::*;
 fn needs_no_stop_within_range() {
     let plan = Scenario::on_motorway(170)
         .with_stations(&[100.0])
-        .plan(Mode::Standard);
+        .plan_trip(Mode::Standard);
 
     assert!(plan.stops.is_empty());
     assert_close(plan.arrive_pct, 40.0);
@@ -24,7 +24,7 @@ fn stops_at_furthest_reachable_charger() {
 fn prices_the_energy_added_at_a_stop() {
     let plan = Scenario::on_motorway(400)
         .with_stations(&[238.0])
-        .plan(Mode::Standard);
+        .plan_trip(Mode::Standard);
 
     assert_close(plan.stops[0].arrive_pct, 20.0);
     assert_close(plan.stops[0].energy_kwh, 36.0);
@@ -36,7 +36,7 @@ fn has_no_total_cost_with_an_unpriced_stop() {
     let mut scenario = Scenario::on_motorway(400);
     scenario.add_station(238.0).price_try_per_kwh = None;
 
-    assert_eq!(scenario.plan(Mode::Standard).sum_cost_try(), None);
+    assert_eq!(scenario.plan_trip(Mode::Standard).sum_cost_try(), None);
 }
 
 #[test]
@@ -61,12 +61,15 @@ fn measures_charger_on_opposite_carriageway_by_road() {
     );
     for junction_km in [0.0, 240.0, 285.0, 450.0] {
         roads.add_road(
-            &[locate(junction_km, 0.0), locate(junction_km, -0.05)],
+            &[
+                create_point(junction_km, 0.0),
+                create_point(junction_km, -0.05),
+            ],
             MOTORWAY,
         );
     }
     let mut scenario = Scenario::on_graph(roads.build().unwrap(), 450).with_stations(&[250.0]);
-    scenario.add_station_at(locate(265.0, -0.06));
+    scenario.add_station_at(create_point(265.0, -0.06));
 
     for mode in ALL_MODES {
         assert_eq!(scenario.plan_stops_km(mode), [250]);
@@ -77,7 +80,7 @@ fn measures_charger_on_opposite_carriageway_by_road() {
 fn makes_no_stop_that_lowers_the_charge() {
     let plan = Scenario::on_motorway(400)
         .with_stations(&[10.0])
-        .plan(Mode::Standard);
+        .plan_trip(Mode::Standard);
 
     assert!(plan.stops.is_empty());
     assert_eq!(list_reachability(&plan), [false]);
@@ -89,7 +92,7 @@ fn continues_from_next_charger_after_unreachable_leg() {
 
     assert_eq!(scenario.plan_stops_km(Mode::Standard), [200, 550, 700]);
     assert_eq!(
-        list_reachability(&scenario.plan(Mode::Standard)),
+        list_reachability(&scenario.plan_trip(Mode::Standard)),
         [true, false, true, true]
     );
 }
@@ -100,7 +103,7 @@ fn names_faulty_charger_on_unreachable_leg() {
     scenario.add_station(250.0).availability = Availability::Faulty;
 
     for mode in ALL_MODES {
-        let plan = scenario.plan(mode);
+        let plan = scenario.plan_trip(mode);
         assert!(plan.stops.is_empty());
         assert_eq!(plan.legs[0].faulty_charger_ids, [0]);
     }
@@ -147,13 +150,17 @@ fn uses_residential_charger_when_no_other_is_reachable() {
 
 /// A charger 3 km east of km 245, at the end of a dead end of 8 km.
 fn create_long_detour_scenario() -> Scenario {
-    let mut roads = start_motorway(400);
+    let mut roads = create_motorway_builder(400);
     roads.add_road(
-        &[locate(240.0, 0.0), locate(240.0, 3.0), locate(245.0, 3.0)],
+        &[
+            create_point(240.0, 0.0),
+            create_point(240.0, 3.0),
+            create_point(245.0, 3.0),
+        ],
         MOTORWAY,
     );
     let mut scenario = Scenario::on_graph(roads.build().unwrap(), 400);
-    scenario.add_station_at(locate(245.0, 3.0));
+    scenario.add_station_at(create_point(245.0, 3.0));
     scenario
 }
 
@@ -166,7 +173,7 @@ fn prefers_earlier_charger_to_long_detour() {
 
 #[test]
 fn counts_long_detour_when_no_other_charger_is_reachable() {
-    let plan = create_long_detour_scenario().plan(Mode::Standard);
+    let plan = create_long_detour_scenario().plan_trip(Mode::Standard);
 
     assert_close(plan.stops[0].at_km, 248.0);
     assert_close(plan.distance_km, 416.0);
@@ -174,28 +181,31 @@ fn counts_long_detour_when_no_other_charger_is_reachable() {
 
 #[test]
 fn ignores_charger_over_5_km_from_line() {
-    let mut roads = start_motorway(400);
-    roads.add_road(&[locate(240.0, 0.0), locate(240.0, 5.2)], MOTORWAY);
+    let mut roads = create_motorway_builder(400);
+    roads.add_road(
+        &[create_point(240.0, 0.0), create_point(240.0, 5.2)],
+        MOTORWAY,
+    );
     let mut scenario = Scenario::on_graph(roads.build().unwrap(), 400);
-    scenario.add_station_at(locate(240.0, 5.2));
+    scenario.add_station_at(create_point(240.0, 5.2));
 
-    assert!(scenario.plan(Mode::Standard).stops.is_empty());
+    assert!(scenario.plan_trip(Mode::Standard).stops.is_empty());
 }
 
 #[test]
 fn ignores_charger_over_2_km_from_road() {
     let mut scenario = Scenario::on_motorway(400);
-    scenario.add_station_at(locate(240.0, 2.2));
+    scenario.add_station_at(create_point(240.0, 2.2));
 
-    assert!(scenario.plan(Mode::Standard).stops.is_empty());
+    assert!(scenario.plan_trip(Mode::Standard).stops.is_empty());
 }
 
 #[test]
 fn counts_endpoint_gap_as_distance() {
     let mut scenario = Scenario::on_motorway(100);
-    scenario.request.origin = locate(0.0, 12.0);
+    scenario.request.origin = create_point(0.0, 12.0);
 
-    let plan = scenario.plan(Mode::Standard);
+    let plan = scenario.plan_trip(Mode::Standard);
 
     assert_close(plan.origin_gap_km, 12.0);
     assert_close(plan.arrive_pct, 90.0 - 112.0 / KM_PER_PCT);
@@ -204,23 +214,23 @@ fn counts_endpoint_gap_as_distance() {
 #[test]
 fn rejects_endpoint_over_15_km_from_road() {
     let mut scenario = Scenario::on_motorway(100);
-    scenario.request.destination = locate(100.0, 15.5);
+    scenario.request.destination = create_point(100.0, 15.5);
 
     assert_eq!(
-        scenario.try_plan(Mode::Standard).unwrap_err(),
+        scenario.try_plan_trip(Mode::Standard).unwrap_err(),
         PlanError::DestinationOffRoad
     );
 }
 
 #[test]
 fn routes_to_connected_road_beside_isolated_car_park() {
-    let mut roads = start_motorway(100);
-    let aisle = [locate(50.0, 0.08), locate(50.1, 0.08)];
+    let mut roads = create_motorway_builder(100);
+    let aisle = [create_point(50.0, 0.08), create_point(50.1, 0.08)];
     roads.add_road(&aisle, RoadAttributes::new(RoadClass::Service));
     let mut scenario = Scenario::on_graph(roads.build().unwrap(), 100);
     scenario.request.destination = aisle[0];
 
-    assert_close(scenario.plan(Mode::Standard).distance_km, 50.08);
+    assert_close(scenario.plan_trip(Mode::Standard).distance_km, 50.08);
 }
 
 #[test]
@@ -229,7 +239,7 @@ fn plans_trip_of_zero_length() {
     scenario.request.destination = scenario.request.origin;
 
     for mode in ALL_MODES {
-        let plan = scenario.plan(mode);
+        let plan = scenario.plan_trip(mode);
         assert_close(plan.arrive_pct, 90.0);
         assert_eq!(plan.profile.len(), 2);
     }
@@ -237,15 +247,15 @@ fn plans_trip_of_zero_length() {
 
 #[test]
 fn ferry_takes_time_but_no_charge() {
-    let mut roads = start_motorway(100);
+    let mut roads = create_motorway_builder(100);
     let ferry = RoadAttributes {
         duration_min: Some(60.0),
         ..RoadAttributes::new(RoadClass::Ferry)
     };
-    roads.add_road(&[locate(100.0, 0.0), locate(120.0, 0.0)], ferry);
+    roads.add_road(&[create_point(100.0, 0.0), create_point(120.0, 0.0)], ferry);
     roads.add_road(&trace_line(120, 190, 0.0), MOTORWAY);
 
-    let plan = Scenario::on_graph(roads.build().unwrap(), 190).plan(Mode::Standard);
+    let plan = Scenario::on_graph(roads.build().unwrap(), 190).plan_trip(Mode::Standard);
 
     assert_close(plan.driving_min, 85.0 + 60.0);
     assert_close(plan.arrive_pct, 40.0);
@@ -255,7 +265,7 @@ fn ferry_takes_time_but_no_charge() {
 fn profile_has_arrival_and_departure_at_a_stop() {
     let plan = Scenario::on_motorway(400)
         .with_stations(&[238.0])
-        .plan(Mode::Standard);
+        .plan_trip(Mode::Standard);
 
     let at_stop = plan
         .profile

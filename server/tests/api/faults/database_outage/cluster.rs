@@ -42,7 +42,7 @@ impl Cluster {
         };
         let options = "--username=postgres --auth=trust --encoding=UTF8 --no-locale --no-sync";
         cluster.run_pg_ctl(&["initdb", "--options", options]).await;
-        cluster.start().await;
+        cluster.start_server().await;
         cluster
     }
 
@@ -54,14 +54,14 @@ impl Cluster {
         TestApp::start_with(|config| config.database.database_url = url).await
     }
 
-    pub async fn start(&self) {
+    pub async fn start_server(&self) {
         let options = format!("-h 127.0.0.1 -p {} -k ''", self.port);
         self.run_pg_ctl(&["start", "--log=server.log", "--options", &options])
             .await;
     }
 
     /// `shutdown_mode` is `fast`, or `immediate`, which needs crash recovery at the next start.
-    pub async fn stop(&self, shutdown_mode: &str) {
+    pub async fn stop_server(&self, shutdown_mode: &str) {
         self.run_pg_ctl(&["stop", "--mode", shutdown_mode]).await;
     }
 

@@ -65,8 +65,8 @@ async fn recovers_from_postgres_restart_under_load() {
         let app = cluster.start_app().await;
         let replica = app.start_replica().await;
 
-        let stop_cluster = async || cluster.stop(shutdown_mode).await;
-        let start_cluster = async || cluster.start().await;
+        let stop_cluster = async || cluster.stop_server(shutdown_mode).await;
+        let start_cluster = async || cluster.start_server().await;
         let mut recovery =
             write_through_outage([&app, &replica], stop_cluster, start_cluster).await;
 

@@ -58,7 +58,8 @@ fn list_fields(document: &Value, Operation { definition, .. }: &Operation) -> Ve
         location: "body".into(),
         name: name.clone(),
         schema: resolve_schema(document, schema).clone(),
-        is_required: (body["required"].as_array())
+        is_required: body["required"]
+            .as_array()
             .is_some_and(|names| names.contains(&json!(name))),
     });
     parameters.chain(properties).collect()
@@ -115,12 +116,12 @@ impl Fuzzer<'_> {
             }
         }
         let url = format!("{path}?{}", query.finish());
-        let request = (self
+        let request = self
             .driver
             .app
             .server
-            .method(self.operation.method.clone(), &url))
-        .authorization_bearer(&self.driver.user.token);
+            .method(self.operation.method.clone(), &url)
+            .authorization_bearer(&self.driver.user.token);
         match self.operation.definition.get("requestBody") {
             Some(_) => request.json(&body),
             None => request,

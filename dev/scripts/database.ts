@@ -3,7 +3,7 @@ import { Client, escapeIdentifier } from 'pg';
 /** The PostgreSQL server on which development and tests create their databases. */
 const POSTGRES_URL = process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/postgres';
 
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(POSTGRES_URL);
   url.pathname = databaseName;
   return url.href;

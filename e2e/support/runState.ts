@@ -7,7 +7,7 @@ import type { ServerInstallation } from '../../dev/scripts/serverProcess';
 const CHECKOUT_HASH = createHash('sha256').update(PROJECT_DIRECTORY).digest('hex').slice(0, 8);
 
 export const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/dist');
-export const ROUTING_DATA_PATH = path.join(LOCAL_DIRECTORY, 'e2e.routing');
+const ROUTING_DATA_PATH = path.join(LOCAL_DIRECTORY, 'e2e.routing');
 
 /** Holds the imported data; each test works on its own copy. */
 export const TEMPLATE_DATABASE_NAME = `elektrota_e2e_${CHECKOUT_HASH}`;

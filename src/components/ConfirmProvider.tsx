@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 
 const DIALOG_MAX_WIDTH = 420;
 
@@ -38,8 +38,10 @@ function ConfirmDialog({
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
         <Card style={styles.dialog}>
-          <Column gap="sm" align="center">
-            <IconTile icon={icon} size="xl" tone={isDestructive ? 'error' : 'warning'} />
+          <Column gap="sm">
+            <Row justify="center">
+              <IconTile icon={icon} size="xl" tone={isDestructive ? 'error' : 'warning'} />
+            </Row>
             <AppText role="heading" variant="section" align="center">
               {title}
             </AppText>

@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Stack';
@@ -16,9 +16,9 @@ interface SettingsRowProps {
   subtitle?: string;
   /** Colours the icon; `error` also colours the title. */
   tone?: Tone;
-  /** Such as a badge. Shown before the chevron, or below the text at large text sizes. */
-  trailing?: ReactNode;
-  /** Makes the row a button named `title`, with `subtitle` as its hint. */
+  /** Shown beside `subtitle`, or below it if both do not fit on one line. */
+  badge?: { label: string; tone: Tone };
+  /** Makes the row a button named `title`, with `badge` and `subtitle` as its hint. */
   onPress?(): void;
 }
 
@@ -27,10 +27,9 @@ export function SettingsRow({
   title,
   subtitle,
   tone = 'neutral',
-  trailing,
+  badge,
   onPress,
 }: SettingsRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
   const content = (
     <>
       <IconTile icon={icon} tone={tone} shape="square" />
@@ -38,21 +37,27 @@ export function SettingsRow({
         <AppText variant="bodyStrong" color={tone === 'error' ? 'error' : 'heading'}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="muted">
-            {subtitle}
-          </AppText>
+        {subtitle || badge ? (
+          <Row canWrap>
+            <AppText variant="caption" color="muted" style={styles.subtitle}>
+              {subtitle}
+            </AppText>
+            {badge && <Badge {...badge} />}
+          </Row>
         ) : null}
-        {isLargeText && trailing ? <Row>{trailing}</Row> : null}
       </Column>
-      {!isLargeText && trailing}
     </>
   );
   if (!onPress) {
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable label={title} accessibilityHint={subtitle} onPress={onPress} style={styles.row}>
+    <Touchable
+      label={title}
+      accessibilityHint={[badge?.label, subtitle].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
       <Icon name="chevron-forward" size="sm" color="muted" />
     </Touchable>
@@ -67,4 +72,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  subtitle: { flexShrink: 1 },
 });

@@ -12,13 +12,14 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { createThemedStyles } from '../../theme/useTheme';
 import { matchesQuery } from '../../utils/foldText';
 import { Button } from '../Button';
+import { Card } from '../Card';
 import { QueryFallback } from '../QueryFallback';
 import { Screen } from '../Screen';
 import { SearchField } from '../SearchField';
 import { SegmentedControl } from '../SegmentedControl';
+import { SettingsRow } from '../SettingsRow';
 import { Column } from '../Stack';
 import { EmptyState } from '../StateViews';
-import { EditorRowCard } from './EditorRowCard';
 
 const SECTION_ICONS = {
   models: 'car-sport-outline',
@@ -95,7 +96,18 @@ export function EditorLists(): ReactElement {
         key={sectionName}
         data={rows?.filter(({ title }) => matchesQuery(title, searchText))}
         keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <EditorRowCard row={item} icon={SECTION_ICONS[sectionName]} />}
+        renderItem={({ item: { title, subtitle, badge, openForm } }) => (
+          <Card testID="editor-row" style={styles.row}>
+            <SettingsRow
+              icon={SECTION_ICONS[sectionName]}
+              tone={badge?.tone ?? 'success'}
+              title={title}
+              subtitle={subtitle}
+              badge={badge}
+              onPress={openForm}
+            />
+          </Card>
+        )}
         ListEmptyComponent={renderEmptyList()}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         refreshControl={refreshControl}
@@ -110,4 +122,5 @@ export function EditorLists(): ReactElement {
 const useStyles = createThemedStyles(({ spacing }) => ({
   controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  row: { padding: 0, marginBottom: spacing.sm },
 }));

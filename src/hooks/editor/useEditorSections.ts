@@ -17,7 +17,7 @@ export const EDITOR_SECTION_NAMES = ['models', 'tariffs', 'banners'] as const;
 
 export type EditorSectionName = (typeof EDITOR_SECTION_NAMES)[number];
 
-export interface EditorRow {
+interface EditorRow {
   key: string;
   title: string;
   subtitle: string;
@@ -25,7 +25,7 @@ export interface EditorRow {
   openForm(): void;
 }
 
-export interface EditorSection {
+interface EditorSection {
   query: UseQueryResult;
   /** Undefined until the section has loaded. */
   rows: EditorRow[] | undefined;

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildBanner, registerBannerHandlers } from '../../../dev/fake-server/banners';
 import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { setUpApp, t, type AppHarness } from '../../../dev/testing/appHarness';
 import { buildVehicleModel } from '../../../dev/testing/recordBuilders';
@@ -68,4 +69,15 @@ it('restores the list when a search without results is cleared', async () => {
   await app.user.press(await screen.findByRole('button', { name: t('editor.clearSearch') }));
 
   expect(await screen.findByRole('button', { name: 'Togg T10X' })).toBeOnTheScreen();
+});
+
+it("includes an ad's status in the accessibility hint of its row", async () => {
+  const app = await setUpApp();
+  registerBannerHandlers(app.server, [buildBanner({ active: false, bodyEn: 'Body' })]);
+  await app.signIn({ isEditor: true });
+  await app.open('/editor');
+
+  await app.user.press(await screen.findByRole('radio', { name: t('editor.banners.tab') }));
+
+  expect(await screen.findByHintText('Paused, Body')).toBeOnTheScreen();
 });

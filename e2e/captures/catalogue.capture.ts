@@ -69,7 +69,7 @@ test('compared trip states', async ({ phone, page, backend, t, capture }) => {
     route.fulfill({ status: 404, json: { code: 'route_not_found' } }),
   );
   await phone.open(`/compare/${modelIds.join(',')}`);
-  await page.getByText(t('catalogue.trip.placePlaceholder')).last().scrollIntoViewIfNeeded();
+  await page.getByText(t('catalogue.trip.emptyMessage')).scrollIntoViewIfNeeded();
   await capture('compare-trip-empty');
 
   await chooseComparedTrip(page, t, { origin: 'Ankara', destination: 'Bodrum' });

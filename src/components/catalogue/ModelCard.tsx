@@ -79,7 +79,7 @@ export function ModelCard({
           </Row>
           <ProgressBar fraction={model.wltpCombinedKm / longestRangeKm} />
         </Column>
-        <View style={styles.price}>
+        <View style={[styles.price, isLargeText && styles.stackedPrice]}>
           <AppText variant="headline">{price}</AppText>
           <AppText variant="caption" color="muted">
             {t('catalogue.pricePerKm', {
@@ -119,7 +119,8 @@ const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
     alignItems: 'center',
     paddingVertical: spacing.sm,
   },
-  // Fixed shares give every card's bar the same track.
+  // Percentage widths give the range bar the same scale on every card.
   range: { flexGrow: 1, flexBasis: '44%' },
   price: { flexGrow: 1, minWidth: '52%', alignItems: 'flex-end' },
+  stackedPrice: { minWidth: '100%', alignItems: 'flex-start' },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Figure } from '../../domain/comparison';
 import { useFigureFormatters } from '../../hooks/catalogue/useFigureFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { VehicleModel } from '../../services/api/types';
 import { createThemedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
@@ -13,6 +14,7 @@ export function ModelSpecs({ model }: { model: VehicleModel }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const formatters = useFigureFormatters();
+  const columnCount = useIsLargeText() ? 2 : 3;
 
   function createMetric(figure: Figure, icon: IconName, note?: string): Metric {
     const value = model[figure];
@@ -24,24 +26,22 @@ export function ModelSpecs({ model }: { model: VehicleModel }): ReactElement {
 
   const rangeStandard = t('catalogue.rangeStandard');
   const chargeWindow = t('catalogue.chargeWindow', { fromPct: model.dcChargeFromPct });
+  const metrics = [
+    createMetric('wltpCombinedKm', 'navigate', rangeStandard),
+    createMetric('wltpCityKm', 'business', rangeStandard),
+    createMetric('batteryKwh', 'battery-full'),
+    createMetric('accel0to100S', 'speedometer'),
+    createMetric('dcChargeMin', 'timer', chargeWindow),
+    createMetric('dcMaxKw', 'flash'),
+  ];
+  const metricRows = Array.from({ length: metrics.length / columnCount }, (_, rowIndex) =>
+    metrics.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
   return (
     <Card style={styles.card}>
-      <MetricPanel
-        style={styles.panel}
-        metrics={[
-          createMetric('wltpCombinedKm', 'navigate', rangeStandard),
-          createMetric('wltpCityKm', 'business', rangeStandard),
-          createMetric('batteryKwh', 'battery-full'),
-        ]}
-      />
-      <MetricPanel
-        style={styles.panel}
-        metrics={[
-          createMetric('accel0to100S', 'speedometer'),
-          createMetric('dcChargeMin', 'timer', chargeWindow),
-          createMetric('dcMaxKw', 'flash'),
-        ]}
-      />
+      {metricRows.map((rowMetrics, rowIndex) => (
+        <MetricPanel key={rowIndex} style={styles.panel} metrics={rowMetrics} />
+      ))}
     </Card>
   );
 }

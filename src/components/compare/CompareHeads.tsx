@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { Pair } from '../../domain/comparison';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { VehicleModel } from '../../services/api/types';
 import { maxFontScales, sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
@@ -27,6 +28,7 @@ function ModelHead({ model, otherModelId, onChange }: ModelHeadProps): ReactElem
   const styles = useStyles();
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -35,7 +37,7 @@ function ModelHead({ model, otherModelId, onChange }: ModelHeadProps): ReactElem
         onPress={() => setIsPickerOpen(true)}
         style={styles.head}
       >
-        <CarDrawing model={model} width={height * DRAWING_WIDTH_RATIO} />
+        {!isLargeText && <CarDrawing model={model} width={height * DRAWING_WIDTH_RATIO} />}
         <Row gap="xxs">
           <AppText
             variant="captionStrong"
@@ -103,8 +105,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   head: {
     flex: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,
   },

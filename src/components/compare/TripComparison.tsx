@@ -79,13 +79,20 @@ export function TripComparison({ models }: { models: Pair<VehicleModel> }): Reac
   const prices = useTripPrices();
   return (
     <>
-      <SectionHeader title={t('catalogue.trip.title')} subtitle={t('catalogue.trip.subtitle')} />
+      <SectionHeader title={t('catalogue.trip.title')} />
       <Card style={{ padding: spacing.md }}>
         <PlaceField endpointRole="origin" place={origin} onSelect={setOrigin} />
         <PlaceField endpointRole="destination" place={destination} onSelect={setDestination} />
       </Card>
-      {origin && destination && (
+      {origin && destination ? (
         <TripResult models={models} origin={origin} destination={destination} prices={prices} />
+      ) : (
+        <EmptyState
+          isCompact
+          drawing="route"
+          title={t('catalogue.trip.emptyTitle')}
+          message={t('catalogue.trip.emptyMessage')}
+        />
       )}
     </>
   );

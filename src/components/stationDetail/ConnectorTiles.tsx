@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getConnectorKey, groupConnectors } from '../../domain/stations';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { StationDetail } from '../../services/api/types';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -16,6 +17,7 @@ export function ConnectorTiles({ connectors }: Pick<StationDetail, 'connectors'>
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatPower } = useFormat();
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="sm">
       <SectionHeader title={t('stations.detail.connectors')} />
@@ -23,7 +25,11 @@ export function ConnectorTiles({ connectors }: Pick<StationDetail, 'connectors'>
         {groupConnectors(connectors).map((group) => {
           const kind = group.isDc ? 'DC' : 'AC';
           return (
-            <Card key={getConnectorKey(group)} accessible style={styles.tile}>
+            <Card
+              key={getConnectorKey(group)}
+              accessible
+              style={[styles.tile, isLargeText && styles.fullWidthTile]}
+            >
               <Row canWrap justify="space-between">
                 <AppText variant="headline">{formatPower(group.powerKw)}</AppText>
                 <Badge tone={KIND_TONES[kind]} label={kind} />
@@ -43,4 +49,5 @@ export function ConnectorTiles({ connectors }: Pick<StationDetail, 'connectors'>
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   tile: { flexBasis: '45%', flexGrow: 1, gap: spacing.xs, padding: spacing.md },
+  fullWidthTile: { flexBasis: '100%' },
 }));

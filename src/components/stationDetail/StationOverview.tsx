@@ -38,10 +38,7 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
       label: t('stations.detail.price', { kind }),
     } as const;
     if (priceTry !== null) {
-      return {
-        ...metric,
-        value: formatUnitPrice(priceTry),
-      };
+      return { ...metric, value: formatUnitPrice(priceTry) };
     }
     const hasConnector = getStationPower(station, kind) !== null;
     return {
@@ -61,6 +58,7 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
 
   return (
     <>
+      {!station.active && <Notice tone="error" message={t('stations.detail.inactive')} />}
       <View style={styles.map}>
         <AppMap
           isInteractive={false}
@@ -89,7 +87,6 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
           {station.address}
         </AppText>
       </Column>
-      {!station.active && <Notice tone="error" message={t('stations.detail.inactive')} />}
       {station.isResidential && (
         <Notice
           tone="warning"
@@ -103,10 +100,12 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
   map: {
     height: STATION_MAP_HEIGHT,
     borderRadius: radii.card,
+    borderWidth: sizes.border,
+    borderColor: colors.divider,
     backgroundColor: colors.inset,
     overflow: 'hidden',
   },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { StationDetail } from '../../services/api/types';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -12,6 +13,7 @@ import { Column, Row } from '../Stack';
 export function TariffCard({ tariff }: Pick<StationDetail, 'tariff'>): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatPower, formatPricePerKwh } = useFormat();
+  const PriceLayout = useIsLargeText() ? Column : Row;
   if (!tariff) {
     return <Notice title={t('stations.priceUnknown')} message={t('stations.detail.noTariff')} />;
   }
@@ -35,14 +37,14 @@ export function TariffCard({ tariff }: Pick<StationDetail, 'tariff'>): ReactElem
       />
       <Card>
         {[{ label: 'AC', priceTry: tariff.acTryPerKwh }, ...dcRows].map(({ label, priceTry }) => (
-          <Row key={label} accessible canWrap justify="space-between">
+          <PriceLayout key={label} accessible gap="xxs" justify="space-between">
             <AppText>{label}</AppText>
             {priceTry === null ? (
               <AppText color="muted">{t('common.notAvailable')}</AppText>
             ) : (
               <AppText variant="bodyStrong">{formatPricePerKwh(priceTry)}</AppText>
             )}
-          </Row>
+          </PriceLayout>
         ))}
       </Card>
     </Column>

@@ -68,7 +68,7 @@ export function StationCard({
           </AppText>
         </View>
         <Column isFlexible gap="xxs">
-          <AppText variant="headline" numberOfLines={2}>
+          <AppText variant="headline" numberOfLines={isCompact ? 2 : 3}>
             {name}
           </AppText>
           <AppText color="muted">{subtitle}</AppText>

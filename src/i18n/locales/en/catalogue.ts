@@ -72,12 +72,12 @@ export const catalogue: typeof turkish = {
     equal: 'Same',
     differentWindows: 'Different charge windows',
     better: 'better',
-    batteryNote:
-      'Makers publish either gross or usable battery capacity, so the two figures may not be of the same kind.',
+    batteryNote: 'Some makers publish gross battery capacity and others usable capacity.',
   },
   trip: {
     title: 'The same trip in both cars',
-    subtitle: 'See stops, time and energy cost side by side, next to a petrol car.',
+    emptyTitle: 'Choose a start and a destination',
+    emptyMessage: 'See stops, time and energy cost side by side, next to a petrol car.',
     origin: 'From',
     destination: 'To',
     placePlaceholder: 'Choose a city or address',

@@ -51,7 +51,7 @@ export const catalogue = {
     addFailed: 'Araç eklenemedi. Tekrar deneyin.',
     inProfile: 'Profilimde',
     planTrip: 'Bu modelle rota planla',
-    sources: 'Bu verilerin kaynakları',
+    sources: 'Veri kaynakları',
     notFoundTitle: 'Model bulunamadı',
     notFoundMessage: 'Bu model artık katalogda yer almıyor.',
     openCatalogue: 'Kataloğa dön',
@@ -75,7 +75,8 @@ export const catalogue = {
   },
   trip: {
     title: 'İki araçla aynı yolculuk',
-    subtitle: 'Mola, süre ve enerji maliyetini benzinli bir araçla yan yana görün.',
+    emptyTitle: 'Başlangıç ve varış seçin',
+    emptyMessage: 'Mola, süre ve enerji maliyetini benzinli bir araçla yan yana görün.',
     origin: 'Nereden',
     destination: 'Nereye',
     placePlaceholder: 'Şehir ya da adres seçin',
@@ -86,7 +87,7 @@ export const catalogue = {
       '{{distance}}, {{charge}} şarjla çıkış, en hızlı plan. Süreye şarj molaları dahildir.',
     unreachable: '{{name}} için yolun bir bölümünde ulaşılabilir şarj istasyonu yok.',
     routeNotFound: 'Rota bulunamadı',
-    routeNotFoundMessage: 'Yola daha yakın bir başlangıç ya da varış noktası seçin.',
+    routeNotFoundMessage: 'Yola daha yakın bir nokta seçin.',
     energyPrice: 'Elektrik fiyatı',
     pricesNote:
       'Önerilen elektrik fiyatı, operatörlerin DC fiyatlarının ortancasıdır. Evde şarj ediyorsanız kendi fiyatınızı yazın.',

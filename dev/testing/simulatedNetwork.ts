@@ -1,4 +1,4 @@
-/** A server behind a network that the test controls: a request waits until the test answers it. */
+/** A server behind a network that the test controls: a request waits until the test completes it. */
 import { buildVehicleModel } from './recordBuilders';
 
 type StoredRecord = { id: string; vehicleId?: string };
@@ -15,8 +15,8 @@ export interface SimulatedNetwork {
   settings: Record<string, unknown>;
   countOpenRequests(): number;
   /** Completes every open request of `kind`. */
-  answerRequests(kind: RequestKind, outcome: Outcome): void;
-  /** Forgets the open requests, as when the app's process ends. */
+  completeRequests(kind: RequestKind, outcome: Outcome): void;
+  /** Discards the open requests, as when the app's process ends. */
   dropRequests(): void;
 }
 
@@ -84,7 +84,7 @@ export function createSimulatedNetwork(initialSettings: object): SimulatedNetwor
     collections,
     settings,
     countOpenRequests: () => openRequests.size,
-    answerRequests(kind, outcome) {
+    completeRequests(kind, outcome) {
       for (const [completeRequest, requestKind] of [...openRequests]) {
         if (requestKind === kind) {
           completeRequest(outcome);

@@ -5,7 +5,7 @@ import { formatTurkeyTime } from '../utils/dates';
 import { sortSessions } from './chargeTotals';
 import { getVehicleName } from './vehicleName';
 
-export const SESSION_CSV_COLUMNS = [
+const SESSION_CSV_COLUMNS = [
   'date',
   'vehicle',
   'station',

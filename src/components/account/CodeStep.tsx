@@ -7,10 +7,9 @@ import type { CompleteSignIn } from '../../hooks/account/useCompleteSignIn';
 import { sizes } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Screen } from '../Screen';
-import { Column, Row } from '../Stack';
+import { Column } from '../Stack';
 import { CodeInput } from './CodeInput';
 import { SignInHeading } from './SignInHeading';
 
@@ -50,12 +49,11 @@ export function CodeStep({ email, completeSignIn, onChangeAddress }: CodeStepPro
       />
       <Column gap="xs">
         {resendDelayS > 0 ? (
-          <Row justify="center" style={styles.countdown}>
-            <Icon name="time-outline" color="muted" />
-            <AppText color="muted" style={styles.countdownText}>
+          <Column justify="center" style={styles.countdown}>
+            <AppText color="muted" align="center">
               {t('account.code.resendIn', { seconds: resendDelayS })}
             </AppText>
-          </Row>
+          </Column>
         ) : (
           <Button
             variant="secondary"
@@ -73,5 +71,4 @@ export function CodeStep({ email, completeSignIn, onChangeAddress }: CodeStepPro
 const styles = StyleSheet.create({
   // The height of the button that replaces it, so that the layout does not shift.
   countdown: { minHeight: sizes.control },
-  countdownText: { flexShrink: 1 },
 });

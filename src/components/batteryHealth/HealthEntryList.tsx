@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getVehicleName } from '../../domain/vehicleName';
 import { useRecordsLoadState } from '../../hooks/data/useRecords';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { BatteryHealthEntry, Vehicle } from '../../services/api/types';
 import { spacing } from '../../theme/tokens';
@@ -23,6 +24,7 @@ import { HealthSummary } from './HealthSummary';
 function HealthEntryRow({ entry }: { entry: BatteryHealthEntry }): ReactElement {
   const navigation = useNavigation();
   const { formatDate, formatDistance, formatPercent } = useFormat();
+  const isLargeText = useIsLargeText();
   const { id: entryId, vehicleId } = entry;
   const health = formatPercent(entry.sohPct, 1, 1);
   const distance = formatDistance(entry.odometerKm);
@@ -34,7 +36,7 @@ function HealthEntryRow({ entry }: { entry: BatteryHealthEntry }): ReactElement 
       style={styles.row}
     >
       <Row gap="md">
-        <IconTile icon="pulse-outline" tone="info" shape="square" />
+        {!isLargeText && <IconTile icon="pulse-outline" tone="info" shape="square" />}
         <Column isFlexible gap="xxs">
           <AppText variant="bodyStrong">{distance}</AppText>
           <AppText variant="caption" color="muted">

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { getVehicleName } from '../../domain/vehicleName';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Vehicle } from '../../services/api/types';
 import { spacing } from '../../theme/tokens';
 import { Chip, ChipRow } from '../Chip';
+
+/** Below 1, so that the edge of the next chip is visible. */
+const LARGE_CHIP_WIDTH_RATIO = 0.75;
 
 interface VehicleChipsProps {
   vehicles: Vehicle[];
@@ -15,8 +19,11 @@ interface VehicleChipsProps {
 
 export function VehicleChips({ vehicles, selectedId, onSelect }: VehicleChipsProps): ReactElement {
   const { t } = useTranslation();
-  // Truncates long model names, so that two chips fit between the screen margins.
-  const maxChipWidth = (useWindowDimensions().width - 2 * spacing.lg - spacing.sm) / 2;
+  const rowWidth = useWindowDimensions().width - 2 * spacing.lg;
+  // Truncates long model names, so that two chips fit in the row, or one at large text sizes.
+  const maxChipWidth = useIsLargeText()
+    ? rowWidth * LARGE_CHIP_WIDTH_RATIO
+    : (rowWidth - spacing.sm) / 2;
   return (
     <View role="radiogroup" aria-label={t('car.vehicles')}>
       <ChipRow>

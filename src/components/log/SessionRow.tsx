@@ -35,26 +35,23 @@ export const SessionRow = memo(function SessionRow({
 
   const vehicle = vehicles.length > 1 && vehicles.find(({ id }) => id === session.vehicleId);
   const title = session.stationName || t('log.unnamedStation', { kind: session.kind });
-  const details = [
-    formatDate(session.date),
-    session.kind,
-    vehicle && getVehicleName(vehicle),
-  ].filter(Boolean);
+  const vehicleName = vehicle && getVehicleName(vehicle);
+  const details = [formatDate(session.date), session.kind];
   const amount = session.amountTry === 0 ? t('log.free') : formatMoney(session.amountTry);
   const energy = formatEnergy(session.kwh, 2);
-  const label = [title, ...details, energy, amount, isUnsent && t('log.unsent')].filter(Boolean);
+  const labelParts = [title, ...details, vehicleName, energy, amount, isUnsent && t('log.unsent')];
   const figures = (
-    <Column align="flex-end" gap="xxs">
+    <>
       <AppText variant="headline">{amount}</AppText>
       <AppText variant="caption" color="muted">
         {energy}
       </AppText>
-    </Column>
+    </>
   );
 
   return (
     <PressableCard
-      label={label.join(', ')}
+      label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('SessionForm', { sessionId: session.id })}
       style={styles.card}
     >
@@ -71,15 +68,28 @@ export const SessionRow = memo(function SessionRow({
           <AppText variant="caption" color="muted">
             {details.join(' · ')}
           </AppText>
+          {vehicleName ? (
+            <AppText variant="caption" color="muted" numberOfLines={1}>
+              {vehicleName}
+            </AppText>
+          ) : null}
           {isUnsent && (
             <Row>
               <Badge tone="warning" icon="cloud-upload-outline" label={t('log.unsent')} />
             </Row>
           )}
         </Column>
-        {!isLargeText && figures}
+        {!isLargeText && (
+          <Column align="flex-end" gap="xxs">
+            {figures}
+          </Column>
+        )}
       </Row>
-      {isLargeText && figures}
+      {isLargeText && (
+        <Row canWrap align="baseline" justify="space-between">
+          {figures}
+        </Row>
+      )}
     </PressableCard>
   );
 });

@@ -41,7 +41,7 @@ function Bar({ month, amountTry, maxAmountTry, isSelected, onPress }: BarProps):
     color: isSelected ? 'accent' : 'muted',
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: maxFontScales.chrome,
+    maxFontSizeMultiplier: maxFontScales.tabLabel,
   } as const;
 
   return (

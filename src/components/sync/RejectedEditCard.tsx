@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { translateErrorCode, translateFieldErrorCode } from '../../hooks/data/useErrorMessage';
 import { useMutationDescription } from '../../hooks/sync/useMutationDescription';
 import { useRejectedEntryActions } from '../../hooks/sync/useRejectedEntryActions';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { isDeletion } from '../../services/records/mutations';
 import type { RejectedEntry } from '../../services/sync/classifyEntries';
 import { AppText } from '../AppText';
@@ -13,6 +14,43 @@ import { Card, InsetPanel } from '../Card';
 import { Notice } from '../Notice';
 import { Column, Row } from '../Stack';
 import { EditHeading } from './EditHeading';
+
+interface ValueRowProps {
+  label: string;
+  text: string;
+  error: string | undefined;
+}
+
+/** `text` is beside `label`, or below it at large text sizes. */
+function ValueRow({ label, text, error }: ValueRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <Column accessible gap="xxs">
+      {isLargeText ? (
+        <Column>
+          <AppText variant="caption" color="muted">
+            {label}
+          </AppText>
+          <AppText variant="bodyStrong">{text}</AppText>
+        </Column>
+      ) : (
+        <Row align="flex-start" gap="lg">
+          <AppText color="muted" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText variant="bodyStrong" align="right" style={styles.flexible}>
+            {text}
+          </AppText>
+        </Row>
+      )}
+      {error ? (
+        <AppText variant="captionStrong" color="error" align={isLargeText ? undefined : 'right'}>
+          {error}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
 
 export function RejectedEditCard({ entry }: { entry: RejectedEntry }): ReactElement {
   const { t } = useTranslation();
@@ -38,21 +76,7 @@ export function RejectedEditCard({ entry }: { entry: RejectedEntry }): ReactElem
       <EditHeading mutation={mutation} subtitle={reason} tone="error" />
       <InsetPanel>
         {values.map(({ field, label, text }) => (
-          <Column key={field} accessible gap="xxs">
-            <Row align="flex-start" gap="lg">
-              <AppText color="muted" style={styles.label}>
-                {label}
-              </AppText>
-              <AppText variant="bodyStrong" align="right" style={styles.flexible}>
-                {text}
-              </AppText>
-            </Row>
-            {fieldMessages.has(field) && (
-              <AppText variant="captionStrong" color="error" align="right">
-                {fieldMessages.get(field)}
-              </AppText>
-            )}
-          </Column>
+          <ValueRow key={field} label={label} text={text} error={fieldMessages.get(field)} />
         ))}
       </InsetPanel>
       {dependants.length > 0 && (

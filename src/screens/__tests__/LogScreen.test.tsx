@@ -5,7 +5,7 @@ import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { setUpApp, t } from '../../../dev/testing/appHarness';
 import { fillField, setUpDriver } from '../../../dev/testing/carSteps';
 import { installFakeClock } from '../../../dev/testing/fakeClock';
-import { buildChargeSession } from '../../../dev/testing/recordBuilders';
+import { buildChargeSession, buildVehicle } from '../../../dev/testing/recordBuilders';
 import { addMonthsToDate, getToday } from '../../utils/dates';
 
 const lastMonthSession = buildChargeSession({
@@ -48,6 +48,18 @@ it("shows the current month's spend, energy and average price", async () => {
   expect(totals.getByText('₺150')).toBeOnTheScreen();
   expect(totals.getByText('50 kWh')).toBeOnTheScreen();
   expect(totals.getByText('3.00 ₺/kWh')).toBeOnTheScreen();
+});
+
+it("names each session's car when the driver has several", async () => {
+  const secondVehicle = buildVehicle({ id: 'second', nickname: 'Yazlık', isPrimary: false });
+  await openLog({
+    vehicles: [buildVehicle(), secondVehicle],
+    chargeSessions: [buildChargeSession({ vehicleId: secondVehicle.id })],
+  });
+
+  const row = await screen.findByRole('button', { name: /^ZES Kadıköy/ });
+
+  expect(within(row).getByText('Yazlık')).toBeOnTheScreen();
 });
 
 it('opens the month of a tapped bar', async () => {

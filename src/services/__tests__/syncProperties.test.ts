@@ -151,10 +151,10 @@ async function runScenario(steps: Step[]): Promise<void> {
   async function runStep(step: Step): Promise<unknown> {
     switch (step.type) {
       case 'respond':
-        return network.answerRequests(step.kind, step.outcome);
+        return network.completeRequests(step.kind, step.outcome);
       case 'crash':
         app.storage.limitWrites(step.writeCount);
-        network.answerRequests('write', step.outcome);
+        network.completeRequests('write', step.outcome);
         await flushPendingTasks();
         app.storage.limitWrites(0);
         app.stop();
@@ -195,8 +195,8 @@ async function runScenario(steps: Step[]): Promise<void> {
       if (network.countOpenRequests() === 0) {
         await jest.advanceTimersToNextTimerAsync();
       }
-      network.answerRequests('read', 'success');
-      network.answerRequests('write', 'success');
+      network.completeRequests('read', 'success');
+      network.completeRequests('write', 'success');
       await flushPendingTasks();
     }
 

@@ -23,7 +23,7 @@ export const account: typeof turkish = {
   },
   code: {
     heading: 'Enter the code',
-    sentTo: 'We sent a 6-digit code to {{email}}. It is valid for 10 minutes.',
+    sentTo: 'We sent a 6-digit code to {{email}}. It is valid for 10\u00a0minutes.',
     label: 'Sign-in code',
     incomplete: 'Enter all 6 digits of the code.',
     resend: 'Send a new code',
@@ -56,9 +56,9 @@ export const account: typeof turkish = {
     title: 'Sign out?',
     message: 'Your data is removed from this phone and stays in your account.',
     unsentTitle: 'You have unsent edits',
-    unsentMessage_one: '{{count}} edit has not been sent yet. It is lost if you sign out now.',
+    unsentMessage_one: '{{count}} edit has not been sent yet. It will be lost if you sign out now.',
     unsentMessage_other:
-      '{{count}} edits have not been sent yet. They are lost if you sign out now.',
+      '{{count}} edits have not been sent yet. They will be lost if you sign out now.',
     unsentAction: 'Sign out anyway',
     done: 'You are signed out',
   },
@@ -66,7 +66,7 @@ export const account: typeof turkish = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'The account {{email}} is permanently deleted, with its cars, photos, charging log and reminders. This cannot be undone.',
+      'The account {{email}} will be permanently deleted, with its cars, photos, charging log and reminders. This cannot be undone.',
     confirm: 'Delete permanently',
     done: 'Your account was deleted',
   },

@@ -11,7 +11,7 @@ export const car: typeof turkish = {
   madePrimary: 'Routes now use this car',
   usableRange: 'Usable range',
   battery: 'Battery',
-  odometer: 'Odometer (km)',
+  odometer: 'Total km',
   noOdometer: 'None yet',
   form: {
     addTitle: 'Add a car',
@@ -24,7 +24,7 @@ export const car: typeof turkish = {
     saved: 'Car saved',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
-      'Its charges, battery readings, reminders, calendar events and photo are deleted too. This cannot be undone.',
+      'Its charges, battery readings, reminders, calendar events and photo will be deleted too. This cannot be undone.',
     deleted: 'Car deleted',
   },
   photo: {
@@ -54,7 +54,7 @@ export const car: typeof turkish = {
     showEntries: 'All readings ({{entryCount}})',
     emptyTitle: 'No readings yet',
     emptyMessage: 'Enter the state of health (SoH) to see how it changes with distance.',
-    latest: 'Latest reading: {{date}} · {{distance}}',
+    latest: 'Latest reading: {{date}}, {{distance}}',
     change: '{{change}} pts in {{distance}}',
     singleEntryHint: 'Add a second reading to see the trend.',
     point: '{{soh}} at {{distance}}',

@@ -74,11 +74,11 @@ export const log: typeof turkish = {
   },
   station: {
     label: 'Station',
-    placeholder: 'Home, work or a station name',
+    placeholder: 'Home, work or a station',
     nearby: 'Nearby stations',
     search: 'Search by station or operator',
     emptyTitle: 'No stations found nearby',
-    emptyMessage: 'You can also type its name in the form.',
+    emptyMessage: 'You can also type the station name in the form.',
     noLocationTitle: 'Could not get your location',
     noLocationMessage: 'Check the location permission, or type the station name in the form.',
     openSettings: 'Open settings',

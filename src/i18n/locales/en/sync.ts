@@ -29,7 +29,7 @@ export const sync: typeof turkish = {
   deletion: 'Deletion',
   dependants_one: '{{count}} record of this car is waiting with it.',
   dependants_other: '{{count}} records of this car are waiting with it.',
-  vehicleDeleted: 'Its car was deleted. You can move it to another car.',
+  vehicleDeleted: 'Its car was deleted. You can move the record to another car.',
   correct: 'Fix',
   discard: {
     action: 'Discard',
@@ -59,7 +59,7 @@ export const sync: typeof turkish = {
     sohPct: 'Battery health',
     title: 'Title',
     dueDate: 'Due date',
-    dueKm: 'Due at',
+    dueKm: 'Due at odometer',
     note: 'Note',
     petrolPriceTryPerL: 'Petrol price',
     petrolLPer100Km: 'Petrol use (L/100 km)',

@@ -53,7 +53,7 @@ export const car = {
     showEntries: 'Tüm ölçümler ({{entryCount}})',
     emptyTitle: 'Henüz ölçüm yok',
     emptyMessage: 'Batarya sağlığını (SoH) girin, kilometreyle nasıl değiştiğini görün.',
-    latest: 'Son ölçüm: {{date}} · {{distance}}',
+    latest: 'Son ölçüm: {{date}}, {{distance}}',
     change: '{{distance}}’de {{change}} puan',
     singleEntryHint: 'Değişimi görmek için bir ölçüm daha ekleyin.',
     point: '{{distance}} için {{soh}}',

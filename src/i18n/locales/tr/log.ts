@@ -57,7 +57,7 @@ export const log = {
     amount: 'Tutar',
     amountUnit: '₺',
     odometer: 'Kilometre',
-    lastOdometer: 'Önceki kayıt: {{distance}} · {{date}}',
+    lastOdometer: 'Önceki kayıt: {{distance}}, {{date}}',
     lowerOdometer:
       'Bu değer önceki kaydınızdan ({{distance}}, {{date}}) düşük. Doğruysa yine de kaydedebilirsiniz.',
     useAmount: 'Tutarı {{amount}} yap',
@@ -72,10 +72,10 @@ export const log = {
   },
   station: {
     label: 'İstasyon',
-    placeholder: 'Ev, iş yeri ya da istasyon adı',
+    placeholder: 'Ev, iş ya da istasyon',
     nearby: 'Yakındaki istasyonlar',
     search: 'İstasyon ya da operatör ara',
-    emptyTitle: 'Yakında istasyon bulunamadı',
+    emptyTitle: 'Çevrenizde istasyon bulunamadı',
     emptyMessage: 'İstasyonun adını kendiniz de yazabilirsiniz.',
     noLocationTitle: 'Konumunuz alınamadı',
     noLocationMessage: 'Konum iznini kontrol edin ya da istasyonun adını kendiniz yazın.',

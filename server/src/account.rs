@@ -3,8 +3,8 @@
 use axum::extract::State;
 use axum::http::StatusCode;
 use chrono::TimeDelta;
-use entity::user;
-use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, Set};
+use entity::{deleted_user, user};
+use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, Set, TransactionTrait};
 use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
@@ -50,9 +50,21 @@ async fn delete_account(
     State(state): State<AppState>,
     AuthenticatedUser(user): AuthenticatedUser,
 ) -> ApiResult<StatusCode> {
-    user::Entity::delete_by_id(user.id)
-        .exec(&state.database)
+    let transaction = state.database.begin().await?;
+    let deletion = user::Entity::delete_by_id(user.id)
+        .exec(&transaction)
         .await?;
+    // With no affected row, a concurrent request has written the tombstone.
+    if deletion.rows_affected > 0 {
+        let tombstone = deleted_user::ActiveModel {
+            id: Set(user.id),
+            deleted_at: Set(state.clock.now()),
+        };
+        deleted_user::Entity::insert(tombstone)
+            .exec(&transaction)
+            .await?;
+    }
+    transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

@@ -4,6 +4,7 @@ pub mod banner;
 pub mod battery_health_entry;
 pub mod charge_session;
 pub mod data_version;
+pub mod deleted_user;
 pub mod reminder;
 pub mod settings;
 pub mod sign_in_code;

@@ -9,6 +9,7 @@ mod m20270110_000011_create_stations;
 mod m20270110_000012_create_status_reports;
 mod m20270110_000020_create_sign_in_tables;
 mod m20270110_000021_create_driver_records;
+mod m20270111_000001_create_deleted_users;
 
 pub struct Migrator;
 
@@ -21,6 +22,7 @@ impl MigratorTrait for Migrator {
             Box::new(m20270110_000012_create_status_reports::Migration),
             Box::new(m20270110_000020_create_sign_in_tables::Migration),
             Box::new(m20270110_000021_create_driver_records::Migration),
+            Box::new(m20270111_000001_create_deleted_users::Migration),
         ]
     }
 }

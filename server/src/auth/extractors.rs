@@ -3,8 +3,9 @@
 use axum::extract::FromRequestParts;
 use axum::http::request::Parts;
 use axum::http::{HeaderMap, header};
-use entity::user;
+use entity::{deleted_user, user};
 use sea_orm::EntityTrait;
+use uuid::Uuid;
 
 use super::token::Claims;
 use crate::problem::{ApiResult, ErrorCode, Problem};
@@ -28,23 +29,31 @@ pub fn get_bearer_token(headers: &HeaderMap) -> Option<&str> {
     scheme.eq_ignore_ascii_case("bearer").then_some(token)
 }
 
-/// Fails with `AccountDeleted`, on which the app erases its local data, only for a `token` that
-/// has a valid signature and has not expired.
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Session> {
     let claims = state
         .token_keys
         .verify_token(token, state.clock.now())
         .ok_or_else(Problem::unauthorized)?;
-    let user = user::Entity::find_by_id(claims.sub)
+    match user::Entity::find_by_id(claims.sub)
         .one(&state.database)
         .await?
-        .ok_or_else(|| {
-            Problem::new(ErrorCode::AccountDeleted, "the token's user does not exist")
-        })?;
-    if !claims.belongs_to(&user) {
-        return Err(Problem::unauthorized());
+    {
+        Some(user) if claims.belongs_to(&user) => Ok(Session { user, claims }),
+        // The app erases its local data on `AccountDeleted`, so the code requires a tombstone: a
+        // user row can also be missing after a restore from an older backup.
+        None if has_tombstone(state, claims.sub).await? => Err(Problem::new(
+            ErrorCode::AccountDeleted,
+            "the token's account was deleted",
+        )),
+        _ => Err(Problem::unauthorized()),
     }
-    Ok(Session { user, claims })
+}
+
+async fn has_tombstone(state: &AppState, user_id: Uuid) -> ApiResult<bool> {
+    let tombstone = deleted_user::Entity::find_by_id(user_id)
+        .one(&state.database)
+        .await?;
+    Ok(tombstone.is_some())
 }
 
 impl FromRequestParts<AppState> for Session {

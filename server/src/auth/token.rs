@@ -10,7 +10,7 @@ use uuid::Uuid;
 use crate::problem::{ApiResult, Problem};
 
 const MIN_SECRET_BYTES: usize = 32;
-const TOKEN_LIFETIME: TimeDelta = TimeDelta::days(180);
+pub const TOKEN_LIFETIME: TimeDelta = TimeDelta::days(180);
 
 #[derive(Clone, Copy, PartialEq, Eq, Serialize, Deserialize)]
 #[serde(rename_all = "snake_case")]

@@ -3,10 +3,11 @@
 mod due_reminders;
 
 pub use due_reminders::notify_due_reminders;
-use entity::{sign_in_code, throttle_counter};
+use entity::{deleted_user, sign_in_code, throttle_counter};
 use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
 use tokio_cron_scheduler::{Job, JobScheduler};
 
+use crate::auth::token::TOKEN_LIFETIME;
 use crate::problem::ApiResult;
 use crate::state::AppState;
 
@@ -39,7 +40,7 @@ fn create_job<F: Future<Output = ApiResult<()>> + Send + 'static>(
     })?)
 }
 
-/// Deletes expired sign-in codes, throttle counters and rate limiter entries.
+/// Deletes expired sign-in codes, throttle counters, account tombstones and rate limiter entries.
 pub async fn delete_expired_entries(state: AppState) -> ApiResult<()> {
     state.rate_limiters.remove_idle_clients();
     let now = state.clock.now();
@@ -49,6 +50,10 @@ pub async fn delete_expired_entries(state: AppState) -> ApiResult<()> {
         .await?;
     throttle_counter::Entity::delete_many()
         .filter(throttle_counter::Column::ExpiresAt.lte(now))
+        .exec(&state.database)
+        .await?;
+    deleted_user::Entity::delete_many()
+        .filter(deleted_user::Column::DeletedAt.lte(now - TOKEN_LIFETIME))
         .exec(&state.database)
         .await?;
     Ok(())

@@ -169,21 +169,6 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
     });
   }
 
-  /** Removes the data of the signed-in driver, where possible, before `nextUser` replaces them. */
-  async function clearReplacedAccount(nextUser: User): Promise<void> {
-    const user = getSession()?.user;
-    if (!user || user.id === nextUser.id) {
-      return;
-    }
-    if (user.email === nextUser.email) {
-      // An address has one account and never changes, so a new id implies a deletion.
-      await clearAccount('accountDeletion');
-    } else if (countUnsentEdits() === 0) {
-      // With unsent edits, the data stays on disk for that driver's next sign-in.
-      await clearAccount('signOut');
-    }
-  }
-
   function countUnsentEdits(): number {
     const { pending, rejected, unreadableCount } = store.getState().queue;
     const counts = [
@@ -223,7 +208,10 @@ export async function loadAccountManager(options: AccountManagerOptions): Promis
     signIn: (session) =>
       runSerially(async () => {
         const userId = session.user.id;
-        await clearReplacedAccount(session.user);
+        // Another driver's data stays on disk only if it has edits to send at their next sign-in.
+        if (account && account.userId !== userId && countUnsentEdits() === 0) {
+          await clearAccount('signOut');
+        }
         const nextAccount = account?.userId === userId ? account : await openUserAccount(userId);
         await writeSession(secureStorage, session);
         activateSession(session, nextAccount);

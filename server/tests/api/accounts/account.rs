@@ -1,6 +1,8 @@
 use chrono::TimeDelta;
+use elektrota_server::jobs::delete_expired_entries;
 use entity::{
-    battery_health_entry, charge_session, reminder, settings, status_report, vehicle, vehicle_photo,
+    battery_health_entry, charge_session, deleted_user, reminder, settings, status_report, user,
+    vehicle, vehicle_photo,
 };
 use sea_orm::{EntityTrait, PaginatorTrait};
 
@@ -125,4 +127,36 @@ async fn reports_no_deletion_to_expired_token() {
     app.clock.advance_time(TimeDelta::days(181));
 
     driver.get("/me").await.assert_problem(401, "unauthorized");
+}
+
+#[tokio::test]
+async fn reports_no_deletion_for_user_missing_without_tombstone() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+
+    user::Entity::delete_many()
+        .exec(&app.state.database)
+        .await
+        .unwrap();
+
+    driver.get("/me").await.assert_problem(401, "unauthorized");
+}
+
+#[tokio::test]
+async fn expiry_job_keeps_tombstone_for_token_lifetime() {
+    let app = TestApp::start().await;
+    let driver = Driver::create(&app).await;
+    driver.delete("/me").await.assert_status_success();
+
+    let mut row_counts = Vec::new();
+    for day_count in [179, 1] {
+        app.clock.advance_time(TimeDelta::days(day_count));
+        delete_expired_entries(app.state.clone()).await.unwrap();
+        let row_count = deleted_user::Entity::find()
+            .count(&app.state.database)
+            .await;
+        row_counts.push(row_count.unwrap());
+    }
+
+    assert_eq!(row_counts, [1, 0]);
 }

@@ -1,14 +1,19 @@
 //! Tests of the binary as an operator runs it.
 
 use elektrota_server::database::count_pending_migrations;
+use entity::{deleted_user, user};
 use futures_util::future::join_all;
-use sea_orm::Database;
+use migration::{Migrator, MigratorTrait};
+use sea_orm::{ConnectionTrait, Database, EntityTrait, PaginatorTrait};
 use serde_json::{Value, json};
 use tokio::process::Command;
 
 use crate::accounts::{EMAIL, PASSWORD};
 use crate::support::cli::assert_contains;
 use crate::support::{ServerProcess, SmtpMode, TestApp, TestDatabase, wait_until};
+
+/// The number of migrations in version 1.0.0.
+const FIRST_RELEASE_MIGRATION_COUNT: u32 = 6;
 
 async fn read_failure(command: &mut Command) -> String {
     let output = command.output().await.unwrap();
@@ -27,6 +32,31 @@ async fn concurrent_migrate_commands_all_succeed() {
     }
     let connection = Database::connect(&database.url).await.unwrap();
     assert_eq!(count_pending_migrations(&connection).await.unwrap(), 0);
+}
+
+#[tokio::test]
+async fn migrate_upgrades_database_of_first_release() {
+    let database = TestDatabase::create_empty().await;
+    let connection = Database::connect(&database.url).await.unwrap();
+    Migrator::up(&connection, Some(FIRST_RELEASE_MIGRATION_COUNT))
+        .await
+        .unwrap();
+    let statement = "INSERT INTO users (id, email, created_at)
+        VALUES (gen_random_uuid(), 'driver@example.com', now())";
+    connection.execute_unprepared(statement).await.unwrap();
+
+    let output = database
+        .create_command(&["migrate"])
+        .output()
+        .await
+        .unwrap();
+
+    assert!(output.status.success(), "{output:?}");
+    let row_counts = [
+        user::Entity::find().count(&connection).await,
+        deleted_user::Entity::find().count(&connection).await,
+    ];
+    assert_eq!(row_counts.map(Result::unwrap), [1, 0]);
 }
 
 #[tokio::test]

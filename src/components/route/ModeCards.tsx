@@ -8,7 +8,6 @@ import { useSettings } from '../../hooks/data/useRecords';
 import { useRouteText } from '../../hooks/route/useRouteText';
 import { useFormat } from '../../hooks/useFormat';
 import type { Tone } from '../../theme/colors';
-import { sizes } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { Row } from '../Stack';
@@ -26,6 +25,9 @@ const NOTE_TONES: Record<PlanMode, Tone> = {
   cheapest: 'success',
 };
 
+/** In a narrower window, `₺5.914+ · 15 mola` would wrap after the separator. */
+const SINGLE_LINE_MIN_WINDOW_WIDTH = 390;
+
 interface ModeCardsProps {
   plans: PlanSet;
   selectedMode: PlanMode;
@@ -42,7 +44,7 @@ function ModeCard({
   const { formatDuration, formatPercent } = useFormat();
   const { formatCost, formatPlanCost, formatStopCount } = useRouteText();
   const { chargeToPct } = useSettings();
-  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const figureSeparator = useWindowDimensions().width < SINGLE_LINE_MIN_WINDOW_WIDTH ? '\n' : ' · ';
   const plan = plans[mode];
   const isIncomplete = hasUnreachableLeg(plan);
 
@@ -81,7 +83,7 @@ function ModeCard({
         {duration}
       </AppText>
       <AppText variant="caption" color="muted" align="center">
-        {figures.join(isCompact ? '\n' : ' · ')}
+        {figures.join(figureSeparator)}
       </AppText>
       {note && (
         <AppText variant="tabLabel" tone={isIncomplete ? 'error' : NOTE_TONES[mode]} align="center">

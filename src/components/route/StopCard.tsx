@@ -73,12 +73,7 @@ export function StopCard({ stop, number, onPress }: StopCardProps): ReactElement
           <Badge tone="warning" icon="lock-closed" label={t('route.timeline.residential')} />
         </Row>
       )}
-      <AppText
-        variant="caption"
-        color="muted"
-        tone={backup ? undefined : 'warning'}
-        numberOfLines={2}
-      >
+      <AppText variant="caption" color="muted" tone={backup ? undefined : 'warning'}>
         {backupText}
       </AppText>
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import type { VehicleModel } from '../../services/api/types';
 import { sizes } from '../../theme/tokens';
@@ -25,7 +26,8 @@ export function VehicleField({ model, isProfileCar, onPress }: VehicleFieldProps
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDistance, formatEnergy } = useFormat();
-  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const fontScale = useFontScale();
+  const isDrawingShown = useWindowDimensions().width / fontScale >= sizes.compactWidth;
   const name = model ? formatModelName(model) : t('route.form.vehiclePlaceholder');
   const figures = model
     ? t('route.form.vehicleFigures', {
@@ -35,7 +37,7 @@ export function VehicleField({ model, isProfileCar, onPress }: VehicleFieldProps
     : t('route.form.vehicleHint');
   return (
     <Touchable label={`${t('route.form.vehicle')}: ${name}`} onPress={onPress} style={styles.field}>
-      {!isCompact && <CarDrawing model={model} width={DRAWING_WIDTH} />}
+      {isDrawingShown && <CarDrawing model={model} width={DRAWING_WIDTH} />}
       <Column isFlexible>
         <AppText variant="bodyStrong" color={model ? 'heading' : 'accent'} numberOfLines={2}>
           {name}

@@ -4,7 +4,7 @@ import type { RoutePlan } from '../../domain/routePlan';
 export const CHART_HEIGHT = 168;
 export const STOP_NUMBER_SIZE = 20;
 /** Space for the percentage labels, the stop numbers and the distance labels. */
-const MARGIN = { top: 20, right: 8, bottom: 20, left: 34 };
+const MARGIN = { top: STOP_NUMBER_SIZE, right: STOP_NUMBER_SIZE / 2, bottom: 20, left: 34 };
 /** The share of the plot's height that the highest point of the terrain takes. */
 const ELEVATION_HEIGHT_RATIO = 0.45;
 /** A smaller scale would draw a coastal plain as mountains. */

@@ -183,7 +183,7 @@ export const route: typeof turkish = {
   },
   replan: {
     action: 'Replan from here',
-    message: 'Plans again from where you are now to {{destination}}.',
+    message: 'From your location to {{destination}}.',
     charge: 'Current charge',
     submit: 'Replan',
     loading: 'Replanning',

@@ -142,6 +142,19 @@ test('expands the sheet when it is dragged up', async ({ route, page, t }) => {
   await expect(handle).toHaveAttribute('aria-expanded', 'true');
 });
 
+test('collapses the sheet when its handle is dragged down', async ({ route, page, t }) => {
+  await planBodrumTrip(route);
+  const handle = route.getButton(t('route.summary.sheet'));
+
+  await handle.hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 600, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByText('Planned for real conditions')).not.toBeInViewport();
+  await expect(handle).toHaveAttribute('aria-expanded', 'false');
+});
+
 test('opens Station Detail from a stop’s map marker', async ({ route, page, t }) => {
   await planBodrumTrip(route);
 

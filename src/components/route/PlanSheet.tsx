@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { type GestureResponderEvent, Pressable } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -13,6 +13,42 @@ import { useTabBarInset } from '../../navigation/useTabBarInset';
 import { spacing } from '../../theme/tokens';
 import { SheetBackground, SheetHandle } from '../SheetModal';
 
+const MAX_TAP_DISTANCE = 10;
+
+interface HandleButtonProps {
+  isExpanded: boolean;
+  onPress(): void;
+}
+
+/** The sheet's handle as a button, for assistive technology and for a tap. */
+function HandleButton({ isExpanded, onPress }: HandleButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const pressStartY = useRef(NaN);
+
+  // The handle moves with a drag, so the drag can end inside it and count as a press. A screen
+  // reader's activation has no pageY, which makes the distance NaN and isDrag false.
+  function handlePress({ nativeEvent }: GestureResponderEvent): void {
+    const isDrag = Math.abs(nativeEvent.pageY - pressStartY.current) > MAX_TAP_DISTANCE;
+    if (!isDrag) {
+      onPress();
+    }
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('route.summary.sheet')}
+      aria-expanded={isExpanded}
+      hitSlop={spacing.md}
+      onPressIn={({ nativeEvent }) => (pressStartY.current = nativeEvent.pageY)}
+      onPress={handlePress}
+      style={{ paddingVertical: spacing.xxs }}
+    >
+      <SheetHandle />
+    </Pressable>
+  );
+}
+
 interface PlanSheetProps {
   layout: RouteLayout;
   /** A change scrolls to the top, where the status of the new submission is shown. */
@@ -20,9 +56,8 @@ interface PlanSheetProps {
   children: ReactNode;
 }
 
-/** The draggable sheet over the map. Its handle is also a button, for assistive technology. */
+/** The draggable sheet over the map. */
 export function PlanSheet({ layout, submissionId, children }: PlanSheetProps): ReactElement {
-  const { t } = useTranslation();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   useEffect(() => {
@@ -48,20 +83,14 @@ export function PlanSheet({ layout, submissionId, children }: PlanSheetProps): R
   const isExpanded = sheetIndex === SHEET_INDEX.expanded;
   const renderHandle = useCallback(
     () => (
-      <Pressable
-        role="button"
-        aria-label={t('route.summary.sheet')}
-        aria-expanded={isExpanded}
-        hitSlop={spacing.md}
+      <HandleButton
+        isExpanded={isExpanded}
         onPress={() =>
           sheetRef.current?.snapToIndex(isExpanded ? SHEET_INDEX.half : SHEET_INDEX.expanded)
         }
-        style={{ paddingVertical: spacing.xxs }}
-      >
-        <SheetHandle />
-      </Pressable>
+      />
     ),
-    [isExpanded, t],
+    [isExpanded],
   );
 
   return (

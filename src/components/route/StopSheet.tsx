@@ -78,11 +78,7 @@ function StopActions({
       {backup && (
         <OptionRow
           label={t('route.stop.backupTitle')}
-          description={[
-            backup.name,
-            formatPower(backup.powerKw),
-            formatDistance(backup.distanceKm),
-          ].join(' · ')}
+          description={`${backup.name}\n${formatPower(backup.powerKw)} · ${formatDistance(backup.distanceKm)}`}
           leading={<IconTile icon="git-branch-outline" size="sm" tone="neutral" />}
           onPress={() => onSelectStation(backup.stationId)}
         />

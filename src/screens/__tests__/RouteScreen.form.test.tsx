@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { setUpApp, t } from '../../../dev/testing/appHarness';
+import { createProblem } from '../../../dev/fake-server/fakeServer';
+import { type AppHarness, setUpApp, t } from '../../../dev/testing/appHarness';
 import { buildVehicle, buildVehicleModel } from '../../../dev/testing/recordBuilders';
 import {
   choosePlace,
@@ -16,6 +17,14 @@ import {
 import { setSliderValue } from '../../../dev/testing/sliderSteps';
 import { DEFAULT_SETTINGS } from '../../services/records/driverRecords';
 import { getCurrentMonthNumber } from '../../utils/dates';
+
+/** Starts on My Car. */
+async function signOut(app: AppHarness): Promise<void> {
+  await pressButton(app, t('account.signOut.action'));
+  await screen.findByText(t('account.signOut.title'));
+  await app.user.press(screen.getAllByText(t('account.signOut.action')).at(-1)!);
+  await screen.findByText(t('account.signOut.done'));
+}
 
 it('plans from the current location with a charge of 90 %', async () => {
   const app = await setUpRouteApp();
@@ -215,11 +224,26 @@ it('removes the trip and places from before the sign-in at sign-out', async () =
   await app.signIn();
   await app.open('/my-car');
 
-  await pressButton(app, t('account.signOut.action'));
-  await screen.findByText(t('account.signOut.title'));
-  await app.user.press(screen.getAllByText(t('account.signOut.action')).at(-1)!);
-  await screen.findByText(t('account.signOut.done'));
+  await signOut(app);
 
   const storedTexts = await Promise.all((await storage.getAllKeys()).map(storage.getItem));
   expect(storedTexts.join()).not.toContain('Bodrum');
+});
+
+it('discards the previous plan at sign-out', async () => {
+  const app = await setUpRouteApp();
+  await app.signIn();
+  await planTrip(app);
+  await app.user.press(screen.getByRole('tab', { name: 'My Car' }));
+  await signOut(app);
+  await app.user.press(screen.getByRole('tab', { name: 'Route' }));
+  await choosePlace(app, 'destination', 'Antalya');
+  await pressButton(app, /^Car:/);
+  await app.user.press(await screen.findByRole('radio', { name: 'Togg T10X' }));
+  app.server.handle('get', '/route', () => createProblem(429, 'rate_limited'));
+
+  await submitTrip(app);
+
+  expect(await screen.findByText(t('errors.codes.rate_limited'))).toBeOnTheScreen();
+  expect(screen.queryByText(t('route.timeline.title'))).toBeNull();
 });

@@ -23,7 +23,7 @@ export interface RecordCache {
   getError(): Error | null;
   /** Resolves once the records exist, reading them from the server if needed. */
   ensureRecords(): Promise<void>;
-  /** Applies a change that the server confirmed, and resolves once it is on disk. */
+  /** Applies a change that the server confirmed, and resolves once no older records are on disk. */
   updateRecords(update: (records: DriverRecords) => DriverRecords): Promise<void>;
   /** Never rejects: a failure is reported by `getError`. */
   refetchRecords(): Promise<void>;
@@ -53,13 +53,17 @@ export async function openRecordCache(options: RecordCacheOptions): Promise<Reco
 
   async function persistRecords(): Promise<void> {
     const records = getRecords();
-    if (records) {
-      await document.write(records);
+    // Outdated records would lack a new vehicle or reminder after a restart, and its unsent photo
+    // or calendar event would be deleted as an orphan.
+    if (records && !(await document.write(records))) {
+      await document.remove();
     }
   }
 
   const unsubscribe = observer.subscribe(() => {
-    void persistRecords();
+    persistRecords().catch((error: unknown) =>
+      console.warn('failed to remove the outdated records', error),
+    );
     options.onChange();
   });
 

@@ -15,11 +15,13 @@ const manifestSchema = z.object({
 
 type Manifest = z.infer<typeof manifestSchema>;
 
-/** A stored copy of server data. The server can supply it again, so neither method rejects. */
+/** A stored copy of server data. The server can supply it again, so no read or write rejects. */
 export interface CacheDocument<Value> {
   /** Resolves to null if the document is absent, invalid or of another version. */
   read(): Promise<Value | null>;
-  write(value: Value): Promise<void>;
+  /** Resolves to whether `value` was stored. */
+  write(value: Value): Promise<boolean>;
+  remove(): Promise<void>;
 }
 
 interface CacheDocumentOptions<Value> {
@@ -102,6 +104,12 @@ export function createCacheDocument<Value>(
     }
   }
 
+  async function removeValue(): Promise<void> {
+    storedValue = null;
+    await storage.removeItem(key);
+    await removeUnusedChunks();
+  }
+
   return {
     read: () =>
       runSerially(readValue).catch((error: unknown) => {
@@ -109,8 +117,13 @@ export function createCacheDocument<Value>(
         return null;
       }),
     write: (value) =>
-      runSerially(() => writeValue(value)).catch((error: unknown) => {
-        console.warn(`failed to write cache document ${key}`, error);
-      }),
+      runSerially(() => writeValue(value)).then(
+        () => true,
+        (error: unknown) => {
+          console.warn(`failed to write cache document ${key}`, error);
+          return false;
+        },
+      ),
+    remove: () => runSerially(removeValue),
   };
 }

@@ -4,28 +4,28 @@ import type { FakeServer } from './fakeServer';
 
 type Place = Schemas['Place'];
 
-export const ANKARA: Place = {
+const ANKARA: Place = {
   name: 'Ankara',
   description: 'Ankara',
   kind: 'city',
   lat: 39.92,
   lng: 32.85,
 };
-export const ANTALYA: Place = {
+const ANTALYA: Place = {
   name: 'Antalya',
   description: 'Antalya',
   kind: 'city',
   lat: 36.89,
   lng: 30.7,
 };
-export const BODRUM: Place = {
+const BODRUM: Place = {
   name: 'Bodrum',
   description: 'Muğla',
   kind: 'town',
   lat: 37.03,
   lng: 27.43,
 };
-export const ISTANBUL: Place = {
+const ISTANBUL: Place = {
   name: 'İstanbul',
   description: 'İstanbul',
   kind: 'city',

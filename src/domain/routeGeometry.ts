@@ -23,7 +23,7 @@ function interpolateCoordinate(from: Coordinate, to: Coordinate, ratio: number):
 }
 
 /** The part of `line` between two fractions of its length. */
-export function sliceLine(line: Coordinate[], fromRatio: number, toRatio: number): Coordinate[] {
+function sliceLine(line: Coordinate[], fromRatio: number, toRatio: number): Coordinate[] {
   const segments = line.slice(1).map((to, index) => {
     const from = line[index] ?? to;
     return { from, to, length: measureSegment(from, to) };

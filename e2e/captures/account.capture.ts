@@ -1,4 +1,4 @@
-import { getButton, scrollToTop } from '../support/carActions';
+import { getButton } from '../support/carActions';
 import { expect, test } from '../support/captureFixtures';
 import { DRIVER_CREDENTIALS, signInNewDriver, signInPhone } from '../support/signIn';
 
@@ -49,8 +49,10 @@ test('account section and deletion', async ({ phone, page, backend, t, capture }
   await signInPhone(phone, await backend.createAccount(credentials, { isEditor: true }));
   await phone.open('/my-car');
   await expect(page.getByText(t('car.emptyTitle'))).toBeVisible();
-  await scrollToTop(page.getByRole('heading', { name: t('account.section.title'), exact: true }));
-  await capture('account-editor');
+  await capture(
+    'account-editor',
+    page.getByRole('heading', { name: t('account.section.title'), exact: true }),
+  );
 
   await getButton(page, t('account.deletion.action')).click();
   await capture('account-deletion');

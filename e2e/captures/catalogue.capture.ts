@@ -44,8 +44,7 @@ test('model detail and compare', async ({ phone, page, backend, t, capture }) =>
   await phone.open(`/models/${await findModelId(backend, 'T10X V2 RWD')}`);
   await expect(page.getByText(t('catalogue.detail.planTrip'))).toBeVisible();
   await capture('model-detail');
-  await page.getByText(t('catalogue.detail.sources')).scrollIntoViewIfNeeded();
-  await capture('model-detail-sources');
+  await capture('model-detail-sources', page.getByText(t('catalogue.detail.sources')));
 
   await page.getByRole('button', { name: t('catalogue.compare.title') }).click();
   await capture('model-picker');
@@ -54,13 +53,11 @@ test('model detail and compare', async ({ phone, page, backend, t, capture }) =>
   await capture('compare');
 
   await chooseComparedTrip(page, t, { origin: 'Ankara', destination: 'Bodrum' });
-  await page.getByText(t('catalogue.trip.petrolTitle'), { exact: true }).scrollIntoViewIfNeeded();
-  await capture('compare-trip');
+  await capture('compare-trip', page.getByText(t('catalogue.trip.petrolTitle'), { exact: true }));
   await page.getByLabel(t('catalogue.trip.petrolPrice')).fill('45');
   await capture('compare-trip-petrol');
   await page.getByLabel(t('catalogue.trip.energyPrice')).fill('1,2,3');
-  await page.getByText(t('catalogue.trip.pricesNote')).scrollIntoViewIfNeeded();
-  await capture('compare-trip-invalid-price');
+  await capture('compare-trip-invalid-price', page.getByText(t('catalogue.trip.pricesNote')));
 });
 
 test('compared trip states', async ({ phone, page, backend, t, capture }) => {
@@ -69,12 +66,10 @@ test('compared trip states', async ({ phone, page, backend, t, capture }) => {
     route.fulfill({ status: 404, json: { code: 'route_not_found' } }),
   );
   await phone.open(`/compare/${modelIds.join(',')}`);
-  await page.getByText(t('catalogue.trip.emptyMessage')).scrollIntoViewIfNeeded();
-  await capture('compare-trip-empty');
+  await capture('compare-trip-empty', page.getByText(t('catalogue.trip.emptyMessage')));
 
   await chooseComparedTrip(page, t, { origin: 'Ankara', destination: 'Bodrum' });
-  await page.getByText(t('catalogue.trip.routeNotFoundMessage')).scrollIntoViewIfNeeded();
-  await capture('compare-trip-not-found');
+  await capture('compare-trip-not-found', page.getByText(t('catalogue.trip.routeNotFoundMessage')));
 });
 
 test('model in the profile', async ({ phone, page, backend, t, capture }) => {
@@ -89,8 +84,7 @@ test('about', async ({ phone, page, t, capture }) => {
   await phone.open('/about');
   await expect(page.getByText(t('about.tagline'))).toBeVisible();
   await capture('about');
-  await page.getByText(t('about.privacy.deletion.text')).scrollIntoViewIfNeeded();
-  await capture('about-privacy');
+  await capture('about-privacy', page.getByText(t('about.privacy.deletion.text')));
 });
 
 test.describe('with an empty database', () => {

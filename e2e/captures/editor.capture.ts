@@ -37,8 +37,7 @@ test('editor: lists and forms', async ({ backend, phone, page, t, capture }) => 
   await page.getByRole('button', { name: t('common.save') }).click();
   await expect(page.getByText(t('common.validation.required')).first()).toBeVisible();
   await capture('editor-models-form-errors');
-  await page.getByText(t('editor.models.sourceHint')).scrollIntoViewIfNeeded();
-  await capture('editor-models-form-end');
+  await capture('editor-models-form-end', page.getByText(t('editor.models.sourceHint')));
 
   await phone.open('/editor/tariff-form?operator=Yeni');
   await page.getByRole('button', { name: t('common.save') }).click();

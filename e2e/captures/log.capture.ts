@@ -1,6 +1,6 @@
 import { addMonthsToDate, getMonthOf, getToday } from '../../src/utils/dates';
 import type { Account } from '../support/backend';
-import { getButton, scrollToTop } from '../support/carActions';
+import { getButton } from '../support/carActions';
 import { expect, test } from '../support/captureFixtures';
 import { fillChargeForm, logCharge } from '../support/logActions';
 import { createChargeSession, createVehicle, signInNewDriver } from '../support/signIn';
@@ -72,11 +72,12 @@ test('log with sessions', async ({ phone, page, backend, t, capture }) => {
   await expect(page.getByTestId('log-savings')).toBeVisible();
   await capture('log');
 
-  await scrollToTop(page.getByRole('heading', { name: t('log.chart.title') }));
-  await capture('log-chart');
+  await capture('log-chart', page.getByRole('heading', { name: t('log.chart.title') }));
 
-  await scrollToTop(page.getByRole('heading', { name: t('log.sessions'), exact: true }));
-  await capture('log-sessions');
+  await capture(
+    'log-sessions',
+    page.getByRole('heading', { name: t('log.sessions'), exact: true }),
+  );
 
   await phone.open(`/log?month=${getMonthOf(addMonthsToDate(getToday(), -6))}`);
   await expect(page.getByText(t('log.emptyTitle'))).toBeVisible();
@@ -101,11 +102,12 @@ test('log with large amounts', async ({ phone, page, backend, t, capture }) => {
   await expect(page.getByText(t('log.savings.negative'))).toBeVisible();
   await capture('log-large');
 
-  await scrollToTop(page.getByRole('heading', { name: t('log.chart.title') }));
-  await capture('log-large-chart');
+  await capture('log-large-chart', page.getByRole('heading', { name: t('log.chart.title') }));
 
-  await scrollToTop(page.getByRole('heading', { name: t('log.sessions'), exact: true }));
-  await capture('log-large-sessions');
+  await capture(
+    'log-large-sessions',
+    page.getByRole('heading', { name: t('log.sessions'), exact: true }),
+  );
 });
 
 test('session form', async ({ phone, page, backend, t, capture }) => {
@@ -117,8 +119,7 @@ test('session form', async ({ phone, page, backend, t, capture }) => {
   await page.getByRole('button', { name: 'Ev', exact: true }).click();
   await page.getByRole('textbox', { name: t('log.form.kwh') }).fill('42,5');
   await page.getByRole('textbox', { name: t('log.form.odometer') }).fill('18.000');
-  await scrollToTop(page.getByText(t('log.form.kwh'), { exact: true }));
-  await capture('session-form-suggestion');
+  await capture('session-form-suggestion', page.getByText(t('log.form.kwh'), { exact: true }));
 
   await fillChargeForm(page, t, { kwh: '250', amount: '1,2,3' });
   await getButton(page, t('common.save')).click();
@@ -166,8 +167,10 @@ test('unsent edits', async ({ phone, page, backend, t, capture }) => {
   await expect(page.getByText(t('sync.rejectedTitle'))).toBeVisible();
   await capture('pending-edits');
 
-  await scrollToTop(page.getByRole('heading', { name: t('sync.pendingTitle') }));
-  await capture('pending-edits-queued');
+  await capture(
+    'pending-edits-queued',
+    page.getByRole('heading', { name: t('sync.pendingTitle') }),
+  );
 
   await phone.open('/my-car');
   await getButton(page, t('account.signOut.action')).click();

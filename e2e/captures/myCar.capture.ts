@@ -1,12 +1,6 @@
 import { addDaysToDate, getToday } from '../../src/utils/dates';
 import type { Account } from '../support/backend';
-import {
-  addPhoto,
-  createHealthEntry,
-  createReminder,
-  getButton,
-  scrollToTop,
-} from '../support/carActions';
+import { addPhoto, createHealthEntry, createReminder, getButton } from '../support/carActions';
 import { expect, test } from '../support/captureFixtures';
 import { createChargeSession, createVehicle, signInNewDriver } from '../support/signIn';
 
@@ -103,13 +97,11 @@ test('my car: new car and photo', async ({ phone, page, backend, t, capture }) =
   await page.getByRole('radio', { name: 'Mercedes-Benz' }).click();
   await capture('my-car-second-car');
 
-  await scrollToTop(page.getByRole('heading', { name: t('reminders.title') }));
-  await capture('my-car-no-records');
+  await capture('my-car-no-records', page.getByRole('heading', { name: t('reminders.title') }));
 
   await phone.setOffline(true);
   await addPhoto(page, t);
-  await scrollToTop(page.getByText(t('sync.status.offline')));
-  await capture('my-car-photo-pending');
+  await capture('my-car-photo-pending', page.getByText(t('sync.status.offline')));
 
   await getButton(page, t('car.form.editTitle')).click();
   await getButton(page, t('common.delete')).click();
@@ -129,8 +121,7 @@ test('my car: records and forms', async ({ phone, page, backend, t, capture }) =
     ['settings', t('settings.title')],
     ['account', t('account.section.title')],
   ]) {
-    await scrollToTop(page.getByRole('heading', { name: title, exact: true }));
-    await capture(`my-car-${name}`);
+    await capture(`my-car-${name}`, page.getByRole('heading', { name: title, exact: true }));
   }
 
   await getButton(page, t('settings.theme')).click();
@@ -138,8 +129,7 @@ test('my car: records and forms', async ({ phone, page, backend, t, capture }) =
 
   await phone.open('/my-car');
   await getButton(page, t('reminders.showDone', { doneCount: 1 })).click();
-  await scrollToTop(page.getByText(/^Periyodik bakım/));
-  await capture('my-car-reminders-done');
+  await capture('my-car-reminders-done', page.getByText(/^Periyodik bakım/));
 
   await page.getByRole('button', { name: /^Polen filtresi, / }).click();
   await capture('reminder-form');
@@ -147,15 +137,19 @@ test('my car: records and forms', async ({ phone, page, backend, t, capture }) =
   await page.getByRole('textbox', { name: t('reminders.form.repeatMonths') }).fill('0');
   await page.getByRole('textbox', { name: t('reminders.form.repeatKm') }).fill('15.000');
   await getButton(page, t('common.save')).click();
-  await scrollToTop(page.getByRole('heading', { name: t('reminders.form.repeat'), exact: true }));
-  await capture('reminder-form-errors');
+  await capture(
+    'reminder-form-errors',
+    page.getByRole('heading', { name: t('reminders.form.repeat'), exact: true }),
+  );
 
   await phone.open('/driving-settings');
   await expect(page.getByRole('slider')).toHaveCount(3);
   await capture('driving-settings');
 
-  await scrollToTop(page.getByRole('heading', { name: t('settings.trip.title'), exact: true }));
-  await capture('driving-settings-trip');
+  await capture(
+    'driving-settings-trip',
+    page.getByRole('heading', { name: t('settings.trip.title'), exact: true }),
+  );
 
   await phone.open(`/vehicles/${vehicleId}/battery-health-form`);
   await page.getByRole('textbox', { name: t('car.health.form.soh') }).fill('45');

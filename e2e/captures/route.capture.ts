@@ -1,5 +1,3 @@
-import type { Locator } from '@playwright/test';
-
 import { expect, test as base } from '../support/captureFixtures';
 import { createRoutePage, type RoutePage } from '../support/routePage';
 
@@ -17,20 +15,6 @@ const test = base.extend<{ route: RoutePage }>({
 async function fillBodrumTrip(route: RoutePage): Promise<void> {
   await route.choosePlace('destination', 'Bodrum');
   await route.chooseModel(LONG_RANGE_MODEL);
-}
-
-function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => {
-    // scrollIntoView would also scroll the ancestors that a phone cannot scroll.
-    let scrollView = element.parentElement;
-    while (scrollView && getComputedStyle(scrollView).overflowY !== 'auto') {
-      scrollView = scrollView.parentElement;
-    }
-    scrollView?.scrollBy(
-      0,
-      element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top,
-    );
-  });
 }
 
 test('route form', async ({ route, page, phone, t, capture }) => {
@@ -88,8 +72,7 @@ test('route plan', async ({ route, page, t, capture }) => {
   await page.getByRole('radio', { name: t('route.modes.fastest') }).click();
   await capture('route-plan-expanded');
 
-  await scrollToTop(page.getByRole('heading', { name: t('route.timeline.title') }));
-  await capture('route-timeline');
+  await capture('route-timeline', page.getByRole('heading', { name: t('route.timeline.title') }));
 
   await route.stops.first().click();
   await capture('route-stop');
@@ -100,10 +83,10 @@ test('route plan', async ({ route, page, t, capture }) => {
 
   await route.getButton(t('route.options.apply')).click();
   await expect(page.getByText(t('route.replan.loading'))).toBeHidden();
-  // The content is longest in the small window, and a larger one clamps the offset to its end.
-  await page.setViewportSize({ width: 320, height: 568 });
-  await scrollToTop(page.getByRole('heading', { name: t('route.assumptions.title') }));
-  await capture('route-assumptions');
+  await capture(
+    'route-assumptions',
+    page.getByRole('heading', { name: t('route.assumptions.title') }),
+  );
 
   await route.getButton(t('route.replan.action')).click();
   await capture('route-replan');
@@ -137,8 +120,7 @@ test('route plan with 15 or more stops', async ({ route, page, t, capture }) => 
   await capture('route-longest');
 
   await route.expandSheet();
-  await scrollToTop(page.getByRole('heading', { name: t('route.chart.title') }));
-  await capture('route-longest-chart');
+  await capture('route-longest-chart', page.getByRole('heading', { name: t('route.chart.title') }));
 });
 
 test('route plan with many stops and long names', async ({ route, page, backend, t, capture }) => {
@@ -151,8 +133,7 @@ test('route plan with many stops and long names', async ({ route, page, backend,
   await capture('route-long');
 
   await route.expandSheet();
-  await scrollToTop(page.getByRole('heading', { name: t('route.chart.title') }));
-  await capture('route-long-timeline');
+  await capture('route-long-timeline', page.getByRole('heading', { name: t('route.chart.title') }));
 
   await route.stops.first().click();
   await capture('route-long-stop');
@@ -165,8 +146,10 @@ test('route plan out of range', async ({ route, page, backend, t, capture }) => 
   await capture('route-unreachable');
 
   await route.expandSheet();
-  await scrollToTop(page.getByRole('heading', { name: t('route.chart.title') }));
-  await capture('route-unreachable-timeline');
+  await capture(
+    'route-unreachable-timeline',
+    page.getByRole('heading', { name: t('route.chart.title') }),
+  );
 });
 
 test('route plan from an empty battery', async ({ route, t, capture }) => {

@@ -37,8 +37,7 @@ test('stations: results and detail', async ({ backend, phone, page, t, capture }
   await expect(page.getByTestId('ranked-station')).toHaveCount(3);
   await capture('stations-list');
 
-  await page.getByText('Haydarpaşa Otopark').scrollIntoViewIfNeeded();
-  await capture('stations-unpriced');
+  await capture('stations-unpriced', page.getByText('Haydarpaşa Otopark'));
 
   await page.getByLabel(t('stations.map'), { exact: true }).click();
   await capture('stations-map');
@@ -48,8 +47,7 @@ test('stations: results and detail', async ({ backend, phone, page, t, capture }
   await expect(page.getByText(t('stations.detail.reportTitle'))).toBeVisible();
   await capture('station-detail');
 
-  await page.getByText(t('stations.detail.reports')).scrollIntoViewIfNeeded();
-  await capture('station-detail-reports');
+  await capture('station-detail-reports', page.getByText(t('stations.detail.reports')));
 
   await page.getByRole('button', { name: t('stations.directions'), exact: true }).click();
   await expect(page.getByText('Google', { exact: false })).toBeVisible();
@@ -65,8 +63,7 @@ test('stations: imported data', async ({ phone, page, t, capture }) => {
 
   await page.getByLabel('AC', { exact: true }).click();
   await page.getByText(t('stations.unpricedSubtitle')).waitFor();
-  await page.getByText(t('stations.dataDate', { date: '' })).scrollIntoViewIfNeeded();
-  await capture('stations-imported-unpriced');
+  await capture('stations-imported-unpriced', page.getByText(t('stations.dataDate', { date: '' })));
 
   await cards.first().getByRole('button').first().click();
   await expect(page.getByText(t('stations.detail.reportTitle'))).toBeVisible();
@@ -85,8 +82,7 @@ test('stations: unpriced and outdated', async ({ backend, phone, page, t, captur
   await phone.setOffline(true);
   await capture('station-detail-offline-cached');
 
-  await page.getByText(t('stations.detail.noReports')).scrollIntoViewIfNeeded();
-  await capture('station-detail-no-tariff');
+  await capture('station-detail-no-tariff', page.getByText(t('stations.detail.noReports')));
 
   await phone.setOffline(false);
   replaceStations(backend, STATIONS.slice(0, 2));

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import type { ConsoleMessage, Page } from '@playwright/test';
+import type { ConsoleMessage, Locator, Page } from '@playwright/test';
 
 import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
 import { expect, test as base } from './fixtures';
@@ -13,7 +13,8 @@ import {
   type PhoneScreen,
 } from './phoneScreens';
 
-const LAYOUT_SETTLE_MS = 350;
+const RESIZE_DELAY_MS = 500;
+const RENDER_DELAY_MS = 300;
 
 /** Messages of the browser and of libraries, which the app's code does not cause. */
 const THIRD_PARTY_MESSAGES = [
@@ -46,13 +47,30 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)} ${nodes[0]?.failureSummary}`);
 }
 
+function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => {
+    const marginPx = 16;
+    // scrollIntoView would also scroll the ancestors that a phone cannot scroll.
+    let scrollView = element.parentElement;
+    while (scrollView && getComputedStyle(scrollView).overflowY !== 'auto') {
+      scrollView = scrollView.parentElement;
+    }
+    const offsetPx =
+      element.getBoundingClientRect().top - (scrollView?.getBoundingClientRect().top ?? 0);
+    scrollView?.scrollBy(0, offsetPx - marginPx);
+  });
+}
+
+/** `scrollTarget` is scrolled to the top of its list on each screen size. */
+type Capture = (name: string, scrollTarget?: Locator) => Promise<void>;
+
 export interface CaptureOptions {
   appearance: { screens: PhoneScreen[]; colorSchemes: ('dark' | 'light')[]; fontScale: number };
   /** Matches the console errors that a test provokes. */
   expectedError: RegExp | null;
 }
 
-export const test = base.extend<CaptureOptions & { capture: (name: string) => Promise<void> }>({
+export const test = base.extend<CaptureOptions & { capture: Capture }>({
   appearance: [
     {
       screens: [SMALL_SCREEN, REGULAR_SCREEN],
@@ -85,13 +103,17 @@ export const test = base.extend<CaptureOptions & { capture: (name: string) => Pr
     });
     page.on('pageerror', (error) => consoleProblems.push(error.message));
 
-    await use(async (name) => {
+    await use(async (name, scrollTarget) => {
       isCapturing = true;
-      for (const colorScheme of colorSchemes) {
-        await page.emulateMedia({ colorScheme });
-        for (const screen of screens) {
-          await emulateScreen(page, session, screen);
-          await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      for (const screen of screens) {
+        await emulateScreen(page, session, screen);
+        await page.waitForTimeout(RESIZE_DELAY_MS);
+        if (scrollTarget) {
+          await scrollToTop(scrollTarget);
+        }
+        for (const colorScheme of colorSchemes) {
+          await page.emulateMedia({ colorScheme });
+          await page.waitForTimeout(RENDER_DELAY_MS);
           await expect(
             page.locator('[data-map-state]:not([data-map-state=idle]):visible'),
           ).toHaveCount(0);

@@ -14,15 +14,6 @@ export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Scrolls `locator` to the top of its list, now and after each change of the viewport. */
-export function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => {
-    element.style.scrollMarginTop = '24px';
-    element.scrollIntoView();
-    window.onresize = () => setTimeout(() => element.scrollIntoView(), 100);
-  });
-}
-
 /** Saves the open form and waits for it to close. */
 export async function saveForm(page: Page, t: TFunction): Promise<void> {
   await getButton(page, t('common.save')).click();

@@ -126,7 +126,7 @@ test('session form', async ({ phone, page, backend, t, capture }) => {
   await capture('session-form-validation');
 
   await page.getByRole('button', { name: t('log.station.nearby') }).click();
-  await expect(page.getByText(/ · [\d.,]+ km$/).first()).toBeVisible();
+  await expect(page.getByText(/ · [\d.,]+\skm$/).first()).toBeVisible();
   await capture('session-form-nearby');
 
   await page.getByLabel(t('log.station.search')).fill('zzzz');

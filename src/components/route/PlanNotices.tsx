@@ -5,7 +5,6 @@ import { assessChargeRisk, type ConditionsBasis } from '../../domain/planSelecti
 import { hasUnreachableLeg, isDestinationReachable } from '../../domain/routePlan';
 import { countStationFilters } from '../../domain/tripInputs';
 import { useSettings } from '../../hooks/data/useRecords';
-import { useFaultyStop } from '../../hooks/route/useFaultyStop';
 import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
 import type { PlanView } from '../../hooks/route/useRouteView';
 import { useFormat } from '../../hooks/useFormat';
@@ -138,7 +137,7 @@ function DestinationChargerNotice({ trip, view }: PlanNoticesProps): ReactElemen
 /** The plan does not change by itself, because the driver may already be following it. */
 function FaultyStopNotice({ trip, view }: PlanNoticesProps): ReactElement | null {
   const { t } = useTranslation();
-  const stop = useFaultyStop(view.plans[view.mode].stops);
+  const stop = trip.faultyStop;
   return stop ? (
     <Notice
       tone="error"
@@ -153,8 +152,7 @@ function FaultyStopNotice({ trip, view }: PlanNoticesProps): ReactElement | null
 export function PlanErrors(props: PlanNoticesProps): ReactElement {
   return (
     <>
-      {/* The key discards the reports that the server has already applied to newer plans. */}
-      <FaultyStopNotice key={props.view.submissionId} {...props} />
+      <FaultyStopNotice {...props} />
       <UnreachableNotice {...props} />
     </>
   );

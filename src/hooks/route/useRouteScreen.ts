@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import type { ConditionsBasis } from '../../domain/planSelection';
+import type { RouteStop } from '../../domain/routePlan';
 import { buildRouteQuery } from '../../domain/routeQuery';
 import {
   CURRENT_LOCATION,
@@ -11,6 +12,7 @@ import {
   type TripOptions,
 } from '../../domain/tripInputs';
 import { useSettings } from '../data/useRecords';
+import { useFaultyStop } from './useFaultyStop';
 import { type RouteView, type TripDescription, useRouteView } from './useRouteView';
 import { useTripEndpoints } from './useTripEndpoints';
 import { type TripInputsState, useTripInputs } from './useTripInputs';
@@ -34,6 +36,8 @@ export interface RouteScreenState extends TripInputsState {
   view: RouteView;
   /** The inputs of the plans in `view`, or the current inputs if it has none. */
   shownTrip: TripDescription;
+  /** The first stop in `view` that was reported faulty after planning. */
+  faultyStop: RouteStop | undefined;
   /** Changes with each request to plan. Undefined while the form is shown. */
   submissionId: number | undefined;
   overlay: RouteOverlay | null;
@@ -102,6 +106,7 @@ export function useRouteScreen(): RouteScreenState {
       : null,
     isTripCleared,
   );
+  const faultyStop = useFaultyStop(view);
 
   /**
    * A replan keeps the `expected` basis, but reassesses a pinned `requested` one. It keeps the start
@@ -127,6 +132,7 @@ export function useRouteScreen(): RouteScreenState {
     ...tripInputs,
     view,
     shownTrip: view.status === 'ready' ? view : currentTrip,
+    faultyStop,
     submissionId: submission?.id,
     overlay,
     setOverlay,

@@ -156,6 +156,17 @@ describe('a new trip from the form', () => {
     expect(screen.getByText('My location → Bodrum')).toBeOnTheScreen();
   });
 
+  it('keeps the warning about a faulty stop of the previous plan', async () => {
+    const app = await showFirstPlan();
+    await reportFaultyStop(app);
+    app.server.handle('get', '/route', () => createProblem(429, 'rate_limited'));
+
+    await submitOtherDestination(app);
+
+    await screen.findByText(t('route.replan.failed'));
+    expect(screen.getByText(t('route.notices.faultyStopTitle'))).toBeOnTheScreen();
+  });
+
   it('shows "Route not found" without the previous plan', async () => {
     const app = await showFirstPlan();
     app.server.handle('get', '/route', () => createProblem(404, 'route_not_found'));

@@ -58,7 +58,9 @@ export function useRouteView(
   if (submission && view.status === 'ready') {
     const isRetained = view.plans === retained?.view.plans && view.mode === retained.view.mode;
     if (!isRetained) {
-      setRetained({ tripId: submission.tripId, view });
+      // A mode change on the previous trip's plans must not assign them to the current trip.
+      const { tripId } = view.replan && retained ? retained : submission;
+      setRetained({ tripId, view });
     }
   } else if (retained && isTripCleared) {
     setRetained(null);

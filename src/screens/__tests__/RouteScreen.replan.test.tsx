@@ -167,6 +167,20 @@ describe('a new trip from the form', () => {
     expect(screen.getByText(t('route.notices.faultyStopTitle'))).toBeOnTheScreen();
   });
 
+  it('shows its own failure on a retry after a mode change on the previous plan', async () => {
+    const app = await showFirstPlan();
+    app.server.handle('get', '/route', () => createProblem(429, 'rate_limited'));
+    await submitOtherDestination(app);
+    await screen.findByText(t('route.replan.failed'));
+    await app.user.press(screen.getByRole('radio', { name: /^Fastest/ }));
+    app.server.handle('get', '/route', () => createProblem(404, 'route_not_found'));
+
+    await pressButton(app, t('common.retry'));
+
+    await screen.findByText('Route not found');
+    expect(screen.queryByRole('button', PREVIOUS_STOP)).toBeNull();
+  });
+
   it('shows "Route not found" without the previous plan', async () => {
     const app = await showFirstPlan();
     app.server.handle('get', '/route', () => createProblem(404, 'route_not_found'));

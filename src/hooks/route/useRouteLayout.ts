@@ -41,11 +41,13 @@ export function useRouteLayout(isSheetShown: boolean): RouteLayout {
 
   const topInset = safeArea.top + spacing.sm + topBarHeight;
   const expandedHeight = screenHeight - topInset - spacing.sm;
-  const halfHeight = Math.max(
+  const preferredHalfHeight = Math.max(
     Math.round(screenHeight * HALF_SHEET_RATIO),
     tabBarInset + MIN_HALF_CONTENT_HEIGHT,
   );
-  const collapsedHeight = tabBarInset + COLLAPSED_CONTENT_HEIGHT;
+  // The snap points must also ascend in a low window, such as Android's split screen.
+  const halfHeight = Math.min(preferredHalfHeight, expandedHeight - spacing.lg);
+  const collapsedHeight = Math.min(tabBarInset + COLLAPSED_CONTENT_HEIGHT, halfHeight - spacing.lg);
 
   const sheetHeight = sheetIndex === SHEET_INDEX.collapsed ? collapsedHeight : halfHeight;
 

@@ -17,11 +17,12 @@ const ABBREVIATIONS: &str = "AC AOSB ASO AŞ ATO AVM BP DC DSİ GOP GYO İDO İG
 const PARTICLES: &str = "and ile in of the ve";
 
 /// Spellings of upper-case words that the rules would get wrong: particles, words that resemble an
-/// abbreviation, and words whose `I` is dotted although vowel harmony allows `ı`.
+/// abbreviation, and words whose `I` does not follow vowel harmony.
 const IRREGULAR_SPELLINGS: &str = "by km ve \
     Alp Alt Apt Art Blu Cd Dr İbn İlk Inn İnş İst Ltd Mh Pro Sk Sky Spa Şti The Üst \
-    Alive Anthill Atlantis Big Capacity Capital Carmine Fabrika Family Fit İstanbul İstasyonu \
-    İzmir Kadir Mandarin Mardin Marin Marina Mavi Mithra Oasis Pizza Radisson";
+    Addis Alive Anthill Atlantis Babillon Big Capacity Capital Carmine Dumlupınar Fabrika Family \
+    Fit Hadim Halimbey Hillstanbul İstanbul İstasyonu İzmir Kadir Mandarin Mandarins Mardin Marin \
+    Marina Mavi Misafir Mithra Nidapark Oasis Pizza Radisson";
 
 static ABBREVIATIONS_BY_KEY: LazyLock<HashMap<String, &str>> =
     LazyLock::new(|| index_words(ABBREVIATIONS));
@@ -223,6 +224,14 @@ mod tests {
         assert_eq!(
             format_title_case("BALIKESİR KAĞITHANE IĞDIR AYDIN GIDA OTOPARKI TIP"),
             "Balıkesir Kağıthane Iğdır Aydın Gıda Otoparkı Tıp"
+        );
+    }
+
+    #[test]
+    fn uses_listed_spelling_against_vowel_harmony() {
+        assert_eq!(
+            format_title_case("MANDARINS MISAFIR DUMLUPINAR"),
+            "Mandarins Misafir Dumlupınar"
         );
     }
 

@@ -7,7 +7,7 @@ import { buildVehicleModel } from './recordBuilders';
 
 export const ROUTE_MODEL = buildVehicleModel();
 
-/** An app whose server answers `GET /route` with `selectPlan`. */
+/** An app whose server responds to `GET /route` with `selectPlan`. */
 export async function setUpRouteApp(
   selectPlan?: (query: URLSearchParams) => RoutePlan | Response,
 ): Promise<AppHarness> {

@@ -27,7 +27,7 @@ export interface PinPlacement {
   leaderLength: number;
 }
 
-interface Surroundings {
+interface LayoutContext {
   /** The bodies of placed pins, and the fixed obstacles. */
   occupiedAreas: Rectangle[];
   /** The points of all pins. */
@@ -89,8 +89,8 @@ function sampleLeader(point: Point, { body, leaderLength }: PinPlacement): Point
   });
 }
 
-function calculateCost(point: Point, placement: PinPlacement, surroundings: Surroundings): number {
-  const { occupiedAreas, pinPoints, leaderPoints, visibleArea } = surroundings;
+function calculateCost(point: Point, placement: PinPlacement, context: LayoutContext): number {
+  const { occupiedAreas, pinPoints, leaderPoints, visibleArea } = context;
   const { body, leaderLength } = placement;
   const countCovered = (points: Point[]): number =>
     points.filter((other) => other !== point && containsPoint(body, other)).length;
@@ -107,15 +107,15 @@ function calculateCost(point: Point, placement: PinPlacement, surroundings: Surr
   );
 }
 
-function selectPlacement(pin: PinToLayOut, surroundings: Surroundings): PinPlacement {
+function selectPlacement(pin: PinToLayOut, context: LayoutContext): PinPlacement {
   let bestPlacement = placeOnPoint(pin);
-  let bestCost = calculateCost(pin.point, bestPlacement, surroundings);
+  let bestCost = calculateCost(pin.point, bestPlacement, context);
   for (const placement of listDisplacedPlacements(pin)) {
     // A placement costs at least its leaderLength, and the lengths ascend.
     if (placement.leaderLength >= bestCost) {
       break;
     }
-    const cost = calculateCost(pin.point, placement, surroundings);
+    const cost = calculateCost(pin.point, placement, context);
     if (cost < bestCost) {
       bestPlacement = placement;
       bestCost = cost;
@@ -133,7 +133,7 @@ export function layOutPins<Pin extends PinToLayOut>(
   obstacles: Rectangle[],
   visibleArea: Rectangle,
 ): (Pin & PinPlacement)[] {
-  const surroundings: Surroundings = {
+  const context: LayoutContext = {
     occupiedAreas: [...obstacles],
     pinPoints: pins.map(({ point }) => point),
     leaderPoints: [],
@@ -141,18 +141,18 @@ export function layOutPins<Pin extends PinToLayOut>(
   };
 
   function addPlacement(pin: Pin, placement: PinPlacement): Pin & PinPlacement {
-    surroundings.occupiedAreas.push(placement.body);
-    surroundings.leaderPoints.push(...sampleLeader(pin.point, placement));
+    context.occupiedAreas.push(placement.body);
+    context.leaderPoints.push(...sampleLeader(pin.point, placement));
     return { ...pin, ...placement };
   }
 
   // Placed first, so that a displaced pin does not displace others in turn.
   const undisplacedPins = pins.map((pin) => {
     const placement = placeOnPoint(pin);
-    const isFree = calculateCost(pin.point, placement, surroundings) === 0;
+    const isFree = calculateCost(pin.point, placement, context) === 0;
     return isFree ? addPlacement(pin, placement) : null;
   });
   return pins.map(
-    (pin, index) => undisplacedPins[index] ?? addPlacement(pin, selectPlacement(pin, surroundings)),
+    (pin, index) => undisplacedPins[index] ?? addPlacement(pin, selectPlacement(pin, context)),
   );
 }

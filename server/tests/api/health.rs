@@ -3,7 +3,7 @@ use serde_json::json;
 use crate::support::{ProblemAssertions, TestApp};
 
 #[tokio::test]
-async fn states_version_when_ready() {
+async fn returns_version_when_ready() {
     let app = TestApp::start().await;
 
     let health = app.get_json("/health").await;

@@ -1,7 +1,7 @@
 use crate::support::{ProblemAssertions, TestApp};
 
 #[tokio::test]
-async fn answers_unknown_path_with_problem() {
+async fn returns_problem_for_unknown_path() {
     let app = TestApp::start().await;
 
     let response = app.server.get("/unknown").await;
@@ -10,7 +10,7 @@ async fn answers_unknown_path_with_problem() {
 }
 
 #[tokio::test]
-async fn answers_unsupported_method_with_problem() {
+async fn returns_problem_for_unsupported_method() {
     let app = TestApp::start().await;
 
     let response = app.server.post("/health").await;

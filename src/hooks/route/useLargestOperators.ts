@@ -2,7 +2,7 @@ import { useOperators } from '../data/useOperators';
 
 const OPERATOR_COUNT = 8;
 
-/** The names of the operators with the most stations. Empty until the server has answered. */
+/** The names of the operators with the most stations. Empty until the server has responded. */
 export function useLargestOperators(): string[] {
   const { data = [] } = useOperators();
   return [...data]

@@ -5,7 +5,7 @@ import { readData } from '../../services/api/client';
 import { useApi } from '../data/useApi';
 import { useSettings } from '../data/useRecords';
 
-/** The level-road range in km. Undefined without a model, and until the server has answered. */
+/** The level-road range in km. Undefined without a model, and until the server has responded. */
 export function usePresetRange(
   modelId: string | undefined,
   conditions: Conditions | null,

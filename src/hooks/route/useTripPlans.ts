@@ -18,7 +18,7 @@ import { useSettings } from '../data/useRecords';
 
 export interface ShownPlans {
   status: 'ready';
-  /** The `submissionId` of the request that `plans` answer. */
+  /** The `submissionId` of the request that returned `plans`. */
   submissionId: number;
   /** All three modes share `basis`, so that their figures are comparable. */
   plans: PlanSet;

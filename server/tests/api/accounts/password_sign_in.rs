@@ -135,7 +135,7 @@ async fn resets_throttle_after_code_sign_in() {
 }
 
 #[tokio::test]
-async fn answers_only_10_of_20_concurrent_guesses_across_replicas() {
+async fn verifies_only_10_of_20_concurrent_guesses_across_replicas() {
     let app = TestApp::start().await;
     let replicas = [&app, &app.start_replica().await];
     sign_in_with_password(&app).await;

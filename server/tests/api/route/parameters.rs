@@ -54,7 +54,7 @@ async fn month_defaults_to_current_one_in_turkey() {
 }
 
 #[tokio::test]
-async fn answers_route_not_found_far_from_roads() {
+async fn returns_route_not_found_far_from_roads() {
     let route = RouteApp::start([]).await;
 
     let response = route.request_plan(json!({ "to": "43,34" })).await;

@@ -19,7 +19,7 @@ async fn cut_connections_under_load<'a>(
 }
 
 #[tokio::test]
-async fn answers_503_with_retry_after() {
+async fn returns_503_with_retry_after() {
     let (app, availability) = start_app_behind_proxy().await;
     let driver = Driver::create(&app).await;
 

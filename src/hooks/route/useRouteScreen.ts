@@ -11,6 +11,7 @@ import {
   type PlanMode,
   type TripOptions,
 } from '../../domain/tripInputs';
+import { useAccountState } from '../data/useAccountState';
 import { useSettings } from '../data/useRecords';
 import { useFaultyStop } from './useFaultyStop';
 import { type RouteView, type TripDescription, useRouteView } from './useRouteView';
@@ -64,6 +65,16 @@ function findMissingInput({ inputs, model }: TripInputsState): RouteOverlay | nu
   return model ? null : 'model';
 }
 
+/** True in the one render in which a signed-in user is replaced by another, or by a guest. */
+function useHasUserChanged(): boolean {
+  const userId = useAccountState(({ account }) => account?.userId);
+  const [previousUserId, setPreviousUserId] = useState(userId);
+  if (userId !== previousUserId) {
+    setPreviousUserId(userId);
+  }
+  return previousUserId !== undefined && userId !== previousUserId;
+}
+
 export function useRouteScreen(): RouteScreenState {
   const tripInputs = useTripInputs();
   const { inputs, model, updateInputs } = tripInputs;
@@ -88,15 +99,16 @@ export function useRouteScreen(): RouteScreenState {
   const basis = plans.status === 'ready' ? plans.basis : submission?.pinnedBasis;
 
   const missingInput = findMissingInput(tripInputs);
-  // A sign-out removes the trip's inputs. The next trip must not inherit its position or plans.
-  const isTripCleared = tripInputs.isRestored && missingInput !== null;
+  // The next driver or trip must not inherit this trip's position or plans.
+  const hasUserChanged = useHasUserChanged();
+  const isTripCleared = hasUserChanged || (tripInputs.isRestored && missingInput !== null);
   if (submission && isTripCleared) {
     setSubmission(null);
   }
 
   const currentTrip = { inputs, model, endpoints };
   const view = useRouteView(
-    submission && !missingInput
+    submission && !missingInput && !isTripCleared
       ? {
           tripId: submission.tripId,
           result: locationFailure ? { status: 'locationFailure', failure: locationFailure } : plans,

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createProblem } from '../../../dev/fake-server/fakeServer';
 import { type AppHarness, setUpApp, t } from '../../../dev/testing/appHarness';
+import { fillField } from '../../../dev/testing/carSteps';
 import { buildVehicle, buildVehicleModel } from '../../../dev/testing/recordBuilders';
 import {
   choosePlace,
@@ -246,4 +247,22 @@ it('discards the previous plan at sign-out', async () => {
 
   expect(await screen.findByText(t('errors.codes.rate_limited'))).toBeOnTheScreen();
   expect(screen.queryByText(t('route.timeline.title'))).toBeNull();
+});
+
+it('discards the plan when another driver signs in after an expired session', async () => {
+  const app = await setUpRouteApp();
+  // The second driver has a stored trip, so the inputs stay complete.
+  await app.signIn({ email: 'second@example.com', password: 'correct password' });
+  await fillTrip(app);
+  await app.signIn({ password: 'first password' });
+  await planTrip(app);
+  app.server.handle('get', '/route', () => createProblem(401, 'unauthorized'));
+  await pressButton(app, t('route.replan.action'));
+  await pressButton(app, t('route.replan.submit'));
+
+  await fillField(t('account.signIn.email'), 'second@example.com');
+  await fillField(t('account.signIn.password'), 'correct password');
+  await pressButton(app, t('common.signIn'));
+
+  expect(await screen.findByRole('button', { name: t('route.form.submit') })).toBeOnTheScreen();
 });

@@ -14,6 +14,15 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
+/** Larger variants scale less, so that amounts do not break and headings stay below `title`. */
+function getMaxFontScale(variant: TextVariant): number {
+  const { fontSize } = typography[variant];
+  if (fontSize >= typography.title.fontSize) {
+    return maxFontScales.largeVariant;
+  }
+  return fontSize >= typography.headline.fontSize ? maxFontScales.heading : maxFontScales.content;
+}
+
 export function AppText({
   variant = 'body',
   color,
@@ -30,11 +39,9 @@ export function AppText({
     fontVariant: ['tabular-nums'],
     textAlign: align,
   };
-  // A long amount in a large variant would otherwise break in the middle of the number.
-  const isLargeVariant = typography[variant].fontSize >= typography.title.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={isLargeVariant ? maxFontScales.largeVariant : maxFontScales.content}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[variantStyle, style]}
     />

@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
   label: { flexShrink: 1 },

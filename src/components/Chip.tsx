@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { maxFontScales } from '../theme/tokens';
 import { createThemedStyles } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -39,7 +40,13 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size="sm" color={color} />}
-        <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.chrome}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size="xs" color={color} />}

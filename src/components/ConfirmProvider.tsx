@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmContext, type Confirm, type ConfirmOptions } from '../hooks/useConfirm';
 import { createThemedStyles } from '../theme/useTheme';
@@ -27,6 +28,7 @@ function ConfirmDialog({
 }: ConfirmRequest): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -37,7 +39,7 @@ function ConfirmDialog({
       onRequestClose={() => resolve(false)}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
-        <Card style={styles.dialog}>
+        <Card style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <Column gap="sm">
             <Row justify="center">
               <IconTile icon={icon} size="xl" tone={isDestructive ? 'error' : 'warning'} />
@@ -92,7 +94,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
   dialog: {
@@ -101,5 +103,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     gap: spacing.xl,
     padding: spacing.xl,
     borderRadius: radii.sheet,
+    borderWidth: sizes.border,
+    borderColor: colors.divider,
   },
 }));

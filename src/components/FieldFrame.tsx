@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
 import { Column, Row } from './Stack';
 
 export interface FieldFrameProps {
@@ -12,6 +13,32 @@ export interface FieldFrameProps {
   /** Replaces `hint`. */
   error?: string;
   isOptional?: boolean;
+  /** A text button after the hint or error, or below it if both do not fit on one line. */
+  action?: ReactNode;
+}
+
+function FieldMessage({ hint, error }: Pick<FieldFrameProps, 'hint' | 'error'>): ReactNode {
+  if (error) {
+    return (
+      <Row gap="xs" align="flex-start" style={styles.shrinkable}>
+        <FirstLineIcon name="alert-circle" size="sm" color="error" textVariant="caption" />
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="error"
+          style={styles.shrinkable}
+        >
+          {error}
+        </AppText>
+      </Row>
+    );
+  }
+  return hint ? (
+    <AppText variant="caption" color="muted" style={styles.shrinkable}>
+      {hint}
+    </AppText>
+  ) : null;
 }
 
 /** The label above a form control, and the hint or error below it. */
@@ -20,13 +47,14 @@ export function FieldFrame({
   hint,
   error,
   isOptional,
+  action,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <Column gap="sm">
-      <Row justify="space-between">
-        <AppText variant="bodyStrong" style={styles.text}>
+      <Row>
+        <AppText variant="bodyStrong" style={styles.label}>
           {label}
         </AppText>
         {isOptional && (
@@ -36,27 +64,19 @@ export function FieldFrame({
         )}
       </Row>
       {children}
-      {error ? (
-        <Row gap="xs" align="flex-start">
-          <Icon name="alert-circle" size="sm" color="error" />
-          <AppText
-            role="alert"
-            aria-live="polite"
-            variant="caption"
-            color="error"
-            style={styles.text}
-          >
-            {error}
-          </AppText>
+      {error || hint || action ? (
+        <Row canWrap>
+          <FieldMessage hint={hint} error={error} />
+          {action && <View style={styles.action}>{action}</View>}
         </Row>
-      ) : null}
-      {hint && !error ? (
-        <AppText variant="caption" color="muted">
-          {hint}
-        </AppText>
       ) : null}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
+  // The negative margins cancel the button's padding, so that its text aligns with the field.
+  action: { marginLeft: 'auto', marginRight: -spacing.sm, marginVertical: -spacing.sm },
+});

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { maxFontScales } from '../theme/tokens';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -32,6 +33,7 @@ export function InputBox({
   const styles = useInputStyles();
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
+  const multilineStyle = [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * useFontScale() }];
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.box, style, isFocused && styles.focused, hasError && styles.invalid]}>
@@ -55,7 +57,11 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          !trailing && styles.withoutTrailing,
+          inputProps.multiline && multilineStyle,
+        ]}
       />
       {trailing}
     </View>
@@ -89,6 +95,7 @@ export const useInputStyles = createThemedStyles(
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    multiline: { minHeight: MULTILINE_MIN_HEIGHT, textAlignVertical: 'top' },
+    withoutTrailing: { marginRight: spacing.sm },
+    multiline: { textAlignVertical: 'top' },
   }),
 );

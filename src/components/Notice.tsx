@@ -4,6 +4,7 @@ import { AccessibilityInfo, Platform, View, type StyleProp, type ViewStyle } fro
 import type { Tone } from '../theme/colors';
 import { createThemedStyles, useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
+import { FirstLineIcon } from './FirstLineIcon';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
@@ -49,14 +50,14 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: background }, style]}
     >
-      <Icon name={icon} tone={tone} />
-      <Column isFlexible>
+      <FirstLineIcon name={icon} tone={tone} textVariant={title ? 'bodyStrong' : 'caption'} />
+      <Column isFlexible gap="xxs">
         {title ? (
           <AppText variant="bodyStrong" tone={tone}>
             {title}
           </AppText>
         ) : null}
-        <AppText variant="caption" tone={tone} style={styles.message}>
+        <AppText variant="caption" tone={tone}>
           {message}
         </AppText>
         {action && (
@@ -77,15 +78,16 @@ const useStyles = createThemedStyles(({ spacing, radii, sizes }) => ({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.sm,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md + spacing.xxs,
     borderRadius: radii.control,
   },
-  message: { marginVertical: spacing.xxs },
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
     marginBottom: -spacing.sm,
   },
   actionLabel: { flexShrink: 1 },

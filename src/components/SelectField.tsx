@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
     paddingRight: spacing.sm,
   },
   text: { flex: 1 },

@@ -33,7 +33,7 @@ export function SettingsRow({
   const content = (
     <>
       <IconTile icon={icon} tone={tone} shape="square" />
-      <Column isFlexible gap="xxs">
+      <Column isFlexible gap="xxs" style={styles.text}>
         <AppText variant="bodyStrong" color={tone === 'error' ? 'error' : 'heading'}>
           {title}
         </AppText>
@@ -49,7 +49,7 @@ export function SettingsRow({
     </>
   );
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={[styles.row, styles.staticRow]}>{content}</View>;
   }
   return (
     <Touchable
@@ -72,5 +72,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  // Keeps the icon beside the title when `subtitle` is a paragraph.
+  staticRow: { alignItems: 'flex-start' },
+  text: { alignSelf: 'center' },
   subtitle: { flexShrink: 1 },
 });

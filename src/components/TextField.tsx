@@ -16,6 +16,7 @@ export function TextField({
   hint,
   error,
   isOptional,
+  action,
   unit,
   trailing,
   ...inputProps
@@ -26,7 +27,7 @@ export function TextField({
     </AppText>
   ) : null;
   return (
-    <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional}>
+    <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional} action={action}>
       <InputBox
         {...inputProps}
         label={label}

@@ -31,7 +31,7 @@ export const lightColors = {
   backdrop: 'rgba(11, 15, 14, 0.55)',
   transparent: 'transparent',
   tones: {
-    success: { foreground: '#087A54', background: '#E6F7F0' },
+    success: { foreground: '#087A54', background: '#D5F6E7' },
     warning: { foreground: '#92400E', background: '#FEF3C7' },
     error: { foreground: '#B91C1C', background: '#FEE2E2' },
     info: { foreground: '#0369A1', background: '#E0F2FE' },
@@ -82,7 +82,7 @@ export const darkColors: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.7)',
   transparent: 'transparent',
   tones: {
-    success: { foreground: '#4AE2AC', background: '#0E2A22' },
+    success: { foreground: '#4AE2AC', background: '#11362B' },
     warning: { foreground: '#FBBF24', background: '#342D15' },
     error: { foreground: '#F87171', background: '#331F1E' },
     info: { foreground: '#38BDF8', background: '#182938' },

@@ -38,6 +38,7 @@ export const maxFontScales = {
   tabLabel: 1.15,
   chrome: 1.4,
   largeVariant: 1.6,
+  heading: 1.7,
   content: 2,
 } as const;
 

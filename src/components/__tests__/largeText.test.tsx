@@ -9,6 +9,7 @@ afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['body', 2],
+  ['section', 1.7],
   ['largeFigure', 1.6],
 ] as const)('enlarges %s text at most %d times', async (variant, expectedScale) => {
   await renderWithDesign(<AppText variant={variant}>₺12.345,67</AppText>);

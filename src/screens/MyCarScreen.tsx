@@ -7,7 +7,7 @@ import { ConsumptionSection } from '../components/car/ConsumptionSection';
 import { VehicleCard } from '../components/car/VehicleCard';
 import { VehicleChips } from '../components/car/VehicleChips';
 import { Card } from '../components/Card';
-import { IconButton } from '../components/IconButton';
+import { Chip } from '../components/Chip';
 import { ReminderSection } from '../components/reminders/ReminderSection';
 import { SettingsSection } from '../components/settings/SettingsSection';
 import { EmptyState } from '../components/StateViews';
@@ -64,7 +64,7 @@ export function MyCarScreen({ navigation, route }: TabScreenProps<'MyCar'>): Rea
     <TabScreen
       title={t('common.tabs.MyCar')}
       onRefresh={status === 'guest' ? undefined : refreshRecords}
-      headerActions={vehicle && <IconButton {...addAction} />}
+      headerActions={vehicle && <Chip {...addAction} />}
       headerContent={
         vehicles.length > 1 && (
           <VehicleChips

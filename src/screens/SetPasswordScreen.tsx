@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ForgotPasswordButton } from '../components/account/ForgotPasswordButton';
 import { PasswordField } from '../components/account/PasswordField';
-import { Button } from '../components/Button';
 import { FormScreen } from '../components/FormScreen';
 import { Notice } from '../components/Notice';
 import { PASSWORD_LIMITS } from '../hooks/account/credentialSchemas';
@@ -26,6 +26,7 @@ export function SetPasswordScreen({ navigation }: StackScreenProps<'SetPassword'
           name="currentPassword"
           nextField="password"
           label={t('account.password.current')}
+          action={<ForgotPasswordButton onPress={() => navigation.navigate('SignIn')} />}
           autoComplete="current-password"
         />
       )}
@@ -37,13 +38,6 @@ export function SetPasswordScreen({ navigation }: StackScreenProps<'SetPassword'
         autoComplete="new-password"
       />
       <Notice icon="phone-portrait-outline" message={t('account.password.otherPhones')} />
-      {needsCurrentPassword && (
-        <Button
-          variant="text"
-          label={t('account.signIn.forgotPassword')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
-      )}
     </FormScreen>
   );
 }

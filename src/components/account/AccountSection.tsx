@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountActions } from '../../hooks/account/useAccountActions';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useRequireSignIn } from '../../hooks/account/useRequireSignIn';
+import { formatEmailAddress } from '../../utils/emailAddress';
 import { Button } from '../Button';
 import { SettingsGroup } from '../SettingsGroup';
 import { SettingsRow } from '../SettingsRow';
@@ -27,7 +28,7 @@ export function AccountSection(): ReactElement | null {
         <SettingsRow
           icon="person-outline"
           tone="success"
-          title={user.email}
+          title={formatEmailAddress(user.email)}
           subtitle={t(
             user.isEmailVerified ? 'account.section.verified' : 'account.section.unverified',
           )}

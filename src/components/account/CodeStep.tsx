@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useCodeVerification } from '../../hooks/account/useCodeVerification';
 import type { CompleteSignIn } from '../../hooks/account/useCompleteSignIn';
 import { sizes } from '../../theme/tokens';
+import { formatEmailAddress } from '../../utils/emailAddress';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
@@ -39,7 +40,7 @@ export function CodeStep({ email, completeSignIn, onChangeAddress }: CodeStepPro
       <SignInHeading
         symbol={<IconTile icon="mail-unread-outline" size="lg" shape="square" />}
         title={t('account.code.heading')}
-        message={t('account.code.sentTo', { email })}
+        message={t('account.code.sentTo', { email: formatEmailAddress(email) })}
       />
       <CodeInput
         label={t('account.code.label')}

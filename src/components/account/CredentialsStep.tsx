@@ -11,6 +11,7 @@ import { Logo } from '../illustrations/Logo';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { SegmentedControl } from '../SegmentedControl';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { PasswordField } from './PasswordField';
 import { SignInHeading } from './SignInHeading';
 
@@ -77,16 +78,10 @@ export function CredentialsStep({ state }: { state: SignInState }): ReactElement
           name="password"
           label={t('account.signIn.password')}
           hint={t('account.password.hint', { limit: PASSWORD_LIMITS.minLength })}
+          action={<ForgotPasswordButton onPress={() => selectMethod('code')} />}
           autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={submitCredentials}
-        />
-      )}
-      {usesPassword && (
-        <Button
-          variant="text"
-          label={t('account.signIn.forgotPassword')}
-          onPress={() => selectMethod('code')}
         />
       )}
       {!user && (

@@ -11,13 +11,14 @@ import { HealthChart } from './HealthChart';
 /** The latest reading and the chart. `entries` are oldest first; it renders nothing if empty. */
 export function HealthSummary({ entries }: { entries: BatteryHealthEntry[] }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDate, formatDistance, formatNumber, formatPercent } = useFormat();
+  const { formatDate, formatDistance, formatPercent } = useFormat();
   const [firstEntry] = entries;
   const latestEntry = entries.at(-1);
   if (!firstEntry || !latestEntry) {
     return null;
   }
   const changePct = latestEntry.sohPct - firstEntry.sohPct;
+  const hasGained = changePct > 0;
   const distanceKm = latestEntry.odometerKm - firstEntry.odometerKm;
 
   return (
@@ -27,9 +28,9 @@ export function HealthSummary({ entries }: { entries: BatteryHealthEntry[] }): R
           <AppText variant="largeFigure">{formatPercent(latestEntry.sohPct, 1, 1)}</AppText>
           {distanceKm > 0 && (
             <Badge
-              icon={changePct < 0 ? 'trending-down' : 'trending-up'}
-              label={t('car.health.change', {
-                change: formatNumber(changePct, 1),
+              icon={hasGained ? 'trending-up' : 'trending-down'}
+              label={t(hasGained ? 'car.health.gain' : 'car.health.loss', {
+                change: formatPercent(Math.abs(changePct), 1),
                 distance: formatDistance(distanceKm),
               })}
             />

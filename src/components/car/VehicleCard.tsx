@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getVehicleName } from '../../domain/vehicleName';
 import { useVehicleProgress } from '../../hooks/car/useVehicleProgress';
 import { useRecordMutations } from '../../hooks/data/useRecordMutations';
 import { useSettings, useVehicles } from '../../hooks/data/useRecords';
@@ -48,6 +47,27 @@ function useVehicleMetrics({ id, model }: Vehicle): Metric[] {
   ];
 }
 
+function VehicleTitle({ vehicle: { nickname, model } }: { vehicle: Vehicle }): ReactElement {
+  if (nickname) {
+    return (
+      <>
+        <AppText role="heading" variant="section">
+          {nickname}
+        </AppText>
+        <AppText color="muted">{formatModelName(model)}</AppText>
+      </>
+    );
+  }
+  return (
+    <AppText role="heading" variant="section">
+      <AppText variant="bodyStrong" color="accent">
+        {model.make}
+      </AppText>
+      {`\n${model.model}`}
+    </AppText>
+  );
+}
+
 export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -65,12 +85,7 @@ export function VehicleCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
       <VehiclePhotoPanel vehicle={vehicle} />
       <Row style={styles.heading}>
         <Column isFlexible gap="xxs" align="flex-start">
-          <AppText role="heading" variant="section">
-            {getVehicleName(vehicle)}
-          </AppText>
-          {vehicle.nickname ? (
-            <AppText color="muted">{formatModelName(vehicle.model)}</AppText>
-          ) : null}
+          <VehicleTitle vehicle={vehicle} />
           {hasSeveralVehicles && vehicle.isPrimary && (
             <Badge tone="success" icon="star" label={t('car.primary')} />
           )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { getVehicleName } from '../../domain/vehicleName';
+import { getShortVehicleName, getVehicleName } from '../../domain/vehicleName';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Vehicle } from '../../services/api/types';
 import { spacing } from '../../theme/tokens';
@@ -32,7 +32,8 @@ export function VehicleChips({ vehicles, selectedId, onSelect }: VehicleChipsPro
             <Chip
               role="radio"
               icon={vehicle.isPrimary ? 'star' : undefined}
-              label={getVehicleName(vehicle)}
+              label={getShortVehicleName(vehicle, vehicles)}
+              accessibilityLabel={getVehicleName(vehicle)}
               isSelected={vehicle.id === selectedId}
               onPress={() => onSelect(vehicle.id)}
             />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/ServicesProvider';
+import { formatEmailAddress } from '../../utils/emailAddress';
 import { useErrorMessage } from '../data/useErrorMessage';
 import { useConfirm } from '../useConfirm';
 import { useToast } from '../useToast';
@@ -54,7 +55,7 @@ export function useAccountActions(): AccountActions {
     const email = authStore.getState().session?.user.email ?? '';
     const isConfirmed = await confirm({
       title: t('account.deletion.title'),
-      message: t('account.deletion.message', { email }),
+      message: t('account.deletion.message', { email: formatEmailAddress(email) }),
       confirmLabel: t('account.deletion.confirm'),
       icon: 'trash-outline',
       isDestructive: true,

@@ -4,7 +4,7 @@ import type { ReminderAssessment } from '../../domain/reminders';
 import { useFormat } from '../useFormat';
 
 export interface ReminderText {
-  /** Such as `15 Mar 2027 · 20,000 km`. */
+  /** Such as `15 Mar 2027 or 20,000 km`. */
   schedule: string;
   /** Null if the reminder does not repeat. */
   repeat: string | null;
@@ -22,7 +22,7 @@ export function useReminderText(assessment: ReminderAssessment): ReminderText {
 
   const schedule = joinParts(
     [dueDate !== null && formatDate(dueDate), dueKm !== null && formatDistance(dueKm)],
-    ' · ',
+    t('reminders.scheduleSeparator'),
   );
   const interval = joinParts(
     [

@@ -43,6 +43,21 @@ it('summarises the chart for screen readers', async () => {
   expect(await screen.findByRole('img', { name: expectedSummary })).toBeOnTheScreen();
 });
 
+it.each([
+  [93.5, '4.5% loss in 10,000 km'],
+  [98.5, '0.5% gain in 10,000 km'],
+])('describes the change from 98 to %d', async (sohPct, expectedText) => {
+  const batteryHealthEntries = [
+    buildHealthEntry({ id: 'first', date: '2026-01-10', odometerKm: 2000, sohPct: 98 }),
+    buildHealthEntry({ id: 'latest', date: '2026-06-10', odometerKm: 12_000, sohPct }),
+  ];
+  const app = await setUpDriver({ batteryHealthEntries });
+
+  await app.open(SCREEN_PATH);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('lists a whole-number reading with one decimal', async () => {
   const app = await setUpDriver({ batteryHealthEntries: [buildHealthEntry({ sohPct: 98 })] });
 

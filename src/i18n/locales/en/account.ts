@@ -47,7 +47,7 @@ export const account: typeof turkish = {
     verified: 'Verified e-mail',
     unverified: 'Unverified e-mail',
     verify: 'Verify e-mail',
-    verifyHint: 'Reminder e-mails go only to a verified address.',
+    verifyHint: 'Needed to get reminders by e-mail.',
     editor: 'Editor',
     editorHint: 'Models, tariffs and ads',
   },

@@ -45,7 +45,7 @@ export const common: typeof turkish = {
     offlineTitle: 'Needs connection',
     offlineMessage: 'Check your internet connection.',
     recoveryTitle: 'This screen could not open',
-    recoveryMessage: 'An unexpected error occurred. Everything you saved is still there.',
+    recoveryMessage: 'An unexpected error occurred.\nEverything you saved is still there.',
     recoveryAction: 'Restart',
   },
   discard: {

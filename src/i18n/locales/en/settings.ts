@@ -17,7 +17,7 @@ export const settings: typeof turkish = {
     rangeFactorHint: 'The share of the WLTP range that plans rely on.',
     vehicleRangeHint: '{{usable}} for your primary car (WLTP: {{wltp}}).',
     reserve: 'Arrival reserve',
-    reserveHint: 'You reach each stop and the destination with at least this charge.',
+    reserveHint: 'Minimum charge at each stop and at the destination.',
     target: 'Charge target',
     targetHint: 'The level to charge to at a stop. Charging slows as the battery fills.',
     targetBelowReserve: 'The charge target must be above the arrival reserve.',

@@ -43,11 +43,11 @@ export const common = {
     offlineTitle: 'Bağlantı gerekli',
     offlineMessage: 'İnternet bağlantınızı kontrol edin.',
     recoveryTitle: 'Bu ekran açılamadı',
-    recoveryMessage: 'Beklenmeyen bir hata oluştu.\nKayıtlarınız güvende.',
+    recoveryMessage: 'Bir hata oluştu.\nKayıtlarınız güvende.',
     recoveryAction: 'Yeniden başlat',
   },
   discard: {
-    title: 'Kaydetmeden çıkılsın mı?',
+    title: 'Kaydetmeden çıkılsın\u00a0mı?',
     message: 'Girdiğiniz bilgiler henüz kaydedilmedi.',
     confirm: 'Kaydetmeden çık',
     cancel: 'Düzenlemeye devam et',

@@ -19,6 +19,8 @@ const CREDITS = [
   { key: 'terrain', icon: 'trending-up-outline' },
   { key: 'map', icon: 'map-outline' },
   { key: 'catalogue', icon: 'grid-outline' },
+  { key: 'typeApprovals', icon: 'ribbon-outline' },
+  { key: 'vehicleDatabases', icon: 'server-outline' },
   { key: 'tariffs', icon: 'pricetag-outline' },
 ] as const;
 

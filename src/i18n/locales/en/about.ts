@@ -2,7 +2,7 @@ import type { about as turkish } from '../tr/about';
 
 export const about: typeof turkish = {
   title: 'About',
-  tagline: 'The companion for electric car drivers in Türkiye',
+  tagline: 'The companion for electric car drivers in\u00a0Türkiye',
   version: 'Version {{version}}',
   creditsTitle: 'Data sources',
   credits: {
@@ -16,14 +16,19 @@ export const about: typeof turkish = {
       title: 'Terrain',
       text: 'Mapzen Terrain Tiles: SRTM, GMTED2010 (USGS), ETOPO1 (NOAA), EU-DEM (Copernicus)',
     },
-    map: { title: 'Map', text: '© Mapbox, © OpenStreetMap' },
+    map: { title: 'Map', text: '© Mapbox, ©\u00a0OpenStreetMap' },
     catalogue: {
       title: 'Catalogue',
-      text: 'Each make’s Turkish price list; Swiss (ASTRA) and British (VCA) type approvals; the Icelandic guide Veldu Rafbíl (MIT); the databases Gaia EVDB (CC BY-SA 4.0) and Kilowatt Open EV Data; dolubatarya.com, EV Türkiye and the motoring press. Each model’s page names its sources.',
+      text: 'Each make’s Turkish price list, dolubatarya.com, EV\u00a0Türkiye and the motoring press. Each model’s page names its sources.',
+    },
+    typeApprovals: { title: 'Type approvals', text: 'ASTRA (Switzerland)\nVCA (United Kingdom)' },
+    vehicleDatabases: {
+      title: 'Vehicle databases',
+      text: 'Gaia EVDB, CC BY-SA 4.0\nVeldu Rafbíl (Iceland), MIT\nKilowatt Open EV Data',
     },
     tariffs: {
       title: 'Charging prices',
-      text: 'Operators’ published tariffs, and the compilation of sarjharitasi.tr. A station’s page shows the date of its tariff.',
+      text: 'Tariffs published by operators or collected by sarjharitasi.tr. A station’s page shows the date of its tariff.',
     },
   },
   privacyTitle: 'Your personal data',
@@ -46,11 +51,11 @@ export const about: typeof turkish = {
     },
     advertising: {
       title: 'Advertising',
-      text: 'Ads come from our own server and are the same for everyone. The app contains no advertising or tracking library.',
+      text: 'Ads come from our own server and are the same for everyone. The app uses no ad network or tracker.',
     },
     deletion: {
       title: 'Deleting your account',
-      text: 'You can delete your account, with all its data, from the My Car tab.',
+      text: 'You can delete your account, with all its data, from the My Car tab. Only the account’s random ID is kept, for 180 days, so that your other phones erase their copies too.',
     },
   },
 };

@@ -1,20 +1,25 @@
 export const about = {
   title: 'Hakkında',
-  tagline: 'Türkiye’deki elektrikli araç sürücülerinin yol arkadaşı',
+  tagline: 'Türkiye’deki elektrikli araç sürücülerinin yol\u00a0arkadaşı',
   version: 'Sürüm {{version}}',
   creditsTitle: 'Veri kaynakları',
   credits: {
-    roads: { title: 'Yollar ve adresler', text: '© OpenStreetMap’e katkıda bulunanlar, ODbL' },
+    roads: { title: 'Yollar ve adresler', text: '© OpenStreetMap katkıcıları, ODbL' },
     places: { title: 'Yer adları', text: 'GeoNames, CC BY 4.0' },
     stations: { title: 'Şarj istasyonları', text: 'EPDK şarj istasyonları listesi' },
     terrain: {
       title: 'Yükseklik verisi',
       text: 'Mapzen Terrain Tiles: SRTM, GMTED2010 (USGS), ETOPO1 (NOAA), EU-DEM (Copernicus)',
     },
-    map: { title: 'Harita', text: '© Mapbox, © OpenStreetMap' },
+    map: { title: 'Harita', text: '© Mapbox, ©\u00a0OpenStreetMap' },
     catalogue: {
       title: 'Katalog',
-      text: 'Markaların Türkiye fiyat listeleri; İsviçre (ASTRA) ve Birleşik Krallık (VCA) tip onayları; İzlandalı elektrikli araç rehberi Veldu Rafbíl (MIT); Gaia EVDB (CC BY-SA 4.0) ve Kilowatt Open EV Data veri tabanları; dolubatarya.com, EV Türkiye ve otomobil basını. Her modelin kaynakları kendi sayfasındadır.',
+      text: 'Markaların Türkiye fiyat listeleri, dolubatarya.com, EV Türkiye ve otomobil basını. Her modelin kaynakları kendi sayfasındadır.',
+    },
+    typeApprovals: { title: 'Tip onayları', text: 'ASTRA (İsviçre)\nVCA (Birleşik Krallık)' },
+    vehicleDatabases: {
+      title: 'Araç veri tabanları',
+      text: 'Gaia EVDB, CC BY-SA 4.0\nVeldu Rafbíl (İzlanda), MIT\nKilowatt Open EV Data',
     },
     tariffs: {
       title: 'Şarj fiyatları',
@@ -41,11 +46,11 @@ export const about = {
     },
     advertising: {
       title: 'Reklamlar',
-      text: 'Kendi sunucumuzdan gelir ve herkese aynı gösterilir. Uygulamada reklam ya da takip kütüphanesi yoktur.',
+      text: 'Kendi sunucumuzdan gelir ve herkese aynı gösterilir. Uygulama reklam ağı ya da takip aracı kullanmaz.',
     },
     deletion: {
       title: 'Hesabı silme',
-      text: 'Aracım sekmesinden hesabınızı tüm verileriyle birlikte silebilirsiniz.',
+      text: 'Aracım sekmesinden hesabınızı tüm verileriyle birlikte silebilirsiniz. Diğer telefonlarınızdaki kopyalar da silinsin diye yalnızca hesabın rastgele numarası 180 gün saklanır.',
     },
   },
 };

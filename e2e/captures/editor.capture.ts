@@ -29,6 +29,11 @@ test('editor: lists and forms', async ({ backend, phone, page, t, capture }) => 
   await page.getByRole('searchbox').fill('zzz');
   await capture('editor-no-results');
 
+  await page.getByRole('radio', { name: t('editor.tariffs.tab') }).click();
+  await page.getByRole('searchbox').fill('zes');
+  await expect(page.getByRole('button', { name: 'ZES', exact: true })).toBeVisible();
+  await capture('editor-tariffs-priced');
+
   await phone.open('/editor/model-form?modelId=unknown');
   await expect(page.getByText(t('editor.notFound'))).toBeVisible();
   await capture('editor-not-found');

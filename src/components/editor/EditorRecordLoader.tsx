@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ export function EditorRecordLoader<Item extends { id: string }>({
   renderForm,
 }: EditorRecordLoaderProps<Item>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [record, setRecord] = useState<Item>();
   // Saving sends every field, so a form filled from an outdated cache would undo newer edits.
   const isCurrent = query.isSuccess && query.fetchStatus === 'idle';
@@ -40,6 +42,10 @@ export function EditorRecordLoader<Item extends { id: string }>({
               drawing="search"
               title={t('editor.notFound')}
               message={t('editor.notFoundMessage')}
+              action={{
+                label: t('editor.openList'),
+                onPress: () => navigation.dispatch(StackActions.popTo('Editor')),
+              }}
             />
           ) : (
             <QueryFallback query={query} />

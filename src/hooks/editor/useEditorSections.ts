@@ -12,6 +12,7 @@ import { useOperators } from '../data/useOperators';
 import { useTariffs } from '../data/useTariffs';
 import { useVehicleModels } from '../data/useVehicleModels';
 import { useFormat } from '../useFormat';
+import { useIsLargeText } from '../useIsLargeText';
 
 export const EDITOR_SECTION_NAMES = ['models', 'tariffs', 'banners'] as const;
 
@@ -32,9 +33,15 @@ interface EditorSection {
   openNewForm(): void;
 }
 
+/** Separates the parts of a subtitle, which need a line each at large text sizes. */
+function useSubtitleSeparator(): string {
+  return useIsLargeText() ? '\n' : ' · ';
+}
+
 function useModelSection(): EditorSection {
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormat();
+  const separator = useSubtitleSeparator();
   const query = useVehicleModels();
   return {
     query,
@@ -43,7 +50,7 @@ function useModelSection(): EditorSection {
       sortModels(query.data, 'name').map((model) => ({
         key: model.id,
         title: formatModelName(model),
-        subtitle: `${formatMoney(model.priceTry)} · ${formatDate(model.priceDate)}`,
+        subtitle: [formatMoney(model.priceTry), formatDate(model.priceDate)].join(separator),
         openForm: () => navigation.navigate('EditorModelForm', { modelId: model.id }),
       })),
     openNewForm: () => navigation.navigate('EditorModelForm'),
@@ -53,12 +60,16 @@ function useModelSection(): EditorSection {
 function useTariffSection(): EditorSection {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatUnitPrice } = useFormat();
+  const { formatDate, formatNumber, formatUnitPrice } = useFormat();
+  const separator = useSubtitleSeparator();
   const tariffsQuery = useTariffs();
   const operatorsQuery = useOperators();
 
   function createRow({ operator, stationCount, tariff }: TariffWorkItem): EditorRow {
-    const stationCountText = t('editor.tariffs.stationCount', { count: stationCount });
+    const stationCountText = t('editor.tariffs.stationCount', {
+      count: stationCount,
+      countText: formatNumber(stationCount),
+    });
     if (!tariff) {
       return {
         key: operator,
@@ -75,7 +86,7 @@ function useTariffSection(): EditorSection {
     return {
       key: tariff.id,
       title: operator,
-      subtitle: `${prices.filter(Boolean).join(' · ')}\n${formatDate(tariff.updatedAt)} · ${stationCountText}`,
+      subtitle: `${prices.filter(Boolean).join(separator)}\n${formatDate(tariff.updatedAt)}${separator}${stationCountText}`,
       openForm: () => navigation.navigate('EditorTariffForm', { tariffId: tariff.id }),
     };
   }

@@ -60,6 +60,16 @@ it('keeps the form open when the server rejects the save', async () => {
   expect(screen.getByDisplayValue(MODEL.model)).toBeOnTheScreen();
 });
 
+it('opens the list from the form of a deleted record', async () => {
+  const app = await setUpApp([MODEL]);
+  await app.signIn({ isEditor: true });
+  await app.open('/editor/model-form?modelId=deleted');
+
+  await app.user.press(await screen.findByRole('button', { name: t('editor.openList') }));
+
+  expect(await screen.findByRole('button', { name: t('editor.models.add') })).toBeOnTheScreen();
+});
+
 it('restores the list when a search without results is cleared', async () => {
   const app = await setUpApp([MODEL]);
   await app.signIn({ isEditor: true });

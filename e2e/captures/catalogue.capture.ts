@@ -21,7 +21,7 @@ test('catalogue', async ({ phone, page, t, capture }) => {
 
   await page.getByRole('button', { name: t('catalogue.filters.price'), exact: true }).click();
   await capture('catalogue-price-sheet');
-  await page.getByRole('radio').nth(2).click();
+  await page.getByRole('radio').nth(1).click();
   await page.getByRole('button', { name: t('catalogue.filters.make'), exact: true }).click();
   await capture('catalogue-make-sheet');
   await page.getByRole('radio', { name: 'Togg' }).click();
@@ -84,6 +84,7 @@ test('about', async ({ phone, page, t, capture }) => {
   await phone.open('/about');
   await expect(page.getByText(t('about.tagline'))).toBeVisible();
   await capture('about');
+  await capture('about-credits', page.getByText(t('about.credits.map.title'), { exact: true }));
   await capture('about-privacy', page.getByText(t('about.privacy.deletion.text')));
 });
 

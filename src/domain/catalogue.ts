@@ -67,6 +67,11 @@ export function isInPriceBand({ priceTry }: VehicleModel, band: PriceBand): bool
   return priceTry >= band.minimumTry && priceTry < band.maximumTry;
 }
 
+/** The `PRICE_BANDS` that contain at least one of `models`. */
+export function listPriceBands(models: readonly VehicleModel[]): PriceBand[] {
+  return PRICE_BANDS.filter((band) => models.some((model) => isInPriceBand(model, band)));
+}
+
 export function filterModels(
   models: readonly VehicleModel[],
   { query, make, priceBand }: CatalogueFilter,

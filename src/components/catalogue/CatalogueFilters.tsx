@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isInPriceBand, PRICE_BANDS, SORT_ORDERS, type PriceBand } from '../../domain/catalogue';
+import { isInPriceBand, SORT_ORDERS, type PriceBand } from '../../domain/catalogue';
 import type { CatalogueScreenState } from '../../hooks/catalogue/useCatalogueScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { Chip, ChipRow } from '../Chip';
@@ -19,6 +19,8 @@ interface MenuChipProps<Value> {
   /** The first option is the default. */
   options: Option<Value>[];
   value: Value;
+  /** Keeps `title` as the label, for a value that the screen shows elsewhere. */
+  hasFixedLabel?: boolean;
   onChange(value: Value): void;
 }
 
@@ -27,6 +29,7 @@ function MenuChip<Value>({
   icon,
   options,
   value,
+  hasFixedLabel = false,
   onChange,
 }: MenuChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -34,7 +37,7 @@ function MenuChip<Value>({
   return (
     <>
       <Chip
-        label={activeLabel ?? title}
+        label={hasFixedLabel ? title : (activeLabel ?? title)}
         accessibilityLabel={activeLabel ? `${title}: ${activeLabel}` : title}
         icon={icon}
         trailingIcon="chevron-down"
@@ -56,7 +59,8 @@ function MenuChip<Value>({
 export function CatalogueFilters({ state }: { state: CatalogueScreenState }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { filter, updateFilter, anyPriceModels, makes, sortOrder, setSortOrder } = state;
+  const { filter, updateFilter, anyPriceModels, makes, priceBands, sortOrder, setSortOrder } =
+    state;
 
   function describePriceBand({ minimumTry, maximumTry }: PriceBand): string {
     const minimum = formatNumber(minimumTry / MILLION, 1);
@@ -99,11 +103,12 @@ export function CatalogueFilters({ state }: { state: CatalogueScreenState }): Re
         <MenuChip
           title={t('catalogue.filters.price')}
           icon="pricetag-outline"
-          options={[null, ...PRICE_BANDS].map(createPriceOption)}
+          options={[null, ...priceBands].map(createPriceOption)}
           value={filter.priceBand}
           onChange={(priceBand) => updateFilter({ priceBand })}
         />
         <MenuChip
+          hasFixedLabel
           title={t('catalogue.filters.sort')}
           icon="swap-vertical"
           options={SORT_ORDERS.map((order) => ({

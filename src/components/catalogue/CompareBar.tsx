@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CompareSelection } from '../../hooks/catalogue/useCompareSelection';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
 import type { VehicleModel } from '../../services/api/types';
 import { maxFontScales } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
-import { formatModelName } from '../../utils/vehicleModel';
+import { formatModelName, formatShortModelName } from '../../utils/vehicleModel';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { CarDrawing } from '../CarDrawing';
@@ -49,7 +50,7 @@ function ModelSlot({ model, onDeselect }: ModelSlotProps): ReactElement {
         numberOfLines={1}
         maxFontSizeMultiplier={maxFontScales.tabLabel}
       >
-        {model.make}
+        {formatShortModelName(model)}
       </AppText>
       <View style={styles.deselectIcon}>
         <Icon name="close" size="xs" color="onHighlightMuted" />
@@ -64,13 +65,18 @@ export function CompareBar({ selection }: { selection: CompareSelection }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const marginBottom = useTabBarInset();
+  const isLargeText = useIsLargeText();
   const { selectedModels, toggleModel } = selection;
   const [first, second] = selectedModels;
   return (
     <HighlightCard style={[styles.bar, { marginBottom }]}>
       <ModelSlot model={first} onDeselect={toggleModel} />
       <ModelSlot model={second} onDeselect={toggleModel} />
-      <Column aria-live="polite" justify="center" style={styles.action}>
+      <Column
+        aria-live="polite"
+        justify="center"
+        style={isLargeText ? styles.wideAction : styles.action}
+      >
         {first && second ? (
           <Button
             size="small"
@@ -106,6 +112,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
   bar: {
     flexDirection: 'row',
     gap: spacing.sm,
+    // Overlaps the list, so that cards scroll behind the rounded corners.
+    marginTop: -radii.card,
     marginHorizontal: spacing.md,
     padding: spacing.sm,
     boxShadow: shadows.raised,
@@ -122,4 +130,5 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, shadows }
   filledSlot: { borderColor: colors.transparent, backgroundColor: colors.highlightInset },
   deselectIcon: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
   action: { flex: 3 },
+  wideAction: { flex: 5 },
 }));

@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { VehicleModel } from '../../services/api/types';
 import { createThemedStyles } from '../../theme/useTheme';
-import { formatModelName } from '../../utils/vehicleModel';
+import { formatModelName, formatTrimName } from '../../utils/vehicleModel';
 import { AppText } from '../AppText';
 import { CarDrawing } from '../CarDrawing';
 import { InsetPanel, PressableCard } from '../Card';
@@ -62,7 +62,7 @@ export function ModelCard({
           <AppText variant="captionStrong" color="accent">
             {model.make}
           </AppText>
-          <AppText variant="headline">{model.model}</AppText>
+          <AppText variant="headline">{formatTrimName(model)}</AppText>
           <AppText variant="caption" color="muted">
             {batterySummary}
           </AppText>
@@ -71,7 +71,7 @@ export function ModelCard({
       </Row>
       <InsetPanel style={styles.figures}>
         <Column gap="xs" style={styles.range}>
-          <Row gap="xs" align="baseline" canWrap>
+          <Row gap={isLargeText ? 'sm' : 'xs'} align="baseline" canWrap>
             <AppText variant="bodyStrong">{range}</AppText>
             <AppText variant="caption" color="muted">
               {t('catalogue.rangeStandard')}

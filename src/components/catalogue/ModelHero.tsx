@@ -5,10 +5,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import type { VehicleModel } from '../../services/api/types';
 import { createThemedStyles } from '../../theme/useTheme';
+import { formatTrimName } from '../../utils/vehicleModel';
 import { AppText } from '../AppText';
 import { CarDrawing } from '../CarDrawing';
 import { HeaderLandscape } from '../illustrations/HeaderLandscape';
-import { Column, Row } from '../Stack';
+import { Column } from '../Stack';
 
 const DRAWING_WIDTH_RATIO = 0.8;
 const MAX_DRAWING_WIDTH = 360;
@@ -31,18 +32,18 @@ export function ModelHero({ model }: { model: VehicleModel }): ReactElement {
           {bodyTypeName ? `${model.make} · ${bodyTypeName}` : model.make}
         </AppText>
         <AppText role="heading" variant="title">
-          {model.model}
+          {formatTrimName(model)}
         </AppText>
       </Column>
       <Column align="center">
         <CarDrawing model={model} width={drawingWidth} />
       </Column>
-      <Row gap="xs" align="baseline" justify="space-between" canWrap style={styles.price}>
+      <View style={styles.price}>
         <AppText variant="figure">{formatMoney(model.priceTry)}</AppText>
         <AppText variant="caption">
           {t('catalogue.detail.priceDate', { date: formatDate(model.priceDate) })}
         </AppText>
-      </Row>
+      </View>
     </View>
   );
 }
@@ -55,5 +56,11 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     backgroundColor: colors.accentTint,
     overflow: 'hidden',
   },
-  price: { columnGap: spacing.lg },
+  price: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+  },
 }));

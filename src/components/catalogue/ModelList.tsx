@@ -10,7 +10,7 @@ import type { CompareSelection } from '../../hooks/catalogue/useCompareSelection
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
 import type { VehicleModel } from '../../services/api/types';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { AdSlot } from '../AdSlot';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
@@ -35,8 +35,8 @@ export function ModelList({ state, selection }: ModelListProps): ReactElement {
   const { visibleModels, cacheReason, filter, sortOrder } = state;
   const refreshControl = useRefreshControl(state.refresh);
   const tabBarInset = useTabBarInset();
-  // In compare mode the list ends at the compare bar, above the tab bar.
-  const paddingBottom = selection.isActive ? 0 : tabBarInset;
+  // In compare mode the list ends behind the compare bar's top corners, above the tab bar.
+  const paddingBottom = selection.isActive ? radii.card : tabBarInset;
   const listRef = useRef<FlashListRef<VehicleModel>>(null);
   useScrollToTop(listRef);
   useEffect(() => {

@@ -7,7 +7,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { VehicleModel } from '../../services/api/types';
 import { maxFontScales, sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
-import { formatModelName } from '../../utils/vehicleModel';
+import { formatModelName, formatTrimName } from '../../utils/vehicleModel';
 import { AppText } from '../AppText';
 import { CarDrawing } from '../CarDrawing';
 import { ModelPickerSheet } from '../catalogue/ModelPickerSheet';
@@ -54,7 +54,7 @@ function ModelHead({ model, otherModelId, onChange }: ModelHeadProps): ReactElem
           numberOfLines={3}
           maxFontSizeMultiplier={maxFontScales.chrome}
         >
-          {model.model}
+          {formatTrimName(model)}
         </AppText>
       </Touchable>
       <ModelPickerSheet

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Vehicle, VehicleModel } from '../../services/api/types';
 import { useServices } from '../../services/ServicesProvider';
-import { formatModelName } from '../../utils/vehicleModel';
 import { useRequireSignIn } from '../account/useRequireSignIn';
 import { useAddVehicle } from '../data/useAddVehicle';
 import { useVehicles } from '../data/useRecords';
@@ -40,12 +39,11 @@ export function useAddToProfile(model: VehicleModel): AddToProfileState {
   async function addModel(): Promise<void> {
     setIsAdding(true);
     try {
-      const name = formatModelName(model);
       if (await fetchIsInProfile()) {
-        showToast(t('catalogue.detail.alreadyAdded', { name }), 'info');
+        showToast(t('catalogue.detail.alreadyAdded'), 'info');
       } else {
         await addVehicle(model);
-        showToast(t('catalogue.detail.added', { name }));
+        showToast(t('catalogue.detail.added'));
       }
     } catch {
       showToast(t('catalogue.detail.addFailed'), 'error');

@@ -5,9 +5,11 @@ import {
   EMPTY_FILTER,
   filterModels,
   listMakes,
+  listPriceBands,
   SORT_ORDERS,
   sortModels,
   type CatalogueFilter,
+  type PriceBand,
   type SortOrder,
 } from '../../domain/catalogue';
 import type { VehicleModel } from '../../services/api/types';
@@ -24,6 +26,7 @@ export interface CatalogueScreenState {
   /** The models that match `filter` when its `priceBand` is ignored. */
   anyPriceModels: VehicleModel[];
   makes: string[];
+  priceBands: PriceBand[];
   /** The scale of the range bars, which filters do not change. */
   longestRangeKm: number;
   /** Null unless the list is a cached copy that could not be refreshed. */
@@ -48,6 +51,7 @@ export function useCatalogueScreen(): CatalogueScreenState {
     [allModels, filter],
   );
   const makes = useMemo(() => listMakes(allModels), [allModels]);
+  const priceBands = useMemo(() => listPriceBands(allModels), [allModels]);
 
   function getCacheReason(): CatalogueScreenState['cacheReason'] {
     if (!modelsQuery.data) {
@@ -65,6 +69,7 @@ export function useCatalogueScreen(): CatalogueScreenState {
     visibleModels,
     anyPriceModels,
     makes,
+    priceBands,
     longestRangeKm: Math.max(0, ...allModels.map((model) => model.wltpCombinedKm)),
     cacheReason: getCacheReason(),
     filter,

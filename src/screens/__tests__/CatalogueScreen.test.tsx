@@ -81,6 +81,21 @@ describe('the model list', () => {
     expect(within(option).getByText(expectedCount)).toBeOnTheScreen();
   });
 
+  it('omits a price band that contains no model of the catalogue', async () => {
+    const { user } = await openCatalogue();
+
+    await user.press(screen.getByRole('button', { name: 'Price' }));
+
+    await screen.findByRole('radio', { name: 'All prices' });
+    expect(screen.queryByRole('radio', { name: '₺4 million and over' })).toBeNull();
+  });
+
+  it('keeps the label of the sort chip after a choice', async () => {
+    await chooseOption(await openCatalogue(), 'Sort', 'Highest price');
+
+    expect(screen.getByRole('button', { name: 'Sort: Highest price' })).toHaveTextContent(/Sort/);
+  });
+
   it('names the default sort order', async () => {
     await openCatalogue();
 
@@ -139,6 +154,12 @@ describe('compare mode', () => {
 
     expect(screen.getByText('1 / 2')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: t('catalogue.compare.open') })).toBeNull();
+  });
+
+  it('labels a selected slot with the model name', async () => {
+    await selectModels(await openCatalogue(), ['Togg']);
+
+    expect(screen.getByRole('button', { name: 'Deselect Togg T10X' })).toHaveTextContent(/T10X/);
   });
 
   it('rejects a third model', async () => {

@@ -42,6 +42,11 @@ test('stations: results and detail', async ({ backend, phone, page, t, capture }
   await page.getByLabel(t('stations.map'), { exact: true }).click();
   await capture('stations-map');
 
+  await phone.setOffline(true);
+  await expect(page.getByText(t('stations.stale'))).toBeVisible();
+  await capture('stations-map-offline');
+  await phone.setOffline(false);
+
   await page.getByLabel(t('stations.list'), { exact: true }).click();
   await page.getByText(LONG_NAME).click();
   await expect(page.getByText(t('stations.detail.reportTitle'))).toBeVisible();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NavigationSheet } from '../components/externalNavigation/NavigationSheet';
 import { PlaceSearchModal } from '../components/places/PlaceSearchModal';
 import { LocationPrompt } from '../components/stations/LocationPrompt';
+import { StaleStatusNotice } from '../components/stations/StaleStatusNotice';
 import { StationMap } from '../components/stations/StationMap';
 import { StationResults } from '../components/stations/StationResults';
 import { OriginButton, StationsControls } from '../components/stations/StationsControls';
@@ -41,6 +42,7 @@ export function StationsScreen(): ReactElement {
           <StationMap
             origin={origin.coordinate}
             originName={originName}
+            notice={<StaleStatusNotice query={state.query} />}
             rankedStations={rankedStations}
             kind={state.kind}
             nowMs={state.nowMs}

@@ -16,7 +16,7 @@ export function StaleStatusNotice({ query }: { query: UseQueryResult }): ReactEl
     <Notice
       tone="warning"
       icon="cloud-offline-outline"
-      title={isOnline ? undefined : t('common.states.offlineTitle')}
+      title={t(isOnline ? 'stations.refreshFailed' : 'common.states.offlineTitle')}
       message={t('stations.stale')}
     />
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -16,6 +16,8 @@ const FULL_CARD_MIN_WINDOW_HEIGHT = 700;
 interface StationMapProps extends RankingProps {
   origin: Coordinate;
   originName: string;
+  /** Floats at the top of the map. The camera fits the pins below it. */
+  notice: ReactNode;
   onUnavailable(): void;
 }
 
@@ -23,6 +25,7 @@ interface StationMapProps extends RankingProps {
 export function StationMap({
   origin,
   originName,
+  notice,
   onUnavailable,
   ...ranking
 }: StationMapProps): ReactElement {
@@ -33,6 +36,7 @@ export function StationMap({
   const tabBarInset = useTabBarInset();
   const { height, fontScale } = useWindowDimensions();
   const [selectedId, setSelectedId] = useState<string>();
+  const [noticeHeight, setNoticeHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
   const { rankedStations, kind } = ranking;
   const selectedStation = rankedStations.find(({ id }) => id === selectedId) ?? rankedStations[0];
@@ -56,12 +60,21 @@ export function StationMap({
       <AppMap
         pins={pins}
         location={{ coordinate: origin, accessibilityLabel: originName }}
-        insets={{ top: styles.container.paddingTop, bottom: tabBarInset + cardHeight }}
+        insets={{
+          top: styles.container.paddingTop + noticeHeight,
+          bottom: tabBarInset + cardHeight,
+        }}
         accessibilitySummary={t('stations.best.mapSummary', {
           names: rankedStations.map(({ name }) => name).join(', '),
         })}
         onUnavailable={onUnavailable}
       />
+      <View
+        style={styles.notice}
+        onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
+      >
+        {notice}
+      </View>
       {selectedStation && (
         <View
           style={[styles.card, { bottom: tabBarInset }]}
@@ -81,6 +94,7 @@ export function StationMap({
 const useStyles = createThemedStyles(({ spacing, radii, shadows }) => ({
   // The map extends beneath the header's rounded corners.
   container: { flex: 1, marginTop: -radii.sheet, paddingTop: radii.sheet },
+  notice: { marginTop: spacing.md, marginHorizontal: spacing.lg },
   card: {
     position: 'absolute',
     left: spacing.lg,

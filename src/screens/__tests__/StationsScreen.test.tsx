@@ -98,6 +98,17 @@ it('shows "Needs connection" offline', async () => {
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
 });
 
+it('shows the stale notice on the map after the connection drops', async () => {
+  const app = await setUpStations();
+  await app.open('/stations');
+  await screen.findByText(buildStation().name);
+  await app.user.press(screen.getByLabelText(t('stations.map')));
+
+  await act(async () => app.platform.connectivity.setOnline(false));
+
+  expect(await screen.findByText(t('stations.stale'))).toBeOnTheScreen();
+});
+
 it('returns to the list when the map is unavailable', async () => {
   const app = await setUpStations([buildStation(), buildStation({ id: 'ŞRJ/2', name: 'Rıhtım' })]);
   app.platform.Map = FailingMap;

@@ -44,7 +44,7 @@ export function StationOverview({ station, nowMs }: StationOverviewProps): React
     return {
       ...metric,
       isMissing: true,
-      value: t(hasConnector ? 'common.notAvailable' : 'stations.noConnector'),
+      value: t(hasConnector ? 'stations.detail.unknownPrice' : 'stations.noConnector'),
     };
   }
 

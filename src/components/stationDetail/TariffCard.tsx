@@ -40,7 +40,7 @@ export function TariffCard({ tariff }: Pick<StationDetail, 'tariff'>): ReactElem
           <PriceLayout key={label} accessible gap="xxs" justify="space-between">
             <AppText>{label}</AppText>
             {priceTry === null ? (
-              <AppText color="muted">{t('common.notAvailable')}</AppText>
+              <AppText color="muted">{t('stations.detail.unknownPrice')}</AppText>
             ) : (
               <AppText variant="bodyStrong">{formatPricePerKwh(priceTry)}</AppText>
             )}

@@ -27,7 +27,7 @@ function PriceColumn({ station, kind, isScored }: PriceColumnProps): ReactElemen
   const isStacked = useIsLargeText();
   const tone = powerKw === null ? undefined : KIND_TONES[kind];
   return (
-    <Column isFlexible={!isStacked} accessible gap="xxs">
+    <Column isFlexible={!isStacked} accessible gap="xxs" justify="space-between">
       <Row gap="xs">
         <Icon
           name={kind === 'DC' ? 'flash' : 'flash-outline'}

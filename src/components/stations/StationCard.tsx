@@ -12,6 +12,7 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
 import { PricePanel } from './PricePanel';
@@ -47,7 +48,7 @@ export function StationCard({
   const { formatDistance } = useFormat();
   const { name } = station;
   const rank = rankedStations.indexOf(station) + 1;
-  const subtitle = `${station.operator} · ${formatDistance(station.distanceKm)}`;
+  const subtitle = `${formatDistance(station.distanceKm)} · ${station.operator}`;
   const statusText = useStatusText({ station, nowMs });
   const openDetail = (): void => navigation.navigate('StationDetail', { stationId: station.id });
 
@@ -73,6 +74,7 @@ export function StationCard({
           </AppText>
           <AppText color="muted">{subtitle}</AppText>
         </Column>
+        {isCompact && <Icon name="chevron-forward" size="sm" color="muted" />}
       </Touchable>
       <Row canWrap gap="xs">
         <StatusBadge station={station} nowMs={nowMs} />

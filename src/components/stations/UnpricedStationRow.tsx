@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getStationPower } from '../../domain/stations';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ChargeKind, StationSummary } from '../../services/api/types';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -28,31 +29,34 @@ export function UnpricedStationRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDistance, formatPower } = useFormat();
+  const isLargeText = useIsLargeText();
   const statusText = useStatusText({ station, nowMs });
   const powerKw = getStationPower(station, kind);
-  const subtitle = [
-    station.operator,
-    formatDistance(station.distanceKm),
-    powerKw !== null && formatPower(powerKw),
-    station.isResidential && t('stations.restrictedAccess'),
-  ]
+  const figures = [formatDistance(station.distanceKm), powerKw !== null && formatPower(powerKw)]
     .filter(Boolean)
     .join(' · ');
+  const subtitle = [figures, station.operator].join(isLargeText ? '\n' : ' · ');
+  const accessWarning = station.isResidential && t('stations.restrictedAccess');
   const tone = STATUS_TONES[station.status];
   return (
     <Touchable
-      label={[station.name, subtitle, statusText].join(', ')}
+      label={[station.name, subtitle, accessWarning, statusText].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('StationDetail', { stationId: station.id })}
       style={styles.row}
     >
-      <IconTile icon="flash-outline" size="sm" shape="square" tone={tone} />
+      {!isLargeText && <IconTile icon="flash-outline" size="sm" shape="square" tone={tone} />}
       <Column isFlexible gap="xxs">
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {station.name}
         </AppText>
         <AppText variant="caption" color="muted">
           {subtitle}
         </AppText>
+        {accessWarning ? (
+          <AppText variant="caption" tone="warning">
+            {accessWarning}
+          </AppText>
+        ) : null}
         {station.status !== 'unknown' && (
           <AppText variant="captionStrong" tone={tone}>
             {statusText}

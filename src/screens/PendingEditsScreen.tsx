@@ -5,6 +5,7 @@ import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { SectionHeader } from '../components/SectionHeader';
+import { Column } from '../components/Stack';
 import { EmptyState } from '../components/StateViews';
 import { PendingEditList } from '../components/sync/PendingEditList';
 import { RecordsPlaceholder } from '../components/sync/RecordsPlaceholder';
@@ -45,13 +46,15 @@ export function PendingEditsScreen(): ReactElement {
         <Notice icon="image-outline" message={t('car.photo.unsent', { count: photoCount })} />
       )}
       {rejected.length > 0 && (
-        <SectionHeader title={t('sync.rejectedTitle')} subtitle={t('sync.rejectedSubtitle')} />
+        <Column gap="sm">
+          <SectionHeader title={t('sync.rejectedTitle')} subtitle={t('sync.rejectedSubtitle')} />
+          {rejected.map((entry) => (
+            <RejectedEditCard key={entry.sequence} entry={entry} />
+          ))}
+        </Column>
       )}
-      {rejected.map((entry) => (
-        <RejectedEditCard key={entry.sequence} entry={entry} />
-      ))}
       {pending.length > 0 && (
-        <>
+        <Column gap="sm">
           <SectionHeader title={t('sync.pendingTitle')} subtitle={t('sync.pendingSubtitle')} />
           <PendingEditList entries={pending} />
           {isOnline && (
@@ -62,7 +65,7 @@ export function PendingEditsScreen(): ReactElement {
               onPress={() => requireSignIn(() => void refreshRecords())}
             />
           )}
-        </>
+        </Column>
       )}
     </Screen>
   );

@@ -15,22 +15,22 @@ import { Notice } from '../Notice';
 import { Column, Row } from '../Stack';
 import { EditHeading } from './EditHeading';
 
+const MAX_INLINE_TEXT_LENGTH = 24;
+
 interface ValueRowProps {
   label: string;
   text: string;
   error: string | undefined;
 }
 
-/** `text` is beside `label`, or below it at large text sizes. */
+/** `text` is beside `label`, or below it at large text sizes and above `MAX_INLINE_TEXT_LENGTH`. */
 function ValueRow({ label, text, error }: ValueRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText() || text.length > MAX_INLINE_TEXT_LENGTH;
   return (
     <Column accessible gap="xxs">
-      {isLargeText ? (
+      {isStacked ? (
         <Column>
-          <AppText variant="caption" color="muted">
-            {label}
-          </AppText>
+          <AppText color="muted">{label}</AppText>
           <AppText variant="bodyStrong">{text}</AppText>
         </Column>
       ) : (
@@ -44,7 +44,7 @@ function ValueRow({ label, text, error }: ValueRowProps): ReactElement {
         </Row>
       )}
       {error ? (
-        <AppText variant="captionStrong" color="error" align={isLargeText ? undefined : 'right'}>
+        <AppText variant="captionStrong" color="error" align={isStacked ? undefined : 'right'}>
           {error}
         </AppText>
       ) : null}

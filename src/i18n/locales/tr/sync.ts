@@ -28,12 +28,11 @@ export const sync = {
   deletion: 'Silme',
   dependants_one: 'Bu araca ait {{count}} kayıt da onunla birlikte bekliyor.',
   dependants_other: 'Bu araca ait {{count}} kayıt da onunla birlikte bekliyor.',
-  vehicleDeleted:
-    'Bu kaydın ait olduğu araç silinmiş. Kaydı düzeltip başka bir araca taşıyabilirsiniz.',
+  vehicleDeleted: 'Bu kaydın aracı silinmiş. Kaydı başka bir araca taşıyabilirsiniz.',
   correct: 'Düzelt',
   discard: {
     action: 'Sil',
-    title: 'Bu değişiklik silinsin mi?',
+    title: 'Bu değişiklik silinsin\u00a0mi?',
     message: 'Girdiğiniz bilgiler gönderilmeden silinir.',
     withDependants_one: 'Araç ve ona ait {{count}} kayıt gönderilmeden silinir.',
     withDependants_other: 'Araç ve ona ait {{count}} kayıt gönderilmeden silinir.',

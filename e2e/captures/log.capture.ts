@@ -117,16 +117,16 @@ test('session form', async ({ phone, page, backend, t, capture }) => {
   await capture('session-form');
 
   await page.getByRole('button', { name: 'Ev', exact: true }).click();
-  await page.getByRole('textbox', { name: t('log.form.kwh') }).fill('42,5');
-  await page.getByRole('textbox', { name: t('log.form.odometer') }).fill('18.000');
+  await page.getByRole('textbox', { name: t('log.form.kwh') }).fill('45');
+  await page.getByRole('textbox', { name: t('log.form.odometer') }).fill('18000');
   await capture('session-form-suggestion', page.getByText(t('log.form.kwh'), { exact: true }));
 
   await fillChargeForm(page, t, { kwh: '250', amount: '1,2,3' });
   await getButton(page, t('common.save')).click();
-  await capture('session-form-validation');
+  await capture('session-form-validation', page.getByText(t('log.form.kwh'), { exact: true }));
 
   await page.getByRole('button', { name: t('log.station.nearby') }).click();
-  await expect(page.getByText(/ · [\d.,]+\skm$/).first()).toBeVisible();
+  await expect(page.getByText(/^[\d.,]+\skm · /).first()).toBeVisible();
   await capture('session-form-nearby');
 
   await page.getByLabel(t('log.station.search')).fill('zzzz');

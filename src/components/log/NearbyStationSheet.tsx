@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useErrorMessage } from '../../hooks/data/useErrorMessage';
 import { useNearbyStations } from '../../hooks/log/useNearbyStations';
@@ -7,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePlatform } from '../../platform/PlatformContext';
 import { queryLimits } from '../../services/api/limits';
 import type { StationSummary } from '../../services/api/types';
+import { spacing } from '../../theme/tokens';
 import { IconTile } from '../IconTile';
 import { OptionRow } from '../OptionRow';
 import { SearchField } from '../SearchField';
@@ -14,6 +16,7 @@ import { Sheet } from '../Sheet';
 import { SkeletonCards } from '../Skeleton';
 import { Column } from '../Stack';
 import { EmptyState, ErrorState, OfflineState } from '../StateViews';
+import { KIND_TONES } from '../stations/PricePanel';
 
 interface ResultsProps {
   searchText: string;
@@ -45,8 +48,12 @@ function NearbyStationResults({ searchText, onSelect }: ResultsProps): ReactElem
           message={t('log.station.noLocationMessage')}
           action={
             state.isBlocked
-              ? { label: t('log.station.openSettings'), onPress: () => void system.openSettings() }
-              : { label: t('common.retry'), onPress: state.retrySearch }
+              ? {
+                  label: t('log.station.openSettings'),
+                  icon: 'settings-outline',
+                  onPress: () => void system.openSettings(),
+                }
+              : { label: t('common.retry'), icon: 'refresh', onPress: state.retrySearch }
           }
         />
       );
@@ -60,15 +67,18 @@ function NearbyStationResults({ searchText, onSelect }: ResultsProps): ReactElem
         />
       ) : (
         <Column>
-          {state.stations.map((station) => (
-            <OptionRow
-              key={station.id}
-              label={station.name}
-              description={`${station.operator} · ${formatDistance(station.distanceKm)}`}
-              leading={<IconTile icon="flash" tone={station.maxDcPowerKw ? 'info' : 'success'} />}
-              onPress={() => onSelect(station)}
-            />
-          ))}
+          {state.stations.map((station) => {
+            const kind = station.maxDcPowerKw ? 'DC' : 'AC';
+            return (
+              <OptionRow
+                key={station.id}
+                label={station.name}
+                description={`${formatDistance(station.distanceKm)} · ${kind} · ${station.operator}`}
+                leading={<IconTile icon="flash" tone={KIND_TONES[kind]} />}
+                onPress={() => onSelect(station)}
+              />
+            );
+          })}
         </Column>
       );
   }
@@ -103,7 +113,11 @@ export function NearbyStationSheet({
       }
       onClose={onClose}
     >
-      <NearbyStationResults searchText={searchText} onSelect={onSelect} />
+      <Column style={styles.results}>
+        <NearbyStationResults searchText={searchText} onSelect={onSelect} />
+      </Column>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ results: { paddingTop: spacing.sm } });

@@ -85,7 +85,7 @@ it("warns about a reading below a charge's odometer", async () => {
 
   await fillReading('95', '19000');
 
-  expect(await screen.findByText(/is 20,000 km. Yours is lower/)).toBeOnTheScreen();
+  expect(await screen.findByText(/below your previous reading \(20,000 km/)).toBeOnTheScreen();
 });
 
 it("saves a reading below a charge's odometer", async () => {

@@ -74,7 +74,7 @@ it('warns about a lower odometer reading', async () => {
 
   await fillField(t('log.form.odometer'), '9500');
 
-  expect(await screen.findByText(/is 10,000 km\. Yours is lower/)).toBeOnTheScreen();
+  expect(await screen.findByText(/below your previous reading \(10,000 km/)).toBeOnTheScreen();
 });
 
 it('saves a lower odometer reading', async () => {
@@ -137,6 +137,16 @@ it('saves a station chosen from the nearby search', async () => {
   await saveCharge(app);
 
   await app.expectServerSessions([{ stationId: station.id, stationName: station.name }]);
+});
+
+it('names the charge kind of a nearby station', async () => {
+  const app = await setUp();
+  registerStationHandlers(app.server, [{ ...station, maxDcPowerKw: null }]);
+  await app.open('/session-form');
+
+  await app.pressButton(t('log.station.nearby'));
+
+  expect(await screen.findByText(/km · AC · /)).toBeOnTheScreen();
 });
 
 it('unlinks the station when its name is retyped', async () => {

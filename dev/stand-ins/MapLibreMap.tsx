@@ -37,6 +37,7 @@ function createMap(container: HTMLElement, isInteractive: boolean): MapLibre | n
     });
     // Browser tests wait for data-map-state="idle" before they take a screenshot.
     map.on('render', () => (container.dataset.mapState = 'rendering'));
+    map.on('dataloading', () => (container.dataset.mapState = 'loading'));
     map.on('idle', () => (container.dataset.mapState = 'idle'));
     return map;
   } catch {

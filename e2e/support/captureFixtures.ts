@@ -113,6 +113,8 @@ export const test = base.extend<CaptureOptions & { capture: Capture }>({
         }
         for (const colorScheme of colorSchemes) {
           await page.emulateMedia({ colorScheme });
+          // The page receives the media change event in its next frame.
+          await page.evaluate(() => new Promise(requestAnimationFrame));
           await page.waitForTimeout(RENDER_DELAY_MS);
           await expect(
             page.locator('[data-map-state]:not([data-map-state=idle]):visible'),

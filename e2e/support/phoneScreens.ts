@@ -33,11 +33,21 @@ export const SYSTEM_BARS_STYLE = `
     background: gray;
   }`;
 
+/** Runs in the page. The web safe-area provider renders new insets after a CSS transition ends. */
+async function waitForInsetTransitions(): Promise<void> {
+  const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+  await Promise.allSettled(transitions.map(({ finished }) => finished));
+  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
+}
+
 export async function emulateScreen(
   page: Page,
   session: CDPSession,
   { safeAreaInsets, ...viewport }: PhoneScreen,
 ): Promise<void> {
-  await page.setViewportSize(viewport);
+  // An open @gorhom/bottom-sheet modal applies a new top inset only at the next resize.
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+  await page.evaluate(waitForInsetTransitions);
+  await page.setViewportSize(viewport);
 }

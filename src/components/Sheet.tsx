@@ -35,7 +35,9 @@ export function SheetHeader({
         title={title}
         subtitle={subtitle}
         action={
-          <IconButton icon="close" label={t('common.close')} variant="inset" onPress={onClose} />
+          <View style={styles.closeButton}>
+            <IconButton icon="close" label={t('common.close')} variant="inset" onPress={onClose} />
+          </View>
         }
       />
       {headerContent}
@@ -96,6 +98,7 @@ const useStyles = createThemedStyles(({ colors, sizes }) => ({
     paddingBottom: spacing.md,
     backgroundColor: colors.card,
   },
+  closeButton: { alignSelf: 'flex-start' },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: {
     position: 'absolute',

@@ -13,7 +13,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme/tokens';
@@ -24,6 +24,8 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 /** Leaves horizontal drags to a slider inside the sheet. */
 const PAN_ACTIVATION_OFFSETS: [number, number] = [-10, 10];
 const HANDLE_WIDTH = 40;
+/** When the window shrinks, as in split screen, the library does not move a sheet to position 0. */
+const MIN_SHEET_POSITION = 1;
 
 export interface SheetModalProps {
   isOpen: boolean;
@@ -68,7 +70,8 @@ export function SheetModal({
   isFullHeight = false,
   children,
 }: SheetModalProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + spacing.xl;
+  const windowHeight = useWindowDimensions().height;
   const registerOpenSheet = useContext(SheetRegistryContext);
   const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
@@ -125,7 +128,8 @@ export function SheetModal({
       accessibilityLabel={null}
       activeOffsetY={PAN_ACTIVATION_OFFSETS}
       stackBehavior="push"
-      topInset={insets.top + spacing.xl}
+      topInset={topInset}
+      maxDynamicContentSize={windowHeight - topInset - MIN_SHEET_POSITION}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       backdropComponent={SheetBackdrop}

@@ -25,10 +25,10 @@ test('route form', async ({ route, page, phone, t, capture }) => {
   await capture('route-form');
 
   await page.getByRole('radio', { name: t('route.conditions.winter') }).click();
-  await capture('route-form-winter');
+  await capture('route-form-winter', page.getByText(t('route.conditions.label')));
 
   await phone.setOffline(true);
-  await capture('route-form-offline');
+  await capture('route-form-offline', page.getByText(t('common.states.offlineTitle')));
 });
 
 test('place search', async ({ route, page, phone, t, capture }) => {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { RouteLayout } from '../../hooks/route/useRouteLayout';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
 import { createThemedStyles } from '../../theme/useTheme';
 
@@ -21,6 +22,7 @@ export function BottomPanel({
   children,
 }: BottomPanelProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompactWindow();
   const paddingBottom = useTabBarInset();
   return (
     <View
@@ -30,7 +32,7 @@ export function BottomPanel({
       <ScrollView
         ref={scrollViewRef}
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
       >
         {children}
       </ScrollView>
@@ -52,5 +54,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
     boxShadow: shadows.raised,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  compactContent: { gap: spacing.sm },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 }));

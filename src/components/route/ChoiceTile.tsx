@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useFontScale } from '../../hooks/useFontScale';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -9,7 +10,7 @@ import { Icon, type IconName } from '../Icon';
 import { Row } from '../Stack';
 import { Touchable } from '../Touchable';
 
-/** Multiplied by the font scale, so that tiles stack at large text sizes. */
+/** Multiplied by the font scale, so that tiles wrap before their text does. */
 const MIN_TILE_WIDTH = 88;
 
 interface ChoiceTileProps {
@@ -22,7 +23,7 @@ interface ChoiceTileProps {
   children: ReactNode;
 }
 
-/** One of three radio tiles in a wrapping row. */
+/** One of three radio tiles in a wrapping row. With large text, it takes the row's width. */
 export function ChoiceTile({
   title,
   icon,
@@ -32,7 +33,8 @@ export function ChoiceTile({
   children,
 }: ChoiceTileProps): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
+  const isLargeText = useIsLargeText();
   const fontScale = useFontScale();
   const color = isSelected ? 'accent' : 'body';
   return (
@@ -42,10 +44,14 @@ export function ChoiceTile({
       aria-checked={isSelected}
       hasSelectionHaptic
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selected, { minWidth: MIN_TILE_WIDTH * fontScale }]}
+      style={[
+        styles.tile,
+        isLargeText ? styles.fullWidth : { minWidth: MIN_TILE_WIDTH * fontScale },
+        isSelected && styles.selected,
+      ]}
     >
       <Row gap="xs">
-        {width >= sizes.compactWidth && <Icon name={icon} size="xs" color={color} />}
+        {!isCompact && <Icon name={icon} size={isLargeText ? 'md' : 'xs'} color={color} />}
         <AppText variant="captionStrong" color={color} style={styles.title}>
           {title}
         </AppText>
@@ -66,6 +72,14 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     borderWidth: sizes.selectedBorder,
     borderColor: colors.transparent,
     backgroundColor: colors.inset,
+  },
+  fullWidth: {
+    minWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.md,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   title: { flexShrink: 1 },

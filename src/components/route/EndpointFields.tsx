@@ -10,6 +10,7 @@ import {
   type TripInputs,
 } from '../../domain/tripInputs';
 import { useRouteText } from '../../hooks/route/useRouteText';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -27,12 +28,17 @@ function EndpointField({ role, endpoint, onPress }: EndpointFieldProps): ReactEl
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatEndpoint } = useRouteText();
+  const isCompact = useIsCompactWindow();
   const label = t(`route.form.${role}`);
   const text = endpoint ? formatEndpoint(endpoint) : t(`route.form.${role}Placeholder`);
   const description =
     endpoint && endpoint !== CURRENT_LOCATION ? describePlace(endpoint) : undefined;
   return (
-    <Touchable label={`${label}: ${text}`} onPress={() => onPress(role)} style={styles.field}>
+    <Touchable
+      label={`${label}: ${text}`}
+      onPress={() => onPress(role)}
+      style={[styles.field, isCompact && styles.compactField]}
+    >
       <Icon name={role === 'origin' ? 'radio-button-on' : 'location'} color="accentGraphic" />
       <Column isFlexible>
         <AppText variant="caption" color="muted">
@@ -77,6 +83,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, iconSizes
     minHeight: sizes.largeControl,
     paddingVertical: spacing.xs,
   },
+  compactField: { minHeight: sizes.touchTarget },
   divider: {
     height: sizes.border,
     marginLeft: iconSizes.md + spacing.md,

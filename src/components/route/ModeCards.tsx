@@ -7,6 +7,7 @@ import { PLAN_MODES, type PlanMode } from '../../domain/tripInputs';
 import { useSettings } from '../../hooks/data/useRecords';
 import { useRouteText } from '../../hooks/route/useRouteText';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Tone } from '../../theme/colors';
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
@@ -25,8 +26,18 @@ const NOTE_TONES: Record<PlanMode, Tone> = {
   cheapest: 'success',
 };
 
-/** In a narrower window, `₺5.914+ · 15 mola` would wrap after the separator. */
-const SINGLE_LINE_MIN_WINDOW_WIDTH = 390;
+/** In a narrower window or with more stops, `₺5.914+ · 9 mola` does not fit a third of the row. */
+const SINGLE_LINE_LIMITS = { minWindowWidth: 390, maxStopCount: 9 };
+
+/** The separator between a card's cost and stop count. All cards of `plans` use the same one. */
+function useFigureSeparator(plans: PlanSet): string {
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const fitsSingleLine =
+    width >= SINGLE_LINE_LIMITS.minWindowWidth &&
+    PLAN_MODES.every((mode) => plans[mode].stops.length <= SINGLE_LINE_LIMITS.maxStopCount);
+  return isLargeText || fitsSingleLine ? ' · ' : '\n';
+}
 
 interface ModeCardsProps {
   plans: PlanSet;
@@ -44,7 +55,7 @@ function ModeCard({
   const { formatDuration, formatPercent } = useFormat();
   const { formatCost, formatPlanCost, formatStopCount } = useRouteText();
   const { chargeToPct } = useSettings();
-  const figureSeparator = useWindowDimensions().width < SINGLE_LINE_MIN_WINDOW_WIDTH ? '\n' : ' · ';
+  const figureSeparator = useFigureSeparator(plans);
   const plan = plans[mode];
   const isIncomplete = hasUnreachableLeg(plan);
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { isDestinationReachable, type RoutePlan } from '../../domain/routePlan';
 import { useRouteText } from '../../hooks/route/useRouteText';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { sizes } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -40,7 +41,7 @@ export function PlanSummary({ plan }: { plan: RoutePlan }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatPercent } = useFormat();
   const { formatPlanCost } = useRouteText();
-  const isCompact = useWindowDimensions().width < sizes.compactWidth;
+  const isCompact = useIsCompactWindow();
   // Rounded first, so that the two durations add up to the total shown.
   const stopDurationMin = Math.round(plan.totalDurationMin) - Math.round(plan.durationMin);
   return (

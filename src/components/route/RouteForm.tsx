@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 import { useIsOnline } from '../../hooks/data/useIsOnline';
 import type { RouteLayout } from '../../hooks/route/useRouteLayout';
 import type { RouteScreenState } from '../../hooks/route/useRouteScreen';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Column, Row } from '../Stack';
@@ -23,13 +24,14 @@ interface RouteFormProps {
 export function RouteForm({ trip, layout }: RouteFormProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactWindow();
   const scrollViewRef = useRef<ScrollView>(null);
   const { inputs, setOverlay } = trip;
   const footer = (
     <Row>
       <Column isFlexible>
         <Button
-          size="large"
+          size={isCompact ? 'medium' : 'large'}
           icon="navigate"
           label={t('route.form.submit')}
           onPress={trip.planTrip}

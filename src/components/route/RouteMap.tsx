@@ -1,14 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { decodePolyline, extractUnreachableLines } from '../../domain/routeGeometry';
 import type { RoutePlan } from '../../domain/routePlan';
 import { useRouteText } from '../../hooks/route/useRouteText';
 import type { TripDescription } from '../../hooks/route/useRouteView';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import type { MapInsets, MapLine } from '../../platform/map';
-import { sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppMap } from '../map/AppMap';
 import type { Pin } from '../map/usePinMarkers';
@@ -45,7 +44,7 @@ function useRouteLines(plan: RoutePlan | undefined): MapLine[] {
   }, [plan, colors]);
 }
 
-function useDestinationPins({ inputs, endpoints }: TripDescription): Pin[] {
+function useDestinationPins({ inputs, endpoints }: TripDescription, isCrowded: boolean): Pin[] {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatEndpoint } = useRouteText();
@@ -58,17 +57,19 @@ function useDestinationPins({ inputs, endpoints }: TripDescription): Pin[] {
       coordinate: endpoints.to,
       color: colors.pins.destination,
       icon: 'flag',
+      isCompact: isCrowded,
       accessibilityLabel: t('route.map.destination', { name: formatEndpoint(inputs.destination) }),
     },
   ];
 }
 
-function useStationPins({ plan, selectedStationId, onSelectStation }: RouteMapProps): Pin[] {
+function useStationPins(
+  { plan, selectedStationId, onSelectStation }: RouteMapProps,
+  isCrowded: boolean,
+): Pin[] {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
   const stops = plan?.stops ?? [];
-  const isCrowded = stops.length > MAX_FULL_SIZE_PIN_COUNT || width < sizes.compactWidth;
   const pins = stops.map(({ stationId, name, lat, lng }, index): Pin => ({
     id: stationId,
     coordinate: { lat, lng },
@@ -99,8 +100,9 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const { formatDistance } = useFormat();
   const { formatEndpoint } = useRouteText();
   const lines = useRouteLines(plan);
-  const destinationPins = useDestinationPins(trip);
-  const stationPins = useStationPins(props);
+  const isCrowded = useIsCompactWindow() || (plan?.stops.length ?? 0) > MAX_FULL_SIZE_PIN_COUNT;
+  const destinationPins = useDestinationPins(trip, isCrowded);
+  const stationPins = useStationPins(props, isCrowded);
   const { from, to } = trip.endpoints;
   const originLabel = t('route.map.origin', { name: formatEndpoint(trip.inputs.origin) });
   return (

@@ -23,7 +23,7 @@ function EndpointSearch({
   return (
     <PlaceSearchModal
       isOpen={trip.overlay === role}
-      title={t(`route.form.${role}`)}
+      title={t(`route.form.${role}SearchTitle`)}
       onSelect={(place) => trip.setEndpoint(role, place)}
       onSelectCurrentLocation={
         otherEndpoint === CURRENT_LOCATION

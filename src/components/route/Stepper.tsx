@@ -40,7 +40,7 @@ export function Stepper({
         isDisabled={value - step < limits.minimum}
         onPress={() => onChange(value - step)}
       />
-      <Column isFlexible accessible aria-live="polite">
+      <Column isFlexible accessible aria-live="polite" style={styles.value}>
         <AppText variant="caption" color="muted" align="center">
           {label}
         </AppText>
@@ -60,7 +60,7 @@ export function Stepper({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   stepper: {
     flexGrow: 1,
     flexShrink: 1,
@@ -70,4 +70,5 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
     borderWidth: sizes.border,
     borderColor: colors.divider,
   },
+  value: { paddingVertical: spacing.xs },
 }));

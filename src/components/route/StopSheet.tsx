@@ -40,7 +40,7 @@ function StopFigures({ stop }: { stop: RouteStop }): ReactElement {
             icon: 'time',
             label: t('route.stop.duration'),
             value: formatDuration(stop.chargeDurationMin),
-            note: formatEnergy(stop.energyKwh),
+            note: t('route.stop.energy', { energy: formatEnergy(stop.energyKwh) }),
           },
           {
             icon: 'wallet',

@@ -34,7 +34,7 @@ it('opens on the plan for expected conditions when Normal would strand', async (
   await planTrip(app);
 
   expect(screen.getByText(EXPECTED_STOP)).toBeOnTheScreen();
-  expect(screen.getByText(/“Normal” plan would run out of charge/)).toBeOnTheScreen();
+  expect(screen.getByText(/“Normal” conditions runs out of charge/)).toBeOnTheScreen();
 });
 
 it('replans with the conditions that the server returned', async () => {

@@ -40,7 +40,7 @@ describe('a plan', () => {
   it('states its range assumption', async () => {
     await showPlan(buildRoutePlan());
 
-    expect(screen.getByText('340 km usable: 400 km WLTP × 0.85')).toBeOnTheScreen();
+    expect(screen.getByText('Estimated range 340 km 400 km WLTP × 0.85')).toBeOnTheScreen();
   });
 
   it('says that hills are not counted without terrain data', async () => {

@@ -4,7 +4,7 @@ export const route: typeof turkish = {
   title: 'Route',
   map: {
     unavailableTitle: 'Map unavailable',
-    unavailableMessage: 'You can keep using the list.',
+    unavailableMessage: 'You can continue without it.',
     reload: 'Reload the map',
     emptySummary: 'Map of Türkiye',
     routeSummary_one: 'Route map: {{distance}}, {{count}} charging stop',
@@ -41,6 +41,8 @@ export const route: typeof turkish = {
     destination: 'To',
     originPlaceholder: 'Choose a starting point',
     destinationPlaceholder: 'Choose a destination',
+    originSearchTitle: 'Where from?',
+    destinationSearchTitle: 'Where to?',
     swap: 'Swap start and destination',
     vehicle: 'Car',
     vehiclePlaceholder: 'Choose a car',
@@ -68,7 +70,7 @@ export const route: typeof turkish = {
     title: 'Route options',
     activeCount: 'Route options, {{count}} active',
     arrivalCharge: 'Arrive with at least',
-    arrivalChargeHint: 'You still reach each stop with at least {{reserve}}.',
+    arrivalChargeHint: 'The {{reserve}} reserve at each stop stays the same.',
     minPower: 'Minimum charger power',
     anyPower: 'Any',
     excludedOperators: 'Operators to avoid',
@@ -106,15 +108,14 @@ export const route: typeof turkish = {
   notices: {
     switchedTitle: 'Planned for real conditions',
     switchedMessage:
-      'At usual speeds, over the hills and in this month’s weather, the “{{preset}}” plan would run out of charge.',
+      'With typical speeds, hills and this month’s weather, a plan for “{{preset}}” conditions runs out of charge.',
     expectedMessage: 'Counts each road’s usual speed, the hills and this month’s temperature.',
     returnToPreset: 'Back to “{{preset}}”',
     belowReserveTitle: 'Your charge may fall to {{percent}}',
     belowReserveMessage:
-      'At usual speeds, over the hills and in this month’s weather, you go below your {{reserve}} reserve.',
+      'With typical speeds, hills and this month’s weather, you go below your {{reserve}} reserve.',
     strandedTitle: 'This plan may leave you stranded',
-    strandedMessage:
-      'At usual speeds, over the hills and in this month’s weather, the charge runs out.',
+    strandedMessage: 'With typical speeds, hills and this month’s weather, the charge runs out.',
     useExpected: 'Replan for real conditions',
     faultyStopTitle: 'A stop was reported faulty',
     faultyStopMessage: 'A driver reported {{name}} as faulty after you planned this trip.',
@@ -122,7 +123,7 @@ export const route: typeof turkish = {
     modeFallbackMessage: 'The “{{preferredMode}}” plan has a stretch with no charger in range.',
     unreachableTitle: 'Part of this trip is out of range',
     unreachableMessage:
-      'Your charge does not cover the red stretch. Leave with a fuller battery or plan an AC charge on the way.',
+      'Your charge does not cover the red stretch. Charge more before it, or plan an AC charge on the way.',
     unreachableWithOptionsMessage:
       'Your charge does not cover the red stretch. Your route options rule out some stations.',
     nearestChargerTitle: 'Charge first',
@@ -164,9 +165,10 @@ export const route: typeof turkish = {
     noDestinationCharger: 'No fast charger was found near the destination.',
   },
   stop: {
-    chargeTarget: 'Charge to',
-    arrival: 'From {{percent}}',
-    duration: 'Time',
+    chargeTarget: 'Charge target',
+    arrival: 'Arrive at {{percent}}',
+    duration: 'Charging time',
+    energy: 'For {{energy}}',
     backupTitle: 'Backup station',
     residentialMessage: 'This station is in a residential complex. Access may be restricted.',
     excludeStation: 'Replan without this station',
@@ -174,11 +176,11 @@ export const route: typeof turkish = {
   },
   assumptions: {
     title: 'What this plan assumes',
-    flat: '{{usable}} usable: {{wltp}} WLTP × {{factor}}',
-    physical: '{{usable}} usable:\nlevel road at {{speed}}, {{temperature}}',
+    flat: 'Estimated range {{usable}}\n{{wltp}} WLTP × {{factor}}',
+    physical: 'Estimated range {{usable}}\nLevel road at {{speed}}, {{temperature}}',
     reserve: 'Keeps a reserve of {{reserve}}.',
     noElevation: 'Hills are not counted, because there is no terrain data.',
-    cost: 'The cost is for charging at the stops, without tolls.',
+    cost: 'The cost covers charging stops, not tolls.',
     unknownCost: 'Stops without a known tariff are not counted, so the total will be higher.',
   },
   replan: {

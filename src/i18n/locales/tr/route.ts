@@ -2,7 +2,7 @@ export const route = {
   title: 'Rota',
   map: {
     unavailableTitle: 'Harita gösterilemiyor',
-    unavailableMessage: 'Listeyi kullanmaya devam edebilirsiniz.',
+    unavailableMessage: 'Haritasız devam edebilirsiniz.',
     reload: 'Haritayı yeniden yükle',
     emptySummary: 'Türkiye haritası',
     routeSummary_one: 'Rota haritası: {{distance}}, {{count}} şarj molası',
@@ -40,6 +40,8 @@ export const route = {
     destination: 'Nereye',
     originPlaceholder: 'Başlangıç noktası seçin',
     destinationPlaceholder: 'Varış noktası seçin',
+    originSearchTitle: 'Nereden?',
+    destinationSearchTitle: 'Nereye?',
     swap: 'Başlangıç ile varışın yerini değiştir',
     vehicle: 'Araç',
     vehiclePlaceholder: 'Araç seçin',
@@ -66,8 +68,8 @@ export const route = {
   options: {
     title: 'Rota seçenekleri',
     activeCount: 'Rota seçenekleri, {{count}} seçenek etkin',
-    arrivalCharge: 'Varışta en az kalacak şarj',
-    arrivalChargeHint: 'Molalara yine en az {{reserve}} şarjla varırsınız.',
+    arrivalCharge: 'En düşük varış şarjı',
+    arrivalChargeHint: 'Molalar için ayrılan {{reserve}} rezerv değişmez.',
     minPower: 'En düşük şarj gücü',
     anyPower: 'Tümü',
     excludedOperators: 'Kullanılmayacak operatörler',
@@ -105,14 +107,14 @@ export const route = {
   notices: {
     switchedTitle: 'Gerçek yol koşullarına göre planlandı',
     switchedMessage:
-      'Yol hızları, yokuşlar ve mevsim hesaba katılınca “{{preset}}” planında şarjınız yolda bitiyordu.',
-    expectedMessage: 'Yol hızları, yokuşlar ve bu ayın hava sıcaklığı hesaba katıldı.',
-    returnToPreset: '“{{preset}}” planına dön',
+      'Hız, yokuşlar ve mevsim hesaba katılınca “{{preset}}” ayarıyla yapılan plan sizi yolda bırakırdı.',
+    expectedMessage: 'Hız, yokuşlar ve bu ayın hava sıcaklığı hesaba katıldı.',
+    returnToPreset: '“{{preset}}” ayarına dön',
     belowReserveTitle: 'Şarjınız {{percent}} seviyesine inebilir',
     belowReserveMessage:
-      'Yol hızları, yokuşlar ve mevsim hesaba katılınca şarjınız {{reserve}} rezervin altına iniyor.',
+      'Hız, yokuşlar ve mevsim hesaba katılınca şarjınız {{reserve}} rezervin altına iniyor.',
     strandedTitle: 'Bu planla yolda kalabilirsiniz',
-    strandedMessage: 'Yol hızları, yokuşlar ve mevsim hesaba katılınca şarjınız yetmiyor.',
+    strandedMessage: 'Hız, yokuşlar ve mevsim hesaba katılınca şarjınız yetmiyor.',
     useExpected: 'Gerçek koşullara göre planla',
     faultyStopTitle: 'Rotanızda arıza bildirildi',
     faultyStopMessage: 'Siz planladıktan sonra bir sürücü şu istasyonda arıza bildirdi: {{name}}.',
@@ -120,7 +122,7 @@ export const route = {
     modeFallbackMessage: '“{{preferredMode}}” planda bir sonraki istasyona şarjınız yetmiyor.',
     unreachableTitle: 'Bu rotada şarjınız yetmiyor',
     unreachableMessage:
-      'Kırmızı bölüm menzil dışında. Daha dolu bataryayla çıkın ya da yolda AC şarj planlayın.',
+      'Kırmızı bölüm menzil dışında. Öncesinde daha fazla şarj edin ya da yolda AC şarj planlayın.',
     unreachableWithOptionsMessage:
       'Kırmızı bölüm menzil dışında. Rota seçenekleriniz bazı istasyonları eliyor.',
     nearestChargerTitle: 'Önce şarj edin',
@@ -164,7 +166,8 @@ export const route = {
   stop: {
     chargeTarget: 'Şarj hedefi',
     arrival: '{{percent}} ile varış',
-    duration: 'Süre',
+    duration: 'Şarj süresi',
+    energy: '{{energy}} için',
     backupTitle: 'Yedek istasyon',
     residentialMessage: 'Bu istasyon bir sitenin içinde; giriş kısıtlı olabilir.',
     excludeStation: 'Bu istasyon olmadan planla',
@@ -181,14 +184,14 @@ export const route = {
   },
   replan: {
     action: 'Buradan yeniden planla',
-    message: 'Bulunduğunuz yer ile {{destination}} arasındaki rota yeniden hesaplanır.',
+    message: 'Konumunuz ile {{destination}} arası planlanır.',
     charge: 'Şu anki şarj',
     submit: 'Yeniden planla',
     loading: 'Yeni plan hesaplanıyor',
     offline: 'Yeni plan için bağlantı gerekli',
     failed: 'Yeni plan hesaplanamadı',
     previousPlan: 'Önceki plan',
-    previousPlanMessage: 'Bu, önceki planınız. Son değişiklikleri içermiyor.',
+    previousPlanMessage: 'Son değişikliklerden önceki plan gösteriliyor.',
   },
   states: {
     notFoundTitle: 'Rota bulunamadı',

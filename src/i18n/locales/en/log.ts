@@ -21,7 +21,7 @@ export const log: typeof turkish = {
   savings: {
     title: 'Savings against petrol',
     negative: 'Charging cost more than petrol.',
-    comparison: 'About {{distance}} would cost {{petrolCost}} in petrol.',
+    comparison: 'About {{distance}} would cost {{petrolCost}} in\u00a0petrol.',
     assumption:
       'Based on your car’s WLTP consumption.\nPetrol: {{price}}, {{consumption}}\u00a0L/100\u00a0km.',
     edit: 'Edit petrol settings',

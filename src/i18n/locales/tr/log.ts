@@ -3,7 +3,7 @@ export const log = {
   add: 'Şarj kaydı ekle',
   previousMonth: 'Önceki ay',
   nextMonth: 'Sonraki ay',
-  guestTitle: 'Şarj harcamanızı takip edin',
+  guestTitle: 'Şarj harcamanızı takip\u00a0edin',
   guestMessage: 'Her şarjı kaydedin; aylık toplamı ve benzine göre tasarrufunuzu görün.',
   emptyTitle: 'Şarj kaydı yok',
   emptyMessage: 'İlk şarjınızı kaydedin. İnternet yokken de kayıt ekleyebilirsiniz.',
@@ -19,7 +19,7 @@ export const log = {
   savings: {
     title: 'Benzine göre tasarruf',
     negative: 'Bu ay şarj, benzinden pahalıya geldi.',
-    comparison: 'Yaklaşık {{distance}} yol benzinle {{petrolCost}} tutardı.',
+    comparison: 'Yaklaşık {{distance}} yol benzinle {{petrolCost}}\u00a0tutardı.',
     assumption:
       'Aracınızın WLTP tüketimine göre.\nBenzin: {{price}}, {{consumption}}\u00a0L/100\u00a0km.',
     edit: 'Benzin ayarlarını düzenle',

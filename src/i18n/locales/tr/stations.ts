@@ -47,7 +47,7 @@ export const stations = {
     notFoundTitle: 'İstasyon bulunamadı',
     notFoundMessage: 'Bu istasyon kayıtlarımızda yok.',
     openStations: 'İstasyonlara göz at',
-    inactive: 'Bu istasyon güncel listede yok; kapanmış olabilir.',
+    inactive: 'Bu istasyon güncel listede yok; kapanmış\u00a0olabilir.',
     residential:
       'İstasyon bir sitenin içinde olabilir. Gitmeden önce girişin açık olduğundan emin olun.',
     mapSummary: '{{name}} istasyonunun konumu',

@@ -1,9 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { useFontScale } from '../hooks/useFontScale';
-import { iconSizes, typography, type TextVariant } from '../theme/tokens';
+import { spacing, typography, type TextVariant } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Column } from './Stack';
+
+/** The room above and below the line for an icon that is taller than it. */
+const OVERHANG = spacing.sm;
 
 interface FirstLineIconProps extends ComponentProps<typeof Icon> {
   /** The variant of the adjacent text. */
@@ -11,15 +14,14 @@ interface FirstLineIconProps extends ComponentProps<typeof Icon> {
 }
 
 /** An icon in a top-aligned row, centred on the first line of the text at every font scale. */
-export function FirstLineIcon({
-  textVariant,
-  size = 'md',
-  ...iconProps
-}: FirstLineIconProps): ReactElement {
+export function FirstLineIcon({ textVariant, ...iconProps }: FirstLineIconProps): ReactElement {
   const lineHeight = typography[textVariant].lineHeight * useFontScale();
   return (
-    <Column style={{ marginVertical: (lineHeight - iconSizes[size]) / 2 }}>
-      <Icon size={size} {...iconProps} />
+    <Column
+      justify="center"
+      style={{ height: lineHeight + 2 * OVERHANG, marginVertical: -OVERHANG }}
+    >
+      <Icon {...iconProps} />
     </Column>
   );
 }

@@ -72,7 +72,7 @@ export function MetricPanel({ metrics, style }: MetricPanelProps): ReactElement 
 }
 
 const useStyles = createThemedStyles(({ spacing, radii, typography }) => ({
-  panel: { borderRadius: radii.card },
+  panel: { rowGap: spacing.md, borderRadius: radii.card },
   columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',

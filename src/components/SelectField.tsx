@@ -71,8 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingVertical: spacing.md,
     paddingRight: spacing.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.md },
 });

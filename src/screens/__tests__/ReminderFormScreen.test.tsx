@@ -79,6 +79,16 @@ it('deletes the calendar event at the first start after another phone deletes th
   await expectEventDates(app, []);
 });
 
+it('shows the due date and the due odometer reading as alternatives', async () => {
+  const app = await setUpDriver({
+    reminders: [buildReminder({ dueDate: '2027-03-15', dueKm: 20_000 })],
+  });
+
+  await app.open('/my-car');
+
+  expect(await screen.findByText('15 Mar 2027 or 20,000 km')).toBeOnTheScreen();
+});
+
 it('marks a reminder as due at its odometer reading', async () => {
   const app = await setUpDriver({
     reminders: [buildReminder({ dueKm: 20_000 })],

@@ -47,7 +47,7 @@ export const account: typeof turkish = {
     verified: 'Verified e-mail',
     unverified: 'Unverified e-mail',
     verify: 'Verify e-mail',
-    verifyHint: 'Needed to get reminders by e-mail.',
+    verifyHint: 'Needed for e-mail reminders.',
     editor: 'Editor',
     editorHint: 'Models, tariffs and ads',
   },

@@ -53,7 +53,7 @@ export const car: typeof turkish = {
     entries: 'Readings',
     showEntries: 'All readings ({{entryCount}})',
     emptyTitle: 'No readings yet',
-    emptyMessage: 'Enter the state of health (SoH) to follow its trend.',
+    emptyMessage: 'Enter the state of health (SoH) and follow its trend on a chart.',
     latest: 'Latest reading: {{date}} at {{distance}}',
     loss: '{{change}} loss in {{distance}}',
     gain: '{{change}} gain in {{distance}}',
@@ -83,7 +83,7 @@ export const car: typeof turkish = {
     basis_other:
       'From {{count}} charges over {{distance}}, less a charging loss of {{acLoss}} on AC and {{dcLoss}} on DC.',
     incompleteLog: 'This is very low. Some charges, such as those at home, may not be logged.',
-    suggestion: 'Your car uses more energy than your route plans assume.',
+    suggestion: 'Your car uses more energy than planned.',
     useFactor: 'Set range factor to {{factor}}',
   },
 };

@@ -4,7 +4,7 @@ export const reminders: typeof turkish = {
   title: 'Reminders',
   add: 'Add a reminder',
   emptyTitle: 'No open reminders',
-  emptyMessage: 'Track servicing and insurance by date or distance.',
+  emptyMessage: 'Set a date or a distance for your next service or inspection.',
   showDone: 'Show completed ({{doneCount}})',
   hideDone: 'Hide completed',
   markDone: 'Done: {{title}}',

@@ -45,7 +45,7 @@ export const account = {
     verified: 'E-posta doğrulandı',
     unverified: 'E-posta henüz doğrulanmadı',
     verify: 'E-postayı doğrula',
-    verifyHint: 'Hatırlatıcıları e-postayla almak için gereklidir.',
+    verifyHint: 'E-postayla hatırlatma için\u00a0gerekli.',
     editor: 'Editör',
     editorHint: 'Modeller, tarifeler ve reklamlar',
   },

@@ -14,7 +14,7 @@ export function ModelSpecs({ model }: { model: VehicleModel }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const formatters = useFigureFormatters();
-  const columnCount = useIsLargeText() ? 2 : 3;
+  const isLargeText = useIsLargeText();
 
   function createMetric(figure: Figure, icon: IconName, note?: string): Metric {
     const value = model[figure];
@@ -26,19 +26,20 @@ export function ModelSpecs({ model }: { model: VehicleModel }): ReactElement {
 
   const rangeStandard = t('catalogue.rangeStandard');
   const chargeWindow = t('catalogue.chargeWindow', { fromPct: model.dcChargeFromPct });
-  const metrics = [
-    createMetric('wltpCombinedKm', 'navigate', rangeStandard),
-    createMetric('wltpCityKm', 'business', rangeStandard),
-    createMetric('batteryKwh', 'battery-full'),
-    createMetric('accel0to100S', 'speedometer'),
-    createMetric('dcChargeMin', 'timer', chargeWindow),
-    createMetric('dcMaxKw', 'flash'),
+  const metricRows = [
+    [
+      createMetric('wltpCombinedKm', 'navigate', rangeStandard),
+      createMetric('wltpCityKm', 'business', rangeStandard),
+      createMetric('batteryKwh', 'battery-full'),
+    ],
+    [
+      createMetric('accel0to100S', 'speedometer'),
+      createMetric('dcChargeMin', 'timer', chargeWindow),
+      createMetric('dcMaxKw', 'flash'),
+    ],
   ];
-  const metricRows = Array.from({ length: metrics.length / columnCount }, (_, rowIndex) =>
-    metrics.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
   return (
-    <Card style={styles.card}>
+    <Card style={isLargeText ? styles.listCard : styles.columnsCard}>
       {metricRows.map((rowMetrics, rowIndex) => (
         <MetricPanel key={rowIndex} style={styles.panel} metrics={rowMetrics} />
       ))}
@@ -47,6 +48,7 @@ export function ModelSpecs({ model }: { model: VehicleModel }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  card: { gap: spacing.lg, paddingHorizontal: spacing.xs },
+  columnsCard: { gap: spacing.lg, paddingHorizontal: spacing.xs },
+  listCard: { gap: spacing.sm },
   panel: { padding: 0, backgroundColor: colors.transparent },
 }));

@@ -8,6 +8,8 @@ import { useTariffs } from '../data/useTariffs';
 import { useFieldSchemas } from '../useFieldSchemas';
 import { useFormat } from '../useFormat';
 
+const MAX_PRICE_DECIMALS = 4;
+
 export interface PriceInput {
   text: string;
   setText(text: string): void;
@@ -18,9 +20,11 @@ export interface PriceInput {
 
 function usePriceInput(defaultPriceTry: number | null, limits: FieldLimits): PriceInput {
   const fields = useFieldSchemas();
-  const { formatNumberInput } = useFormat();
+  const { formatNumber } = useFormat();
   const [typedText, setText] = useState<string | null>(null);
-  const text = typedText ?? formatNumberInput(defaultPriceTry);
+  const text =
+    typedText ??
+    (defaultPriceTry === null ? '' : formatNumber(defaultPriceTry, MAX_PRICE_DECIMALS, 2));
   const { data, error } = fields.optionalDecimal(limits).safeParse(text);
   return { text, setText, priceTry: data ?? null, error: error?.issues[0]?.message };
 }

@@ -18,6 +18,7 @@ export const sync: typeof turkish = {
   guestTitle: 'Sign in to see your records',
   missingTitle: 'This record no longer exists',
   missingMessage: 'It may have been deleted on another phone.',
+  missingAction: 'Go back',
   emptyTitle: 'Everything is sent',
   emptyMessage: 'Your account has all your edits.',
   rejectedTitle: 'Not accepted',

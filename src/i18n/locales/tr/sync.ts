@@ -17,6 +17,7 @@ export const sync = {
   guestTitle: 'Kayıtlarınız için giriş yapın',
   missingTitle: 'Bu kayıt artık yok',
   missingMessage: 'Başka bir telefonda silinmiş olabilir.',
+  missingAction: 'Geri dön',
   emptyTitle: 'Her şey gönderildi',
   emptyMessage: 'Tüm değişiklikleriniz hesabınıza kaydedildi.',
   rejectedTitle: 'Kabul edilmeyenler',

@@ -50,7 +50,7 @@ export function ChoiceTile({
         isSelected && styles.selected,
       ]}
     >
-      <Row gap="xs">
+      <Row gap={isLargeText ? 'sm' : 'xs'}>
         {!isCompact && <Icon name={icon} size={isLargeText ? 'md' : 'xs'} color={color} />}
         <AppText variant="captionStrong" color={color} style={styles.title}>
           {title}

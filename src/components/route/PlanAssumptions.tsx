@@ -7,13 +7,14 @@ import { useRouteText } from '../../hooks/route/useRouteText';
 import { useFormat } from '../../hooks/useFormat';
 import { AppText } from '../AppText';
 import { InsetPanel } from '../Card';
-import { Icon, type IconName } from '../Icon';
+import { FirstLineIcon } from '../FirstLineIcon';
+import type { IconName } from '../Icon';
 import { Column, Row } from '../Stack';
 
 function AssumptionRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <Row align="flex-start">
-      <Icon name={icon} size="sm" color="muted" />
+      <FirstLineIcon name={icon} size="sm" color="muted" textVariant="caption" />
       <Column isFlexible>
         <AppText variant="caption">{text}</AppText>
       </Column>

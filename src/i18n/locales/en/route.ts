@@ -120,7 +120,7 @@ export const route: typeof turkish = {
     faultyStopTitle: 'A stop was reported faulty',
     faultyStopMessage: 'A driver reported {{name}} as faulty after you planned this trip.',
     modeFallbackTitle: 'Showing the “{{mode}}” plan',
-    modeFallbackMessage: 'The “{{preferredMode}}” plan has a stretch with no charger in range.',
+    modeFallbackMessage: 'The “{{preferredMode}}” plan has a stretch out of range.',
     unreachableTitle: 'Part of this trip is out of range',
     unreachableMessage:
       'Your charge does not cover the red stretch. Charge more before it, or plan an AC charge on the way.',

@@ -6,6 +6,8 @@ export const PIN_POINTER_LENGTH = 5;
 const MIN_PIN_GAP = 1;
 /** The lengths of leader line to try, from a pin's point to the edge of its body. */
 const LEADER_LENGTHS = [8, 14, 22, 32, 44, 58, 74, 92, 115];
+/** Longer leader lines would cross each other in a dense group of optional pins. */
+const MAX_OPTIONAL_LEADER_LENGTH = 22;
 /** Degrees clockwise from up, in order of preference. */
 const LEADER_ANGLES = [0, 180, 90, 270, 45, 315, 135, 225, 20, 340, 160, 200, 70, 290, 110, 250];
 const LEADER_SAMPLE_SPACING = 8;
@@ -19,6 +21,8 @@ export interface PinToLayOut {
   size: Size;
   /** Unless it is displaced, a pin with a pointer is above `point`, and one without is centred. */
   hasPointer: boolean;
+  /** An optional pin is omitted if no position near `point` is free. */
+  isOptional?: boolean;
 }
 
 export interface PinPlacement {
@@ -152,7 +156,10 @@ export function layOutPins<Pin extends PinToLayOut>(
     const isFree = calculateCost(pin.point, placement, context) === 0;
     return isFree ? addPlacement(pin, placement) : null;
   });
-  return pins.map(
-    (pin, index) => undisplacedPins[index] ?? addPlacement(pin, selectPlacement(pin, context)),
-  );
+  function placePin(pin: Pin): (Pin & PinPlacement)[] {
+    const placement = selectPlacement(pin, context);
+    const isOmitted = pin.isOptional && placement.leaderLength > MAX_OPTIONAL_LEADER_LENGTH;
+    return isOmitted ? [] : [addPlacement(pin, placement)];
+  }
+  return pins.flatMap((pin, index) => undisplacedPins[index] ?? placePin(pin));
 }

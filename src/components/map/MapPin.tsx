@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 
 export const MIN_PIN_SIZE: Size = { width: 28, height: 28 };
-const COMPACT_PIN_SIZE: Size = { width: 20, height: 20 };
+export const COMPACT_PIN_SIZE: Size = { width: 20, height: 20 };
 const POINTER = { halfWidth: 6, overlap: 3 };
 
 export interface PinAppearance {

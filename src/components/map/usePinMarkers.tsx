@@ -7,12 +7,14 @@ import type { Coordinate } from '../../platform/location';
 import type { MapLine, MapMarker } from '../../platform/map';
 import { useTheme } from '../../theme/useTheme';
 import { LOCATION_DOT_SIZE } from './LocationDot';
-import { MapPin, MIN_PIN_SIZE, type PinAppearance } from './MapPin';
+import { COMPACT_PIN_SIZE, MapPin, MIN_PIN_SIZE, type PinAppearance } from './MapPin';
 
 export interface Pin extends PinAppearance {
   id: string;
   coordinate: Coordinate;
   accessibilityLabel: string;
+  /** In a dense group the pin may be omitted until the user zooms in. */
+  isOptional?: boolean;
   onPress?(): void;
 }
 
@@ -34,8 +36,9 @@ export function usePinMarkers(
     pins.map((pin) => ({
       pin,
       point: projectCoordinate(pin.coordinate, zoom),
-      size: sizesById[pin.id] ?? MIN_PIN_SIZE,
+      size: sizesById[pin.id] ?? (pin.isCompact ? COMPACT_PIN_SIZE : MIN_PIN_SIZE),
       hasPointer: !pin.isCompact,
+      isOptional: pin.isOptional,
     })),
     locationCoordinate
       ? [createRectangle(projectCoordinate(locationCoordinate, zoom), LOCATION_DOT_SIZE)]

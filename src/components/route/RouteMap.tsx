@@ -14,6 +14,8 @@ import type { Pin } from '../map/usePinMarkers';
 
 /** With more stops, or in a compact window, full-size pins would hide the route line. */
 const MAX_FULL_SIZE_PIN_COUNT = 6;
+/** With more stops, their leader lines would cross on a map of the whole route. */
+const MAX_REQUIRED_PIN_COUNT = 15;
 
 interface RouteMapProps {
   trip: TripDescription;
@@ -77,6 +79,7 @@ function useStationPins(
     label: String(index + 1),
     isSelected: stationId === selectedStationId,
     isCompact: isCrowded && stationId !== selectedStationId,
+    isOptional: stops.length > MAX_REQUIRED_PIN_COUNT && stationId !== selectedStationId,
     accessibilityLabel: t('route.map.stop', { number: index + 1, name }),
     onPress: () => onSelectStation(stationId),
   }));

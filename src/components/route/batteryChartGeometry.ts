@@ -10,6 +10,9 @@ const ELEVATION_HEIGHT_RATIO = 0.45;
 /** A smaller scale would draw a coastal plain as mountains. */
 const MIN_ELEVATION_SCALE_M = 1000;
 
+/** With less width for each stop, the numbers would hide the line, so none is drawn. */
+const MIN_WIDTH_PER_STOP = 26;
+
 type ProfilePoint = RoutePlan['profile'][number];
 
 interface StopLabel {
@@ -83,6 +86,8 @@ export function calculateChartGeometry(plan: RoutePlan, width: number): ChartGeo
     scaleRatio((Math.max(elevationM ?? 0, 0) / elevationScaleM) * ELEVATION_HEIGHT_RATIO),
   );
   const chargeLine = buildChargeLine(plan.profile);
+  const labelledStops =
+    plan.stops.length * MIN_WIDTH_PER_STOP <= plot.right - plot.left ? plan.stops : [];
 
   return {
     plot,
@@ -95,7 +100,10 @@ export function calculateChartGeometry(plan: RoutePlan, width: number): ChartGeo
       .filter(({ isReachable }) => !isReachable)
       .map(({ fromKm, toKm }) => buildChargeLine(selectLegPoints(plan.profile, fromKm, toKm))),
     stopLabels: placeStopLabels(
-      plan.stops.map((stop) => ({ x: scaleDistance(stop.atKm), y: scaleCharge(stop.chargeToPct) })),
+      labelledStops.map((stop) => ({
+        x: scaleDistance(stop.atKm),
+        y: scaleCharge(stop.chargeToPct),
+      })),
     ),
   };
 }

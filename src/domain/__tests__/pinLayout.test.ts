@@ -69,3 +69,12 @@ it('does not cover the point of a later pin', () => {
 
   expect(placement?.body.top).toBeGreaterThan(laterPoint.y);
 });
+
+it('omits the optional pins that have no free position nearby', () => {
+  const pins = Array.from({ length: 15 }, () => ({ ...buildPin(CENTER), isOptional: true }));
+
+  const placedCount = layOutPins(pins, [], VISIBLE_AREA).length;
+
+  expect(placedCount).toBeGreaterThan(1);
+  expect(placedCount).toBeLessThan(pins.length);
+});

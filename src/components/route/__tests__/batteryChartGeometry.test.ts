@@ -17,3 +17,13 @@ it('raises the number of a stop that is close to the previous one', () => {
 it('omits a number that fits in neither row', () => {
   expect(listStopLabels([200, 205, 210, 400]).map(({ number }) => number)).toEqual([1, 2, 4]);
 });
+
+it.each([
+  [9, 9],
+  [15, 0],
+])('numbers %d evenly spaced stops with %d labels', (stopCount, expectedLabelCount) => {
+  const spacingKm = buildRoutePlan().distanceKm / (stopCount + 1);
+  const distancesKm = Array.from({ length: stopCount }, (_, index) => (index + 1) * spacingKm);
+
+  expect(listStopLabels(distancesKm)).toHaveLength(expectedLabelCount);
+});

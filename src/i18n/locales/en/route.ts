@@ -139,7 +139,7 @@ export const route: typeof turkish = {
     title: 'Battery along the way',
     battery: 'Battery',
     reserve: 'Reserve {{percent}}',
-    elevation: 'Elevation (up to {{elevation}} m)',
+    elevation: 'Terrain, to {{elevation}} m',
     summary:
       'Battery chart: starts at {{start}}, is lowest at {{lowest}}, and ends at {{arrival}} after {{distance}}.',
   },

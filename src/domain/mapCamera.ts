@@ -22,7 +22,7 @@ export const TURKIYE_BOUNDS: MapBounds = { north: 42.1, east: 44.8, south: 35.8,
 const MIN_SPAN_DEGREES = 0.01;
 /** Space around the fitted bounds. The top is larger because pins extend upward. */
 const FIT_MARGIN: MapInsets = { top: 48, right: 40, bottom: 32, left: 40 };
-const MIN_VISIBLE_HEIGHT = 120;
+export const MIN_VISIBLE_HEIGHT = 120;
 
 function calculateExtent(values: number[]): [number, number] {
   // A route has thousands of points, which can exceed the argument limit of Math.min(...values).

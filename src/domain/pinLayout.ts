@@ -12,7 +12,13 @@ const MAX_OPTIONAL_LEADER_LENGTH = 22;
 const LEADER_ANGLES = [0, 180, 90, 270, 45, 315, 135, 225, 20, 340, 160, 200, 70, 290, 110, 250];
 const LEADER_SAMPLE_SPACING = 8;
 /** Each defect's cost, as the length of leader line that is accepted to avoid it. */
-const COSTS = { overlap: 10_000, outsideVisibleArea: 1000, coveredPoint: 30, coveredLeader: 15 };
+const COSTS = {
+  overlap: 10_000,
+  outsideVisibleArea: 1000,
+  coveredPoint: 30,
+  passedPoint: 30,
+  coveredLeader: 15,
+};
 
 export interface PinToLayOut {
   /** The position that the pin marks. */
@@ -93,6 +99,15 @@ function sampleLeader(point: Point, { body, leaderLength }: PinPlacement): Point
   });
 }
 
+/** Whether `body` lies beyond `otherPoint` as seen from `point`, which reverses the pins' order. */
+function passesPoint(point: Point, body: Rectangle, otherPoint: Point): boolean {
+  const center = getCenter(body);
+  const dotProduct =
+    (center.x - otherPoint.x) * (point.x - otherPoint.x) +
+    (center.y - otherPoint.y) * (point.y - otherPoint.y);
+  return dotProduct < 0;
+}
+
 function calculateCost(point: Point, placement: PinPlacement, context: LayoutContext): number {
   const { occupiedAreas, pinPoints, leaderPoints, visibleArea } = context;
   const { body, leaderLength } = placement;
@@ -102,8 +117,12 @@ function calculateCost(point: Point, placement: PinPlacement, context: LayoutCon
   const hiddenSampleCount = sampleLeader(point, placement).filter((sample) =>
     occupiedAreas.some((area) => containsPoint(area, sample)),
   ).length;
+  // A pointer shows the point of an undisplaced pin, whatever lies under its body.
+  const passedPointCount =
+    leaderLength === 0 ? 0 : pinPoints.filter((other) => passesPoint(point, body, other)).length;
   return (
     leaderLength +
+    passedPointCount * COSTS.passedPoint +
     overlapCount * COSTS.overlap +
     (containsRectangle(visibleArea, body) ? 0 : COSTS.outsideVisibleArea) +
     countCovered(pinPoints) * COSTS.coveredPoint +

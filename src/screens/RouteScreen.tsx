@@ -68,6 +68,7 @@ export function RouteScreen(screenProps: TabScreenProps<'Route'>): ReactElement 
         plan={plan}
         selectedStationId={selectedStationId}
         insets={layout.mapInsets}
+        isCovered={layout.isMapCovered}
         onSelectStation={setSelectedStationId}
       />
       <RouteTopBar trip={trip} onHeightChange={layout.setTopBarHeight} />

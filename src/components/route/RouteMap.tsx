@@ -22,6 +22,8 @@ interface RouteMapProps {
   plan: RoutePlan | undefined;
   selectedStationId: string | null;
   insets: Partial<MapInsets>;
+  /** Hides the pins, which the panel's edge would cut. */
+  isCovered: boolean;
   onSelectStation(stationId: string): void;
 }
 
@@ -98,7 +100,7 @@ function useStationPins(
 }
 
 export function RouteMap(props: RouteMapProps): ReactElement {
-  const { trip, plan, insets } = props;
+  const { trip, plan, insets, isCovered } = props;
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const { formatEndpoint } = useRouteText();
@@ -111,7 +113,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   return (
     <AppMap
       lines={lines}
-      pins={[...destinationPins, ...stationPins]}
+      pins={isCovered ? [] : [...destinationPins, ...stationPins]}
       location={from && { coordinate: from, accessibilityLabel: originLabel }}
       // With one endpoint, the map shows Türkiye instead of a single street.
       fitCoordinates={lines[0]?.coordinates ?? (from && to ? [from, to] : [])}

@@ -78,3 +78,16 @@ it('omits the optional pins that have no free position nearby', () => {
   expect(placedCount).toBeGreaterThan(1);
   expect(placedCount).toBeLessThan(pins.length);
 });
+
+it('keeps the order of two pins that displace each other', () => {
+  const points = [CENTER, { x: CENTER.x, y: CENTER.y + 4 }];
+  const obstacle = createRectangle({ x: CENTER.x, y: CENTER.y - 30 }, STOP_SIZE);
+
+  const [upper, lower] = layOutPins(
+    points.map((point) => buildPin(point)),
+    [obstacle],
+    VISIBLE_AREA,
+  );
+
+  expect(upper!.body.top).toBeLessThan(lower!.body.top);
+});

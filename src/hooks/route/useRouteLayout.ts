@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MIN_VISIBLE_HEIGHT } from '../../domain/mapCamera';
 import { useTabBarInset } from '../../navigation/useTabBarInset';
 import { spacing } from '../../theme/tokens';
 
@@ -16,6 +17,8 @@ export const SHEET_INDEX = { collapsed: 0, half: 1, expanded: 2 } as const;
 export interface RouteLayout {
   /** The heights that the top bar and the sheet or panel take from the map. */
   mapInsets: { top: number; bottom: number };
+  /** Whether a panel leaves too little of the map for the camera to fit. */
+  isMapCovered: boolean;
   /** Ascending, indexed by `SHEET_INDEX`. */
   sheetHeights: [number, number, number];
   sheetIndex: number;
@@ -53,6 +56,7 @@ export function useRouteLayout(isSheetShown: boolean): RouteLayout {
 
   return {
     mapInsets: { top: topInset, bottom: isSheetShown ? sheetHeight : panelHeight },
+    isMapCovered: !isSheetShown && screenHeight - topInset - panelHeight < MIN_VISIBLE_HEIGHT,
     sheetHeights: [collapsedHeight, halfHeight, expandedHeight],
     sheetIndex,
     maxPanelHeight: expandedHeight,

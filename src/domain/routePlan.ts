@@ -12,6 +12,11 @@ export function hasUnreachableLeg(plan: RoutePlan): boolean {
   return plan.legs.some((leg) => !leg.isReachable);
 }
 
+/** Whether the plan starts at or below the reserve, and every leg after the first is reachable. */
+export function needsInitialChargeOnly({ nearestCharger, legs }: RoutePlan): boolean {
+  return Boolean(nearestCharger) && legs.slice(1).every((leg) => leg.isReachable);
+}
+
 export function isDestinationReachable(plan: RoutePlan): boolean {
   return plan.legs.at(-1)?.isReachable ?? true;
 }

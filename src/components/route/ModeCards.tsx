@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { calculateModeAdvantage, hasUnreachableLeg, type PlanSet } from '../../domain/routePlan';
+import {
+  calculateModeAdvantage,
+  hasUnreachableLeg,
+  needsInitialChargeOnly,
+  type PlanSet,
+} from '../../domain/routePlan';
 import { PLAN_MODES, type PlanMode } from '../../domain/tripInputs';
 import { useSettings } from '../../hooks/data/useRecords';
 import { useRouteText } from '../../hooks/route/useRouteText';
@@ -61,7 +66,11 @@ function ModeCard({
 
   function formatNote(): string | undefined {
     if (isIncomplete) {
-      return t('route.modes.outOfRange');
+      return t(
+        needsInitialChargeOnly(plan)
+          ? 'route.notices.nearestChargerTitle'
+          : 'route.modes.outOfRange',
+      );
     }
     if (mode === 'standard' && plan.stops.length > 0) {
       return t('route.modes.chargeTarget', { percent: formatPercent(chargeToPct) });

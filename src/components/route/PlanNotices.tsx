@@ -29,12 +29,13 @@ function ConditionsNotice({ trip, view }: PlanNoticesProps): ReactElement | null
     view.replan ? undefined : { label, onPress: () => trip.selectBasis(basis) };
 
   if (view.basis === 'expected') {
+    const isComplete = !hasUnreachableLeg(plan);
     return (
       <Notice
-        icon="shield-checkmark"
+        icon={isComplete ? 'shield-checkmark' : undefined}
         title={t('route.notices.switchedTitle')}
         message={
-          view.isRequestedPlanStranding
+          isComplete && view.isRequestedPlanStranding
             ? t('route.notices.switchedMessage', { preset })
             : t('route.notices.expectedMessage')
         }

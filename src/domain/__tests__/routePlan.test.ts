@@ -1,5 +1,9 @@
-import { buildRoutePlan, buildUnreachablePlan } from '../../../dev/fake-server/routePlans';
-import { calculateModeAdvantage, type PlanSet } from '../routePlan';
+import {
+  buildRouteLeg,
+  buildRoutePlan,
+  buildUnreachablePlan,
+} from '../../../dev/fake-server/routePlans';
+import { calculateModeAdvantage, needsInitialChargeOnly, type PlanSet } from '../routePlan';
 
 const PLANS: PlanSet = {
   standard: buildRoutePlan({ totalDurationMin: 300, costTry: 900 }),
@@ -36,5 +40,18 @@ describe('calculateModeAdvantage', () => {
     expect(
       calculateModeAdvantage({ ...PLANS, standard: buildUnreachablePlan() }, 'fastest'),
     ).toBeNull();
+  });
+});
+
+describe('needsInitialChargeOnly', () => {
+  const nearestCharger = { stationId: 'A', name: 'Moda', lat: 40.98, lng: 29.02, distanceKm: 1 };
+
+  it.each([
+    [[false, true], true],
+    [[false, false], false],
+  ])('for legs with isReachable %j is %s', (reachabilities, expectedResult) => {
+    const legs = reachabilities.map((isReachable) => buildRouteLeg({ isReachable }));
+
+    expect(needsInitialChargeOnly(buildRoutePlan({ nearestCharger, legs }))).toBe(expectedResult);
   });
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isInPriceBand, SORT_ORDERS, type PriceBand } from '../../domain/catalogue';
 import type { CatalogueScreenState } from '../../hooks/catalogue/useCatalogueScreen';
 import { useFormat } from '../../hooks/useFormat';
+import { foldText } from '../../utils/foldText';
 import { Chip, ChipRow } from '../Chip';
 import type { IconName } from '../Icon';
 import type { Option } from '../option';
@@ -59,8 +60,16 @@ function MenuChip<Value>({
 export function CatalogueFilters({ state }: { state: CatalogueScreenState }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { filter, updateFilter, anyPriceModels, makes, priceBands, sortOrder, setSortOrder } =
-    state;
+  const {
+    filter,
+    updateFilter,
+    anyPriceModels,
+    anyMakeModels,
+    makes,
+    priceBands,
+    sortOrder,
+    setSortOrder,
+  } = state;
 
   function describePriceBand({ minimumTry, maximumTry }: PriceBand): string {
     const minimum = formatNumber(minimumTry / MILLION, 1);
@@ -71,6 +80,17 @@ export function CatalogueFilters({ state }: { state: CatalogueScreenState }): Re
     return minimumTry === 0
       ? t('catalogue.filters.under', { maximum })
       : t('catalogue.filters.between', { minimum, maximum });
+  }
+
+  const foldedMakes = anyMakeModels.map(({ make }) => foldText(make));
+  function createMakeOption(make: string | null): Option<string | null> {
+    const foldedMake = make && foldText(make);
+    const count = foldedMakes.filter((other) => make === null || other === foldedMake).length;
+    return {
+      value: make,
+      label: make ?? t('catalogue.filters.allMakes'),
+      description: t('catalogue.modelCount', { count }),
+    };
   }
 
   function createPriceOption(band: PriceBand | null): Option<PriceBand | null> {
@@ -93,10 +113,7 @@ export function CatalogueFilters({ state }: { state: CatalogueScreenState }): Re
         <MenuChip
           title={t('catalogue.filters.make')}
           icon="car-outline"
-          options={[
-            { value: null, label: t('catalogue.filters.allMakes') },
-            ...makes.map((make) => ({ value: make, label: make })),
-          ]}
+          options={[null, ...makes].map(createMakeOption)}
           value={filter.make}
           onChange={(make) => updateFilter({ make })}
         />

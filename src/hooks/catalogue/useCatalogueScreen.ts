@@ -25,6 +25,8 @@ export interface CatalogueScreenState {
   visibleModels: VehicleModel[];
   /** The models that match `filter` when its `priceBand` is ignored. */
   anyPriceModels: VehicleModel[];
+  /** The models that match `filter` when its `make` is ignored. */
+  anyMakeModels: VehicleModel[];
   makes: string[];
   priceBands: PriceBand[];
   /** The scale of the range bars, which filters do not change. */
@@ -50,6 +52,10 @@ export function useCatalogueScreen(): CatalogueScreenState {
     () => filterModels(allModels, { ...filter, priceBand: null }),
     [allModels, filter],
   );
+  const anyMakeModels = useMemo(
+    () => filterModels(allModels, { ...filter, make: null }),
+    [allModels, filter],
+  );
   const makes = useMemo(() => listMakes(allModels), [allModels]);
   const priceBands = useMemo(() => listPriceBands(allModels), [allModels]);
 
@@ -68,6 +74,7 @@ export function useCatalogueScreen(): CatalogueScreenState {
     allModels,
     visibleModels,
     anyPriceModels,
+    anyMakeModels,
     makes,
     priceBands,
     longestRangeKm: Math.max(0, ...allModels.map((model) => model.wltpCombinedKm)),

@@ -18,6 +18,8 @@ interface SettingsRowProps {
   tone?: Tone;
   /** Shown beside `subtitle`, or below it if both do not fit on one line. */
   badge?: { label: string; tone: Tone };
+  /** For a `subtitle` of many lines: keeps the icon beside `title`. */
+  isParagraph?: boolean;
   /** Makes the row a button named `title`, with `badge` and `subtitle` as its hint. */
   onPress?(): void;
 }
@@ -28,6 +30,7 @@ export function SettingsRow({
   subtitle,
   tone = 'neutral',
   badge,
+  isParagraph = false,
   onPress,
 }: SettingsRowProps): ReactElement {
   const content = (
@@ -49,7 +52,7 @@ export function SettingsRow({
     </>
   );
   if (!onPress) {
-    return <View style={[styles.row, styles.staticRow]}>{content}</View>;
+    return <View style={[styles.row, isParagraph && styles.paragraphRow]}>{content}</View>;
   }
   return (
     <Touchable
@@ -72,8 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  // Keeps the icon beside the title when `subtitle` is a paragraph.
-  staticRow: { alignItems: 'flex-start' },
+  paragraphRow: { alignItems: 'flex-start' },
   text: { alignSelf: 'center' },
   subtitle: { flexShrink: 1 },
 });

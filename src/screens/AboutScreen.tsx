@@ -50,6 +50,7 @@ export function AboutScreen(): ReactElement {
         {CREDITS.map(({ key, icon }) => (
           <SettingsRow
             key={key}
+            isParagraph
             icon={icon}
             tone="success"
             title={t(`about.credits.${key}.title`)}
@@ -61,6 +62,7 @@ export function AboutScreen(): ReactElement {
         {PRIVACY_TOPICS.map(({ key, icon }) => (
           <SettingsRow
             key={key}
+            isParagraph
             icon={icon}
             tone="info"
             title={t(`about.privacy.${key}.title`)}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { schemaLimits } from '../../services/api/limits';
@@ -12,24 +13,30 @@ type TariffValues = Record<keyof TariffInput, string>;
 
 const LIMITS = schemaLimits.TariffInput;
 
-/** Rules that span several fields are the server's; its field errors appear beside the fields. */
+/** The server validates the high-power band; its field errors appear beside the fields. */
 export function useTariffForm(
   tariff: Schemas['Tariff'] | undefined,
   newOperator = '',
 ): EditorFormState<TariffValues, TariffInput> {
+  const { t } = useTranslation();
   const api = useApi();
   const fields = useFieldSchemas();
   const { formatNumberInput } = useFormat();
   return useEditorForm<TariffValues, TariffInput>({
     section: 'tariffs',
     recordId: tariff?.id,
-    schema: z.object({
-      operator: fields.text(LIMITS.operator),
-      acTryPerKwh: fields.optionalDecimal(LIMITS.acTryPerKwh),
-      dcTryPerKwh: fields.optionalDecimal(LIMITS.dcTryPerKwh),
-      highPowerThresholdKw: fields.optionalWholeNumber(LIMITS.highPowerThresholdKw),
-      highPowerDcTryPerKwh: fields.optionalDecimal(LIMITS.highPowerDcTryPerKwh),
-    }),
+    schema: z
+      .object({
+        operator: fields.text(LIMITS.operator),
+        acTryPerKwh: fields.optionalDecimal(LIMITS.acTryPerKwh),
+        dcTryPerKwh: fields.optionalDecimal(LIMITS.dcTryPerKwh),
+        highPowerThresholdKw: fields.optionalWholeNumber(LIMITS.highPowerThresholdKw),
+        highPowerDcTryPerKwh: fields.optionalDecimal(LIMITS.highPowerDcTryPerKwh),
+      })
+      .refine((values) => values.acTryPerKwh !== null || values.dcTryPerKwh !== null, {
+        path: ['dcTryPerKwh'],
+        error: t('editor.tariffs.priceRequired'),
+      }),
     defaultValues: {
       operator: tariff?.operator ?? newOperator,
       acTryPerKwh: formatNumberInput(tariff?.acTryPerKwh),

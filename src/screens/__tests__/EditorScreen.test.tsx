@@ -91,3 +91,13 @@ it("includes an ad's status in the accessibility hint of its row", async () => {
 
   expect(await screen.findByHintText('Paused, Body')).toBeOnTheScreen();
 });
+
+it('asks for either price of a tariff that has none', async () => {
+  const app = await setUpApp();
+  await app.signIn({ isEditor: true });
+  await app.open('/editor/tariff-form?operator=ZES');
+
+  await app.user.press(await screen.findByText(t('common.save')));
+
+  expect(await screen.findByText(t('editor.tariffs.priceRequired'))).toBeOnTheScreen();
+});

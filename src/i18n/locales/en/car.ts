@@ -9,7 +9,7 @@ export const car: typeof turkish = {
   primary: 'Primary car',
   makePrimary: 'Make primary car',
   madePrimary: 'Routes now use this car',
-  usableRange: 'Usable range',
+  usableRange: 'Est. range',
   battery: 'Battery',
   odometer: 'Total km',
   noOdometer: 'None yet',
@@ -77,7 +77,8 @@ export const car: typeof turkish = {
   consumption: {
     title: 'Real consumption',
     emptyTitle: 'Not enough charges yet',
-    emptyMessage: 'Log your charges with the odometer. The figure appears after {{distance}}.',
+    emptyMessage:
+      'Enter the odometer reading with each charge. Your consumption appears after {{distance}}.',
     basis_one:
       'From {{count}} charge over {{distance}}, less a charging loss of {{acLoss}} on AC and {{dcLoss}} on DC.',
     basis_other:

@@ -50,6 +50,7 @@ export const editor: typeof turkish = {
     acPrice: 'AC price',
     dcPrice: 'DC price',
     pricesHint: 'Enter at least one price, including VAT. The tariff is saved with today’s date.',
+    priceRequired: 'Enter an AC or a DC price.',
     highPower: 'High-power band',
     highPowerHint:
       'Fill in both if the operator has a separate price for its more powerful chargers.',

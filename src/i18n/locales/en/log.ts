@@ -78,7 +78,7 @@ export const log: typeof turkish = {
     nearby: 'Nearby stations',
     search: 'Search by station or operator',
     emptyTitle: 'No stations found',
-    emptyMessage: 'You can type its name in the form.',
+    emptyMessage: 'You can type the station’s name in the form.',
     noLocationTitle: 'Could not get your location',
     noLocationMessage: 'Check the location permission, or type the station name in the form.',
     openSettings: 'Open settings',

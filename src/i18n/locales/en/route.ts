@@ -170,7 +170,7 @@ export const route: typeof turkish = {
     duration: 'Charging time',
     energy: 'For {{energy}}',
     backupTitle: 'Backup station',
-    residentialMessage: 'This station is in a residential complex. Access may be restricted.',
+    residentialMessage: 'This station may be in a residential complex. Access may be restricted.',
     excludeStation: 'Replan without this station',
     excludeOperator: 'Replan without {{operator}}',
   },

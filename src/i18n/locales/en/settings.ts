@@ -15,11 +15,11 @@ export const settings: typeof turkish = {
     summary: 'Range factor\u00a0{{factor}}\nReserve\u00a0{{reserve}}, target\u00a0{{target}}',
     rangeFactor: 'Range factor',
     rangeFactorHint: 'The share of the WLTP range that plans rely on.',
-    vehicleRangeHint: '{{usable}} for your primary car (WLTP: {{wltp}}).',
+    vehicleRangeHint: 'Your primary car’s estimated range is {{usable}} (WLTP:\u00a0{{wltp}}).',
     reserve: 'Arrival reserve',
     reserveHint: 'Minimum charge at each stop and at the destination.',
     target: 'Charge target',
-    targetHint: 'The level to charge to at a stop. Charging slows as the battery fills.',
+    targetHint: 'You charge to this level at each stop. Charging slows as the battery fills.',
     targetBelowReserve: 'The charge target must be above the arrival reserve.',
   },
   petrol: {

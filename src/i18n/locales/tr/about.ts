@@ -30,7 +30,7 @@ export const about = {
   privacy: {
     account: {
       title: 'Hesabınızda',
-      text: 'E-posta adresiniz, şifrenizin geri çevrilemeyen özeti, ayarlarınız, araçlarınız ve fotoğrafları, şarj ve batarya kayıtlarınız ile hatırlatıcılarınız sunucumuzda saklanır. Başka kullanıcılar bunları göremez.',
+      text: 'E-posta adresiniz, şifrenizin geri döndürülemez biçimde şifrelenmiş hâli, ayarlarınız, araçlarınız ve fotoğrafları, şarj ve batarya kayıtlarınız ile hatırlatıcılarınız sunucumuzda saklanır. Başka kullanıcılar bunları göremez.',
     },
     reports: {
       title: 'Durum bildirimleriniz',
@@ -38,7 +38,7 @@ export const about = {
     },
     location: {
       title: 'Konumunuz',
-      text: 'Rota planlamak ve yakındaki istasyonları bulmak için sunucuya gönderilir, hesabınıza kaydedilmez. Harita Mapbox’tan yüklenir; Mapbox IP adresinizi ve baktığınız bölgeyi görür.',
+      text: 'Rota planlamak ve yakındaki istasyonları bulmak için sunucuya gönderilir, hesabınıza kaydedilmez. Harita Mapbox’tan yüklenir; Mapbox, IP adresinizi ve baktığınız bölgeyi görür.',
     },
     phone: {
       title: 'Bu telefonda',
@@ -50,7 +50,7 @@ export const about = {
     },
     deletion: {
       title: 'Hesabı silme',
-      text: 'Aracım sekmesinden hesabınızı tüm verileriyle birlikte silebilirsiniz. Diğer telefonlarınızdaki kopyalar da silinsin diye yalnızca hesabın rastgele numarası 180 gün saklanır.',
+      text: 'Aracım sekmesinden hesabınızı tüm verileriyle birlikte silebilirsiniz. Diğer telefonlarınızdaki kopyaların da silinebilmesi için yalnızca rastgele oluşturulmuş hesap kimliğiniz 180 gün saklanır.',
     },
   },
 };

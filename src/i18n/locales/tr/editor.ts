@@ -48,6 +48,7 @@ export const editor = {
     acPrice: 'AC fiyatı',
     dcPrice: 'DC fiyatı',
     pricesHint: 'KDV dahil en az bir fiyat girin. Tarife bugünün tarihiyle kaydedilir.',
+    priceRequired: 'AC ya da DC fiyatını girin.',
     highPower: 'Yüksek güç kademesi',
     highPowerHint:
       'Operatör belli bir güçten itibaren farklı fiyat uyguluyorsa ikisini de doldurun.',

@@ -169,7 +169,7 @@ export const route = {
     duration: 'Şarj süresi',
     energy: '{{energy}} için',
     backupTitle: 'Yedek istasyon',
-    residentialMessage: 'Bu istasyon bir sitenin içinde; giriş kısıtlı olabilir.',
+    residentialMessage: 'Bu istasyon bir sitenin içinde ve girişi kısıtlı olabilir.',
     excludeStation: 'Bu istasyon olmadan planla',
     excludeOperator: '{{operator}} olmadan planla',
   },

@@ -9,7 +9,8 @@ export const stations = {
     change: 'Konumu değiştir: {{name}}',
     searchTitle: 'Nerede şarj edeceksiniz?',
     introTitle: 'Yakınınızdaki en iyi 3\u00a0istasyon',
-    introMessage: 'Konumunuz, uzaklığa ve fiyata göre sıralamak için kullanılır; kaydedilmez.',
+    introMessage:
+      'Konumunuz, istasyonları uzaklığa ve fiyata göre sıralamak için kullanılır; kaydedilmez.',
     useCurrent: 'Konumumu kullan',
     useTyped: 'Konumu yazarak ara',
     typedPlaceholder: 'İl, ilçe ya da adres',

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isDestinationReachable, type RoutePlan } from '../../domain/routePlan';
+import {
+  hasUnreachableLeg,
+  isDestinationReachable,
+  needsInitialChargeOnly,
+  type RoutePlan,
+} from '../../domain/routePlan';
 import { useRouteText } from '../../hooks/route/useRouteText';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
@@ -44,6 +49,8 @@ export function PlanSummary({ plan }: { plan: RoutePlan }): ReactElement {
   const isCompact = useIsCompactWindow();
   // Rounded first, so that the two durations add up to the total shown.
   const stopDurationMin = Math.round(plan.totalDurationMin) - Math.round(plan.durationMin);
+  // arrivePct assumes that the car passes every unreachable leg.
+  const isOutOfRange = hasUnreachableLeg(plan) && !needsInitialChargeOnly(plan);
   return (
     <HighlightCard style={styles.card}>
       <Row accessible justify="space-between" canWrap>
@@ -66,8 +73,8 @@ export function PlanSummary({ plan }: { plan: RoutePlan }): ReactElement {
         <Figure label={t('route.summary.cost')} value={formatPlanCost(plan)} />
         <Figure
           label={t('route.summary.arrival')}
-          value={formatPercent(plan.arrivePct)}
-          isError={!isDestinationReachable(plan)}
+          value={isOutOfRange ? t('route.modes.outOfRange') : formatPercent(plan.arrivePct)}
+          isError={isOutOfRange || !isDestinationReachable(plan)}
         />
       </Row>
     </HighlightCard>

@@ -118,6 +118,12 @@ describe('an unreachable leg', () => {
     expect(screen.getByText('No reachable charger')).toHaveStyle({ color: lightColors.error });
   });
 
+  it('replaces the arrival charge in the summary', async () => {
+    await showPlan({ ...buildUnreachablePlan(), arrivePct: 68 });
+
+    expect(screen.queryByText('68%')).toBeNull();
+  });
+
   it('is drawn in red on the map', async () => {
     await showPlan(buildUnreachablePlan());
 

@@ -9,7 +9,7 @@ const LEADER_LENGTHS = [8, 14, 22, 32, 44, 58, 74, 92, 115];
 /** Longer leader lines would cross each other in a dense group of optional pins. */
 const MAX_OPTIONAL_LEADER_LENGTH = 22;
 /** Degrees clockwise from up, in order of preference. */
-const LEADER_ANGLES = [0, 180, 90, 270, 45, 315, 135, 225, 20, 340, 160, 200, 70, 290, 110, 250];
+const LEADER_ANGLES = [0, 90, 270, 180, 45, 315, 135, 225, 20, 340, 160, 200, 70, 290, 110, 250];
 const LEADER_SAMPLE_SPACING = 8;
 /** Each defect's cost, as the length of leader line that is accepted to avoid it. */
 const COSTS = {

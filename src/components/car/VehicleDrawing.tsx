@@ -16,7 +16,9 @@ export function VehicleDrawing({ model }: { model: VehicleModel | null }): React
   return (
     <View style={styles.panel}>
       <HeaderLandscape />
-      <CarDrawing model={model} width={width} />
+      <View>
+        <CarDrawing model={model} width={width} />
+      </View>
     </View>
   );
 }

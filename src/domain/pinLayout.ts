@@ -11,12 +11,14 @@ const MAX_OPTIONAL_LEADER_LENGTH = 22;
 /** Degrees clockwise from up, in order of preference. */
 const LEADER_ANGLES = [0, 90, 270, 180, 45, 315, 135, 225, 20, 340, 160, 200, 70, 290, 110, 250];
 const LEADER_SAMPLE_SPACING = 8;
+/** Closer points are too close to give a direction. */
+const MIN_DISTANT_PIN_SPACING = 10;
 /** Each defect's cost, as the length of leader line that is accepted to avoid it. */
 const COSTS = {
   overlap: 10_000,
   outsideVisibleArea: 1000,
   coveredPoint: 30,
-  passedPoint: 30,
+  advance: 25,
   coveredLeader: 15,
 };
 
@@ -92,20 +94,31 @@ function listDisplacedPlacements({ point, size }: PinToLayOut): PinPlacement[] {
 /** Points on the line from `point` to the centre of `body`, excluding both ends. */
 function sampleLeader(point: Point, { body, leaderLength }: PinPlacement): Point[] {
   const center = getCenter(body);
-  const distance = Math.hypot(center.x - point.x, center.y - point.y);
+  const distance = calculateDistance(point, center);
   return Array.from({ length: Math.floor(leaderLength / LEADER_SAMPLE_SPACING) }, (_, index) => {
     const ratio = ((index + 1) * LEADER_SAMPLE_SPACING) / distance;
     return { x: point.x + (center.x - point.x) * ratio, y: point.y + (center.y - point.y) * ratio };
   });
 }
 
-/** Whether `body` lies beyond `otherPoint` as seen from `point`, which reverses the pins' order. */
-function passesPoint(point: Point, body: Rectangle, otherPoint: Point): boolean {
+function calculateDistance(a: Point, b: Point): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+/**
+ * From 0 if `body` is displaced away from the next distant pin, to 1 if towards it. In a group of
+ * close pins, the earliest then takes the position that keeps their order readable.
+ */
+function calculateAdvance(point: Point, body: Rectangle, pinPoints: Point[]): number {
+  const nextPoint = pinPoints
+    .slice(pinPoints.indexOf(point))
+    .find((other) => calculateDistance(other, point) > MIN_DISTANT_PIN_SPACING);
+  if (!nextPoint) {
+    return 0;
+  }
   const center = getCenter(body);
-  const dotProduct =
-    (center.x - otherPoint.x) * (point.x - otherPoint.x) +
-    (center.y - otherPoint.y) * (point.y - otherPoint.y);
-  return dotProduct < 0;
+  const gainedDistance = calculateDistance(point, nextPoint) - calculateDistance(center, nextPoint);
+  return (1 + gainedDistance / calculateDistance(point, center)) / 2;
 }
 
 function calculateCost(point: Point, placement: PinPlacement, context: LayoutContext): number {
@@ -117,12 +130,10 @@ function calculateCost(point: Point, placement: PinPlacement, context: LayoutCon
   const hiddenSampleCount = sampleLeader(point, placement).filter((sample) =>
     occupiedAreas.some((area) => containsPoint(area, sample)),
   ).length;
-  // A pointer shows the point of an undisplaced pin, whatever lies under its body.
-  const passedPointCount =
-    leaderLength === 0 ? 0 : pinPoints.filter((other) => passesPoint(point, body, other)).length;
+  const advance = leaderLength === 0 ? 0 : calculateAdvance(point, body, pinPoints);
   return (
     leaderLength +
-    passedPointCount * COSTS.passedPoint +
+    advance * COSTS.advance +
     overlapCount * COSTS.overlap +
     (containsRectangle(visibleArea, body) ? 0 : COSTS.outsideVisibleArea) +
     countCovered(pinPoints) * COSTS.coveredPoint +

@@ -80,7 +80,7 @@ it('omits the optional pins that have no free position nearby', () => {
 });
 
 it('keeps the order of two pins that displace each other', () => {
-  const points = [CENTER, { x: CENTER.x, y: CENTER.y + 4 }];
+  const points = [CENTER, { x: CENTER.x, y: CENTER.y + 4 }, { x: CENTER.x, y: CENTER.y + 75 }];
   const obstacle = createRectangle({ x: CENTER.x, y: CENTER.y - 30 }, STOP_SIZE);
 
   const [upper, lower] = layOutPins(

@@ -119,7 +119,7 @@ export const route = {
     faultyStopTitle: 'Rotanızda arıza bildirildi',
     faultyStopMessage: 'Siz planladıktan sonra bir sürücü şu istasyonda arıza bildirdi: {{name}}.',
     modeFallbackTitle: '“{{mode}}” plan gösteriliyor',
-    modeFallbackMessage: '“{{preferredMode}}” planda bir sonraki istasyona şarjınız yetmiyor.',
+    modeFallbackMessage: '“{{preferredMode}}” planda yolun bir bölümünde şarjınız yetmiyor.',
     unreachableTitle: 'Bu rotada şarjınız yetmiyor',
     unreachableMessage:
       'Kırmızı bölüm menzil dışında. Öncesinde daha fazla şarj edin ya da yolda AC şarj planlayın.',

@@ -11,7 +11,7 @@ const MAX_OPTIONAL_LEADER_LENGTH = 22;
 /** Degrees clockwise from up, in order of preference. */
 const LEADER_ANGLES = [0, 90, 270, 180, 45, 315, 135, 225, 20, 340, 160, 200, 70, 290, 110, 250];
 const LEADER_SAMPLE_SPACING = 8;
-/** Closer points are too close to give a direction. */
+/** Below this distance, the direction between two points is not visible on the map. */
 const MIN_DISTANT_PIN_SPACING = 10;
 /** Each defect's cost, as the length of leader line that is accepted to avoid it. */
 const COSTS = {

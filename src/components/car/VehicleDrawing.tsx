@@ -16,6 +16,7 @@ export function VehicleDrawing({ model }: { model: VehicleModel | null }): React
   return (
     <View style={styles.panel}>
       <HeaderLandscape />
+      {/* In the preview, a bare Svg is painted below its absolutely positioned siblings. */}
       <View>
         <CarDrawing model={model} width={width} />
       </View>
